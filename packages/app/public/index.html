@@ -1,0 +1,52 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#ffffff" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#19191b" media="(prefers-color-scheme: dark)" />
+    <title>Cropmark</title>
+    <style>
+      /* Unistyles defines the --colors-* variables. The fallbacks apply until the bundle has run. */
+      html {
+        color-scheme: light dark;
+        background: var(--colors-background, light-dark(#ffffff, #19191b));
+        -webkit-font-smoothing: antialiased;
+      }
+      html.light {
+        color-scheme: light;
+      }
+      html.dark {
+        color-scheme: dark;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: var(--colors-border-strong) transparent;
+      }
+      :focus-visible {
+        outline: 2px solid var(--colors-accent-text);
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Turn on JavaScript to use Cropmark.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,1 @@
+export { ThemedStack as default } from "@/shell/themed-stack";
