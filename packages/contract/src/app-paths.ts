@@ -1,0 +1,74 @@
+type QueryValues = Record<string, string | number | null | undefined>;
+
+function appendQuery(path: string, values: QueryValues): string {
+  const query = new URLSearchParams();
+  for (const [name, value] of Object.entries(values)) {
+    if (value !== undefined && value !== null) query.set(name, String(value));
+  }
+  const queryString = query.toString();
+  return queryString ? `${path}?${queryString}` : path;
+}
+
+export function getBoardPath(workspaceId: string): string {
+  return `/workspaces/${workspaceId}`;
+}
+
+export type ProjectTab = "files" | "discussion" | "activity";
+
+interface ProjectTarget {
+  projectId: string;
+  tab?: ProjectTab;
+  commentId?: string | null;
+}
+
+export function getProjectPath({ projectId, tab, commentId }: ProjectTarget): string {
+  return appendQuery(`/projects/${projectId}`, { tab, comment: commentId });
+}
+
+export interface ViewerTarget {
+  versionId: string;
+  page?: number;
+  annotationId?: string | null;
+}
+
+export function getViewerPath(
+  projectId: string,
+  { versionId, page, annotationId }: ViewerTarget,
+): string {
+  return appendQuery(`/projects/${projectId}/versions/${versionId}`, {
+    page,
+    annotation: annotationId,
+  });
+}
+
+export function getReviewPath(token: string, target?: ViewerTarget): string {
+  return appendQuery(`/review/${token}`, {
+    version: target?.versionId,
+    page: target?.page,
+    annotation: target?.annotationId,
+  });
+}
+
+export interface CompareTarget {
+  olderVersionId: string;
+  newerVersionId: string;
+}
+
+export function getComparePath(projectId: string, target: CompareTarget): string {
+  return appendCompareTarget(`/projects/${projectId}`, target);
+}
+
+export function getReviewComparePath(token: string, target: CompareTarget): string {
+  return appendCompareTarget(`/review/${token}`, target);
+}
+
+function appendCompareTarget(basePath: string, target: CompareTarget): string {
+  return appendQuery(`${basePath}/compare`, {
+    older: target.olderVersionId,
+    newer: target.newerVersionId,
+  });
+}
+
+export function getReportPath(projectId: string): string {
+  return `/projects/${projectId}/report`;
+}

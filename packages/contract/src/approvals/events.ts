@@ -1,0 +1,3 @@
+import { defineEvents } from "../activity/event-definition.ts";
+
+export const approvalEvents = defineEvents({});
