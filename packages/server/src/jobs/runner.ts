@@ -1,0 +1,90 @@
+import { EventEmitter } from "node:events";
+import {
+  Logger as WorkerLogger,
+  parseCronItems,
+  run,
+  runMigrations,
+  type Runner,
+  type Task,
+  type WorkerEvents,
+} from "graphile-worker";
+import type pg from "pg";
+import type { Logger } from "pino";
+import { waitForDatabase } from "../database/wait-for-database.ts";
+import { startHeartbeat } from "./heartbeat.ts";
+import type { JobAttempt, JobDefinition, JobPool } from "./job.ts";
+
+export interface JobTask {
+  definition: JobDefinition<unknown>;
+  /** A crontab pattern, in UTC. A scheduled job's payload is an empty object. */
+  cron?: string;
+  run(payload: unknown, attempt: JobAttempt): Promise<void>;
+}
+
+interface JobRunnerOptions {
+  /** Each job pool that has tasks holds one of these connections for LISTEN. */
+  pool: pg.Pool;
+  logger: Logger;
+  tasks: JobTask[];
+}
+
+const CONCURRENCY: Record<JobPool, number> = { default: 8, render: 8, delivery: 10 };
+const PINO_LEVELS = { error: "error", warning: "warn", info: "debug", debug: "trace" } as const;
+
+export async function migrateJobSchema(pool: pg.Pool): Promise<void> {
+  await runMigrations({ pgPool: pool, logger: new WorkerLogger(() => () => undefined) });
+}
+
+// The metadata argument holds job payloads, so only the message is logged.
+function createWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level, message) => logger[PINO_LEVELS[level]](message));
+}
+
+function createWorkerTask(task: JobTask, pool: pg.Pool): Task {
+  return async (payload, { job, abortSignal }) => {
+    const attempt = { number: job.attempts, isLast: job.attempts >= job.max_attempts };
+    try {
+      await task.run(task.definition.payload.parse(payload), attempt);
+    } finally {
+      // graphile-worker crashes the process when it cannot record a job's outcome.
+      await waitForDatabase(pool, abortSignal);
+    }
+  };
+}
+
+export async function startJobRunner(
+  options: JobRunnerOptions,
+): Promise<{ stop(): Promise<void> }> {
+  const { pool, logger, tasks } = options;
+  const workerIds: string[] = [];
+
+  function startPool(jobPool: JobPool): Promise<Runner> {
+    const poolTasks = tasks.filter((task) => task.definition.pool === jobPool);
+    const cronItems = poolTasks.flatMap(({ definition, cron }) =>
+      cron === undefined ? [] : [{ task: definition.name, match: cron }],
+    );
+    const events: WorkerEvents = new EventEmitter();
+    events.on("pool:create", ({ workerPool }) => workerIds.push(workerPool.id));
+    return run({
+      pgPool: pool,
+      logger: createWorkerLogger(logger.child({ jobPool })),
+      events,
+      concurrency: CONCURRENCY[jobPool],
+      noHandleSignals: true,
+      parsedCronItems: parseCronItems(cronItems),
+      taskList: Object.fromEntries(
+        poolTasks.map((task) => [task.definition.name, createWorkerTask(task, pool)]),
+      ),
+    });
+  }
+
+  const jobPools = new Set(tasks.map((task) => task.definition.pool));
+  const runners = await Promise.all([...jobPools].map(startPool));
+  const heartbeat = await startHeartbeat({ pool, logger, workerIds });
+  return {
+    async stop(): Promise<void> {
+      await Promise.all(runners.map((runner) => runner.stop()));
+      heartbeat.stop();
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import type { Readable } from "node:stream";
+
+export interface StoredFile {
+  stream: Readable;
+  sizeBytes: number;
+}
+
+/** Keys are slash-separated paths chosen by the server, never a user's file name. */
+export interface Storage {
+  /**
+   * Readers see the whole content or none of it. If `content` errors, nothing is stored and that
+   * error is thrown. Throws StorageFullError when there is no space.
+   */
+  write(key: string, content: Readable | Uint8Array): Promise<void>;
+  /** Gives null when `key` does not exist. The caller consumes or destroys the stream. */
+  read(key: string): Promise<StoredFile | null>;
+  exists(key: string): Promise<boolean>;
+  /** Does nothing when `key` does not exist. */
+  remove(key: string): Promise<void>;
+  /** Removes every key under `prefix/`. */
+  removePrefix(prefix: string): Promise<void>;
+  /** Gives a read-only path on this machine. A remote back end first downloads the file. */
+  getLocalPath(key: string): Promise<string>;
+}
+
+export class StorageFullError extends Error {
+  override name = "StorageFullError";
+}
