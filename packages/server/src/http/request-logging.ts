@@ -37,6 +37,7 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     customAttributeKeys: { reqId: "requestId" },
     customLogLevel: (_request, response) => (response.statusCode >= 500 ? "error" : "info"),
     customSuccessObject: describeRequest,
-    customErrorObject: describeRequest,
+    customErrorObject: (request, response, _error, timing) =>
+      describeRequest(request, response, timing),
   });
 }

@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from "node:http";
+import { RESYNC_MESSAGE } from "@cropmark/contract/realtime";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type pg from "pg";
 import type { Logger } from "pino";
@@ -49,7 +50,7 @@ export function createSocketServer({
   // Sockets stay connected through a database outage and miss the other servers' events.
   async function scheduleResync(): Promise<void> {
     await waitForDatabase(adapterPool, closing.signal);
-    setTimeout(() => io.local.emit("resync"), ADAPTER_RECONNECT_MS).unref();
+    setTimeout(() => io.local.emit(RESYNC_MESSAGE), ADAPTER_RECONNECT_MS).unref();
   }
 
   async function close(): Promise<void> {
