@@ -44,6 +44,8 @@ export interface Route {
   response?: z.ZodType;
   /** The media type of a response that is not JSON. */
   rawResponseType?: string;
+  /** The response holds a credential, so it is kept only briefly for a retry to replay. */
+  returnsSecret?: true;
   /** Defaults to 200, or to 204 without a response. */
   status?: 201 | 202;
 }
