@@ -1,0 +1,15 @@
+import "@expo/metro-runtime";
+import "@/styles/unistyles";
+import "@/i18n/i18n";
+import { createSocketRealtime } from "@cropmark/client/socket-realtime";
+import { sendWithFetch } from "@cropmark/client/transport";
+import { registerRootComponent } from "expo";
+import { createAppRoot } from "@/app-root";
+import { uploadFile } from "@/device/upload";
+
+registerRootComponent(
+  createAppRoot({
+    transport: { send: sendWithFetch, upload: uploadFile },
+    createRealtime: createSocketRealtime,
+  }),
+);

@@ -1,0 +1,66 @@
+import { createApiClient } from "@cropmark/client/api-client";
+import type { Credentials } from "@cropmark/client/credentials";
+import type { ApiError } from "@cropmark/contract/http/errors";
+import { type QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
+import { cacheRules } from "./cache-rule-table";
+import { createCacheUpdater } from "./cache-updater";
+import { createId } from "./create-id";
+import {
+  type DataClients,
+  DataClientsContext,
+  type Identity,
+  IdentityContext,
+  type NetworkClients,
+  useNetworkClients,
+} from "./data-context";
+import { createQueryClient } from "./query-client";
+import { useServerUrl } from "./server-url";
+
+interface ScopeOptions {
+  /** A new object starts a new cache and socket, so memoize it per identity. */
+  credentials: Credentials;
+  /** Observes every refusal, such as a guest's 410. Must be stable, like `credentials`. */
+  onRefusal?: (error: ApiError) => void;
+}
+
+function createScope(
+  options: ScopeOptions & NetworkClients & { serverUrl: string },
+): DataClients & { queryClient: QueryClient } {
+  const { serverUrl, transport, createRealtime, credentials, onRefusal } = options;
+  return {
+    api: createApiClient({ serverUrl, transport, createId, credentials, onRefusal }),
+    realtime: createRealtime({ serverUrl, getToken: credentials.getToken }),
+    queryClient: createQueryClient(),
+  };
+}
+
+interface DataProviderProps extends ScopeOptions {
+  identity: Identity;
+  children: ReactNode;
+}
+
+/** Holds one identity's API client, query cache and socket. A guest's nests inside the user's. */
+export function DataProvider(props: DataProviderProps): ReactElement {
+  const { identity, credentials, onRefusal, children } = props;
+  const networkClients = useNetworkClients();
+  const serverUrl = useServerUrl();
+  const scope = useMemo(
+    () => createScope({ ...networkClients, serverUrl, credentials, onRefusal }),
+    [networkClients, serverUrl, credentials, onRefusal],
+  );
+
+  const isAnonymous = identity.kind === "anonymous";
+  useEffect(() => {
+    if (isAnonymous) return undefined;
+    return scope.realtime.connect(createCacheUpdater(scope.queryClient, cacheRules));
+  }, [scope, isAnonymous]);
+
+  return (
+    <DataClientsContext value={scope}>
+      <IdentityContext value={identity}>
+        <QueryClientProvider client={scope.queryClient}>{children}</QueryClientProvider>
+      </IdentityContext>
+    </DataClientsContext>
+  );
+}

@@ -1,0 +1,4 @@
+/** The API is on the origin that served the web app. */
+export function useServerUrl(): string {
+  return window.location.origin;
+}

@@ -1,0 +1,29 @@
+import type { Session, User } from "@cropmark/contract/accounts/schemas";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { secureStorage, watchSecureStorage } from "@/device/secure-storage";
+
+const STORAGE_KEY = "cropmark.session";
+
+const useSessionStore = create(
+  persist<{ session: Session | null }>(() => ({ session: null }), {
+    name: STORAGE_KEY,
+    storage: createJSONStorage(() => secureStorage),
+  }),
+);
+
+// Tabs share one session, so each adopts the tokens that another has rotated.
+watchSecureStorage(STORAGE_KEY, () => void useSessionStore.persist.rehydrate());
+
+export function getSession(): Session | null {
+  return useSessionStore.getState().session;
+}
+
+export function setSession(session: Session | null): void {
+  useSessionStore.setState({ session });
+}
+
+/** The signed-in account. A screen that guests can also open uses `useIdentity` instead. */
+export function useUser(): User | null {
+  return useSessionStore((state) => state.session?.user ?? null);
+}

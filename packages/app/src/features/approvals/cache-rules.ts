@@ -1,0 +1,3 @@
+import type { CacheRule } from "@/data/cache-updater";
+
+export const approvalsCacheRules: CacheRule[] = [];

@@ -1,0 +1,24 @@
+import type { RealtimeEvent, Subscription, UserMessage } from "@cropmark/contract/realtime";
+
+/** A user message has none of an event's optional ids, so both can be read alike. */
+export type RealtimeMessage =
+  | RealtimeEvent
+  | (UserMessage & Partial<Omit<RealtimeEvent, keyof UserMessage>>);
+
+export interface RealtimeListener {
+  onMessage: (message: RealtimeMessage) => void;
+  /** Messages may have been missed, or access may have changed: refetch everything. */
+  onResync: () => void;
+}
+
+export interface RealtimeClient {
+  /** Connects, and reconnects with backoff, until the returned function is called. */
+  connect: (listener: RealtimeListener) => () => void;
+  /** Subscriptions are reference-counted and survive reconnects. Returns the unsubscriber. */
+  subscribe: (subscription: Subscription) => () => void;
+}
+
+export interface RealtimeOptions {
+  serverUrl: string;
+  getToken: () => string | null;
+}

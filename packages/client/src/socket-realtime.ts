@@ -1,0 +1,91 @@
+import {
+  ACCESS_ENDED_MESSAGE,
+  REALTIME_PATH,
+  RESYNC_MESSAGE,
+  type Subscription,
+} from "@cropmark/contract/realtime";
+import { io } from "socket.io-client";
+import type {
+  RealtimeClient,
+  RealtimeListener,
+  RealtimeMessage,
+  RealtimeOptions,
+} from "./realtime.ts";
+
+const MIN_RECONNECT_DELAY_MS = 500;
+const MAX_RECONNECT_DELAY_MS = 10_000;
+
+export function createSocketRealtime({ serverUrl, getToken }: RealtimeOptions): RealtimeClient {
+  const socket = io(serverUrl, {
+    path: REALTIME_PATH,
+    // Long polling would need sticky sessions in front of several servers.
+    transports: ["websocket"],
+    autoConnect: false,
+    forceNew: true,
+    reconnectionDelay: MIN_RECONNECT_DELAY_MS,
+    reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
+    auth: (sendAuth) => sendAuth({ token: getToken() }),
+  });
+  const subscriptions = new Map<string, { subscription: Subscription; referenceCount: number }>();
+
+  function connect({ onMessage, onResync }: RealtimeListener): () => void {
+    let refusalCount = 0;
+    let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+
+    // Socket.IO gives up once the server refuses or closes the socket. The refetch renews an
+    // expired token, or shows that access has ended, before the next attempt.
+    function reconnectAfterRefusal(): void {
+      if (socket.active) return;
+      onResync();
+      const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** refusalCount, MAX_RECONNECT_DELAY_MS);
+      refusalCount += 1;
+      reconnectTimer = setTimeout(() => socket.connect(), delayMs);
+    }
+
+    async function restoreSubscriptions(): Promise<void> {
+      refusalCount = 0;
+      await Promise.allSettled(
+        [...subscriptions.values()].map(({ subscription }) =>
+          socket.emitWithAck("subscribe", subscription),
+        ),
+      );
+      onResync();
+    }
+
+    socket.on("connect", () => void restoreSubscriptions());
+    socket.on("connect_error", reconnectAfterRefusal);
+    socket.on("disconnect", reconnectAfterRefusal);
+    socket.onAny((name: string, message: RealtimeMessage) => {
+      if (name === RESYNC_MESSAGE) onResync();
+      else if (name !== ACCESS_ENDED_MESSAGE) onMessage(message);
+    });
+    socket.connect();
+
+    return () => {
+      clearTimeout(reconnectTimer);
+      socket.offAny().off().disconnect();
+    };
+  }
+
+  function subscribe(subscription: Subscription): () => void {
+    const key = `${subscription.resource}:${subscription.id}`;
+    const entry = subscriptions.get(key) ?? { subscription, referenceCount: 0 };
+    subscriptions.set(key, entry);
+    entry.referenceCount += 1;
+    if (entry.referenceCount === 1 && socket.connected) {
+      socket.emit("subscribe", subscription, ignoreReply);
+    }
+
+    return () => {
+      entry.referenceCount -= 1;
+      if (entry.referenceCount > 0) return;
+      subscriptions.delete(key);
+      if (socket.connected) socket.emit("unsubscribe", subscription, ignoreReply);
+    };
+  }
+
+  return { connect, subscribe };
+}
+
+// The screen's REST calls are refused for the same reason as its subscription, and show the error.
+function ignoreReply(): void {}
