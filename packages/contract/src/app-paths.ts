@@ -1,3 +1,5 @@
+import type { CodeRequest } from "./accounts/schemas.ts";
+
 type QueryValues = Record<string, string | number | null | undefined>;
 
 function appendQuery(path: string, values: QueryValues): string {
@@ -71,4 +73,21 @@ function appendCompareTarget(basePath: string, target: CompareTarget): string {
 
 export function getReportPath(projectId: string): string {
   return `/projects/${projectId}/report`;
+}
+
+export function getSettingsPath(workspaceId: string, section?: string): string {
+  return `${getBoardPath(workspaceId)}/settings${section ? `/${section}` : ""}`;
+}
+
+export function getInvitationPath(invitationId: string): string {
+  return `/invitations/${invitationId}`;
+}
+
+/** `next` is the path to open after signing in. */
+export function getSignInPath(target: Partial<CodeRequest> = {}): string {
+  return appendQuery("/sign-in", target);
+}
+
+export function getSignInCodePath(target: Partial<CodeRequest> & { code?: string }): string {
+  return appendQuery("/sign-in/code", target);
 }

@@ -1,8 +1,44 @@
 import { z } from "zod";
+import { idParamsSchema } from "../http/fields.ts";
 import { defineRoute } from "../http/route.ts";
-import { loginInputSchema, sessionSchema } from "./schemas.ts";
+import {
+  codeRequestSchema,
+  codeSchema,
+  loginInputSchema,
+  passwordChangeSchema,
+  phoneInputSchema,
+  profileInputSchema,
+  profileSchema,
+  sessionSchema,
+  verifyInputSchema,
+} from "./schemas.ts";
+
+const refreshTokenInputSchema = z.object({ refreshToken: z.string() });
 
 export const accountRoutes = {
+  getSignInOptions: defineRoute({
+    method: "GET",
+    path: "/auth/options",
+    summary: "Get the ways to sign in that this server offers",
+    access: "public",
+    response: z.object({ smsEnabled: z.boolean(), signUp: z.enum(["open", "invited"]) }),
+  }),
+  requestSignInCode: defineRoute({
+    method: "POST",
+    path: "/auth/magic",
+    summary: "Send a code for signing in, signing up or resetting a password",
+    access: "public",
+    body: codeRequestSchema,
+    status: 202,
+  }),
+  verifySignInCode: defineRoute({
+    method: "POST",
+    path: "/auth/verify",
+    summary: "Sign in with a code, creating the account if it is new",
+    access: "public",
+    body: verifyInputSchema,
+    response: sessionSchema,
+  }),
   logIn: defineRoute({
     method: "POST",
     path: "/auth/login",
@@ -16,7 +52,88 @@ export const accountRoutes = {
     path: "/auth/refresh",
     summary: "Exchange a refresh token for new tokens",
     access: "public",
-    body: z.object({ refreshToken: z.string() }),
+    body: refreshTokenInputSchema,
     response: sessionSchema,
+  }),
+  logOut: defineRoute({
+    method: "POST",
+    path: "/auth/logout",
+    summary: "End the session that a refresh token belongs to",
+    access: "public",
+    body: refreshTokenInputSchema,
+  }),
+  getProfile: defineRoute({
+    method: "GET",
+    path: "/me",
+    summary: "Get your profile",
+    access: "account",
+    response: profileSchema,
+  }),
+  updateProfile: defineRoute({
+    method: "PATCH",
+    path: "/me",
+    summary: "Change your name",
+    access: "account",
+    body: profileInputSchema,
+    response: profileSchema,
+  }),
+  deleteAccount: defineRoute({
+    method: "DELETE",
+    path: "/me",
+    summary: "Delete your account",
+    access: "account",
+  }),
+  changePassword: defineRoute({
+    method: "PUT",
+    path: "/me/password",
+    summary: "Change your password and sign out your other devices",
+    access: "account",
+    body: passwordChangeSchema,
+  }),
+  requestPhoneCode: defineRoute({
+    method: "POST",
+    path: "/me/phone/code",
+    summary: "Text a confirmation code to a phone number",
+    access: "account",
+    body: phoneInputSchema,
+    status: 202,
+  }),
+  confirmPhone: defineRoute({
+    method: "PUT",
+    path: "/me/phone",
+    summary: "Save a phone number with its confirmation code",
+    access: "account",
+    body: phoneInputSchema.extend({ code: codeSchema }),
+    response: profileSchema,
+  }),
+  removePhone: defineRoute({
+    method: "DELETE",
+    path: "/me/phone",
+    summary: "Remove your phone number",
+    access: "account",
+    response: profileSchema,
+  }),
+  uploadAvatar: defineRoute({
+    method: "PUT",
+    path: "/me/avatar",
+    summary: "Replace your picture with the image in the `file` part",
+    access: "account",
+    rawBodyType: "multipart/form-data",
+    response: profileSchema,
+  }),
+  removeAvatar: defineRoute({
+    method: "DELETE",
+    path: "/me/avatar",
+    summary: "Remove your picture",
+    access: "account",
+    response: profileSchema,
+  }),
+  getAvatar: defineRoute({
+    method: "GET",
+    path: "/avatars/:id",
+    summary: "Get a picture by the random id in its `avatarUrl`",
+    access: "public",
+    params: idParamsSchema,
+    rawResponseType: "image/webp",
   }),
 };
