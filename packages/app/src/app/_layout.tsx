@@ -1,1 +1,2 @@
-export { ThemedStack as default } from "@/shell/themed-stack";
+export { CrashScreen as ErrorBoundary } from "@/shell/crash-screen";
+export { RootLayout as default } from "@/shell/root-layout";

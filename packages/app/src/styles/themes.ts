@@ -114,3 +114,7 @@ function createTheme(colors: Colors): Theme {
 }
 
 export const themes = { light: createTheme(lightColors), dark: createTheme(darkColors) };
+
+export function getToneForeground(tone: Tone): ForegroundColor {
+  return tone === "neutral" ? "muted" : tone;
+}

@@ -1,0 +1,59 @@
+import { type ReactNode, useRef } from "react";
+import { Pressable, type StyleProp, View, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useDismissKey } from "@/keyboard/use-dismiss-key";
+import { useFocusTrap } from "@/keyboard/use-focus-trap";
+
+export interface ModalLayerProps {
+  /** The accessible name. */
+  label: string;
+  /** Called for Escape, the Android back button and a press outside the content. */
+  onDismiss: () => void;
+  /** False during an exit animation, when the layer is visible but inert. */
+  active?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A full-window layer that holds keyboard and screen reader focus until it is dismissed. */
+export function ModalLayer({
+  label,
+  onDismiss,
+  active = true,
+  style,
+  children,
+}: ModalLayerProps): ReactNode {
+  const layerRef = useRef<View>(null);
+  useDismissKey(onDismiss, active);
+  useFocusTrap(layerRef, active);
+  return (
+    <View
+      ref={layerRef}
+      role="dialog"
+      aria-label={label}
+      aria-modal={active}
+      aria-hidden={!active}
+      tabIndex={-1}
+      onAccessibilityEscape={onDismiss}
+      style={[styles.layer, !active && styles.inert, style]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={!active}
+        onPress={onDismiss}
+        style={styles.layer}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: "absolute",
+    inset: 0,
+    _web: { outlineStyle: "none", cursor: "default", overflow: "clip" },
+  },
+  inert: { pointerEvents: "none" },
+});

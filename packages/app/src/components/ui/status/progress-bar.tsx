@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import type { Tone } from "@/styles/themes";
+
+interface ProgressBarProps {
+  /** The completed fraction, from 0 to 1. */
+  value: number;
+  /** The accessible name. */
+  label: string;
+  tone?: Tone;
+}
+
+export function ProgressBar({ value, label, tone = "accent" }: ProgressBarProps): ReactNode {
+  const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={styles.fill(tone, percent)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  track: {
+    height: 4,
+    overflow: "hidden",
+    borderRadius: theme.radius.full,
+    backgroundColor: theme.colors.pressed,
+  },
+  fill: (tone: Tone, percent: number) => ({
+    width: `${percent}%`,
+    height: "100%",
+    backgroundColor: theme.tones[tone].text,
+    _web: { transition: "width 150ms linear" },
+  }),
+}));

@@ -1,0 +1,39 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+import { SystemBars } from "react-native-edge-to-edge";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { OverlayProvider } from "@/components/ui/overlays/overlay-provider";
+import { setColorScheme } from "@/device/color-scheme";
+import { KeyboardHost } from "@/keyboard/keyboard-host";
+import { useThemePreference } from "@/styles/theme-preference";
+import { useThemeColors, useThemeName } from "@/styles/use-theme-colors";
+import { ConfirmHost } from "./confirm-host";
+import { ThemedStack } from "./themed-stack";
+import { ToastHost } from "./toast-host";
+
+export function RootLayout(): ReactNode {
+  const preference = useThemePreference();
+  useEffect(() => setColorScheme(preference), [preference]);
+
+  // Every stack paints this background during transitions.
+  const { background } = useThemeColors();
+  const baseTheme = useThemeName() === "dark" ? DarkTheme : DefaultTheme;
+  const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background } };
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider value={navigationTheme}>
+          <SystemBars style={{ statusBar: "auto", navigationBar: "auto" }} />
+          <OverlayProvider>
+            <ThemedStack />
+            <KeyboardHost />
+            <ConfirmHost />
+          </OverlayProvider>
+          <ToastHost />
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
