@@ -1,0 +1,82 @@
+import { ApiError, createLinkInactiveError } from "@cropmark/contract/http/errors";
+import type { Knex } from "knex";
+import { hashToken, TOKEN_PREFIXES } from "../crypto/tokens.ts";
+import { runPrepared } from "../database/rows.ts";
+import type { Caller, CallerReference } from "./callers.ts";
+
+const USER_COLUMNS = "'user' as kind, users.id, users.display_name as name, users.email";
+
+const SELECT_SESSION = `
+  select ${USER_COLUMNS}, sessions.id as session_id
+  from sessions join users on users.id = sessions.user_id`;
+
+const SELECT_GUEST = `
+  select 'guest' as kind, guests.id, guests.name, guests.email, guests.confirmed_at,
+    guests.reviewer_id, guests.share_link_id, share_links.project_id, share_links.permission,
+    share_links.allow_download,
+    share_links.revoked or share_links.expires_at <= now() or projects.status = 'archived'
+      as is_link_inactive
+  from guests
+  join share_links on share_links.id = guests.share_link_id
+  join projects on projects.id = share_links.project_id`;
+
+const SELECT_INTEGRATION = `
+  select 'integration' as kind, id, name, workspace_id, can_write from integrations where active`;
+
+/** Each query takes one parameter and returns at most one caller. */
+const CALLER_QUERIES = {
+  userByToken: `${SELECT_SESSION}
+    join session_tokens on session_tokens.session_id = sessions.id
+    where session_tokens.token_hash = ? and session_tokens.kind = 'access'
+      and session_tokens.expires_at > now()`,
+  userBySession: `${SELECT_SESSION} where sessions.id = ?`,
+  userById: `select ${USER_COLUMNS} from users where id = ? and deleted_at is null`,
+  guestByToken: `${SELECT_GUEST}
+    join guest_tokens on guest_tokens.guest_id = guests.id where guest_tokens.token_hash = ?`,
+  guestById: `${SELECT_GUEST} where guests.id = ?`,
+  integrationByToken: `
+    with caller as (${SELECT_INTEGRATION} and token_hash = ?),
+    last_use as (
+      update integrations set last_used_at = now() where id = (select id from caller)
+        and (last_used_at is null or last_used_at < now() - interval '1 minute')
+    )
+    select * from caller`,
+  integrationById: `${SELECT_INTEGRATION} and id = ?`,
+};
+
+interface CallerLookup {
+  query: keyof typeof CALLER_QUERIES;
+  value: string;
+}
+
+export function createUnauthenticatedError(): ApiError {
+  return new ApiError({ code: "unauthenticated", message: "Sign in to continue" });
+}
+
+async function queryCaller(database: Knex, { query, value }: CallerLookup): Promise<Caller> {
+  const [caller] = await runPrepared<Caller & { isLinkInactive?: boolean | null }>(
+    query,
+    database.raw(CALLER_QUERIES[query], [value]),
+  );
+  if (!caller) throw createUnauthenticatedError();
+  if (caller.isLinkInactive) throw createLinkInactiveError();
+  return caller;
+}
+
+/** Throws 401 for an unknown or expired token, and 410 for a guest whose link has ended. */
+export async function authenticateToken(database: Knex, token: string): Promise<Caller> {
+  const kinds = ["user", "guest", "integration"] as const;
+  const kind = kinds.find((candidate) => token.startsWith(TOKEN_PREFIXES[candidate]));
+  if (!kind) throw createUnauthenticatedError();
+  return queryCaller(database, { query: `${kind}ByToken`, value: hashToken(token) });
+}
+
+/** Loads a caller that was authenticated earlier, and throws if its credential has ended since. */
+export function reloadCaller(
+  database: Knex,
+  reference: CallerReference & { sessionId?: string },
+): Promise<Caller> {
+  if (reference.sessionId)
+    return queryCaller(database, { query: "userBySession", value: reference.sessionId });
+  return queryCaller(database, { query: `${reference.kind}ById`, value: reference.id });
+}

@@ -1,0 +1,43 @@
+export interface UserCaller {
+  kind: "user";
+  id: string;
+  name: string;
+  email: string;
+}
+
+/** A user who presented a session's token, as opposed to a signed URL. */
+export interface SessionCaller extends UserCaller {
+  sessionId: string;
+}
+
+export interface GuestCaller {
+  kind: "guest";
+  id: string;
+  name: string;
+  email: string;
+  /** Null while the address is only typed, not proven. */
+  confirmedAt: string | null;
+  reviewerId: string | null;
+  projectId: string;
+  shareLinkId: string;
+  permission: "view" | "comment";
+  allowDownload: boolean;
+}
+
+/** An API key, or another integration acting through a job or a signed URL. */
+export interface IntegrationCaller {
+  kind: "integration";
+  id: string;
+  name: string;
+  workspaceId: string;
+  canWrite: boolean;
+}
+
+export type Caller = UserCaller | GuestCaller | IntegrationCaller;
+
+export type CallerReference = Pick<Caller, "kind" | "id">;
+
+export const SYSTEM_ACTOR = { kind: "system", id: null, name: "Cropmark" } as const;
+
+/** Who an ActivityEvent is attributed to. */
+export type Actor = Caller | typeof SYSTEM_ACTOR;

@@ -1,0 +1,26 @@
+import type { Knex } from "knex";
+import { addCreationTimeColumn } from "../columns.ts";
+
+export async function up(knex: Knex): Promise<void> {
+  await knex.schema.createTable("decisions", (table) => {
+    table.uuid("id").primary();
+    table.uuid("projectId").notNullable().references("projects.id");
+    table.uuid("versionId").notNullable().references("versions.id");
+    table.uuid("reviewerId").notNullable().references("reviewers.id");
+    table.bigInteger("sequence").notNullable().defaultTo(knex.raw("nextval('review_sequence')"));
+    table.enum("kind", ["approved", "changes_requested"]).notNullable();
+    table.text("note");
+    addCreationTimeColumn(table);
+    table.index(["projectId", "sequence"]);
+  });
+
+  await knex.raw(`
+    create trigger decisions_append_only
+      before update or delete or truncate on decisions
+      for each statement execute function reject_modification();
+  `);
+}
+
+export async function down(knex: Knex): Promise<void> {
+  await knex.raw("drop table decisions");
+}

@@ -1,0 +1,78 @@
+import { ApiError, type ErrorResponse } from "@cropmark/contract/http/errors";
+import type { NextFunction, Request, Response } from "express";
+import { z } from "zod";
+import { isWriteConflict } from "../database/errors.ts";
+import { StorageFullError } from "../storage/storage.ts";
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+/** Express and its body parsers attach a 4xx status to errors caused by the request. */
+const requestErrorSchema = z.object({
+  status: z.int().min(400).max(499),
+  type: z.string().optional(),
+  limit: z.number().optional(),
+});
+
+function convertRequestError({ type, limit = 0 }: z.infer<typeof requestErrorSchema>): ApiError {
+  if (type === "entity.too.large") {
+    return new ApiError({
+      code: "too_large",
+      message: `The request body is over the limit of ${limit / BYTES_PER_MEGABYTE} MB`,
+    });
+  }
+  const message =
+    type === "entity.parse.failed"
+      ? "The request body is not valid JSON"
+      : "The request is malformed";
+  return new ApiError({ code: "invalid", message });
+}
+
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof StorageFullError) {
+    return new ApiError({
+      code: "storage_full",
+      message: "The server is out of storage space. Nothing was saved. Tell its administrator.",
+    });
+  }
+  if (isWriteConflict(error)) {
+    return new ApiError({
+      code: "conflict",
+      message: "This conflicts with another change. Try again.",
+    });
+  }
+  const requestError = requestErrorSchema.safeParse(error);
+  if (requestError.success) return convertRequestError(requestError.data);
+  return new ApiError({
+    code: "internal",
+    message: "Something went wrong on the server. Try again.",
+  });
+}
+
+export function toErrorResponse({ code, message, fields }: ApiError): ErrorResponse {
+  return { error: { code, message, fields } };
+}
+
+// Express recognises an error handler by its four parameters.
+export function sendError(
+  error: unknown,
+  request: Request,
+  response: Response,
+  _next: NextFunction,
+): void {
+  const apiError = toApiError(error);
+  if (apiError.status >= 500 && !response.destroyed)
+    request.log.error({ err: error }, "request failed");
+  if (response.headersSent) {
+    response.destroy();
+    return;
+  }
+  if (apiError.retryAfterSeconds) response.setHeader("Retry-After", apiError.retryAfterSeconds);
+  // A media handler may have set these before it failed.
+  response.removeHeader("Content-Disposition");
+  response
+    .status(apiError.status)
+    .type("json")
+    .set("Cache-Control", "no-store")
+    .json(toErrorResponse(apiError));
+}

@@ -1,0 +1,23 @@
+import type { Knex } from "knex";
+import type { Logger } from "pino";
+import type { Cipher } from "./crypto/cipher.ts";
+import type { MailSender } from "./mail/mail-sender.ts";
+import type { RateLimiter } from "./rate-limits/rate-limiter.ts";
+import type { Broadcaster } from "./realtime/broadcaster.ts";
+import type { Settings } from "./settings.ts";
+import type { SmsSender } from "./sms/sms-sender.ts";
+import type { Storage } from "./storage/storage.ts";
+
+/** Everything that an operation may depend on. `createServer` builds it once. */
+export interface Services {
+  settings: Settings;
+  logger: Logger;
+  /** Inside a `Write` this is the write's transaction. */
+  database: Knex;
+  cipher: Cipher;
+  storage: Storage;
+  rateLimiter: RateLimiter;
+  broadcaster: Broadcaster;
+  mailSender: MailSender;
+  smsSender: SmsSender | undefined;
+}
