@@ -53,7 +53,7 @@ export const common = {
     library: "Photo library",
     camera: "Take a photo",
     files: "Choose from Files",
-    failed: "Couldn’t open that. Try choosing from Files.",
+    failed: "Couldn’t get that file. Check that it’s on this device, then try again.",
     denied: {
       library: {
         title: "Cropmark can’t see your photos",

@@ -1,0 +1,15 @@
+import { getDocumentAsync } from "expo-document-picker";
+import type { FileSource, PickedFile, PickOptions } from "./file-picker";
+
+// A mobile browser's file dialog offers the photo library and the camera itself.
+export const FILE_SOURCES: readonly FileSource[] = ["files"];
+
+export async function pickFiles({ multiple }: PickOptions): Promise<PickedFile[]> {
+  const { output } = await getDocumentAsync({ multiple, base64: false });
+  return Array.from(output ?? [], (file) => ({
+    name: file.name,
+    mimeType: file.type,
+    source: file,
+    sizeBytes: file.size,
+  }));
+}

@@ -1,0 +1,30 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+export interface RemoteFile {
+  /** An absolute URL that needs no Authorization header. */
+  url: string;
+  name: string;
+  mimeType?: string;
+}
+
+function getDownloadDirectory(): Directory {
+  return new Directory(Paths.cache, "downloads");
+}
+
+/**
+ * Downloads a file and opens the system share sheet, which offers saving it and sending it. A
+ * browser saves it as a download. Rejects when the download fails.
+ */
+export async function saveFile({ url, name, mimeType }: RemoteFile): Promise<void> {
+  const directory = getDownloadDirectory();
+  directory.create({ idempotent: true });
+  const destination = new File(directory, name.replaceAll(/[/\\]/g, "-"));
+  const file = await File.downloadFileAsync(url, destination, { idempotent: true });
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+export function deleteDownloadedFiles(): void {
+  const directory = getDownloadDirectory();
+  if (directory.exists) directory.delete();
+}

@@ -1,0 +1,50 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { focusManager, onlineManager, useQueryClient } from "@tanstack/react-query";
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from "react";
+import { useStore } from "zustand";
+import { useApi, useIdentity } from "@/data/data-context";
+import { useServerUrl } from "@/data/server-url";
+import { createOutbox, type Outbox } from "./outbox";
+import { createOutboxStorage } from "./outbox-storage";
+import { sendOutboxItem } from "./send-outbox-item";
+import { getOwnerKey } from "./storage-keys";
+import { OutboxContext } from "./use-outbox";
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 15_000;
+
+/** Flushes on start, on reconnection, on returning to the app, and with backoff after a failure. */
+function useAutomaticFlush({ store, flushInBackground }: Outbox): void {
+  useEffect(() => {
+    flushInBackground();
+    const unsubscribers = [onlineManager, focusManager].map((manager) =>
+      manager.subscribe(flushInBackground),
+    );
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [flushInBackground]);
+
+  const failureCount = useStore(store, (state) => state.failureCount);
+  useEffect(() => {
+    if (failureCount === 0) return undefined;
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+    const timer = setTimeout(flushInBackground, delayMs);
+    return () => clearTimeout(timer);
+  }, [failureCount, flushInBackground]);
+}
+
+/** Gives the enclosing DataProvider's identity its outbox. */
+export function OfflineProvider({ children }: PropsWithChildren): ReactNode {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const ownerKey = getOwnerKey(useServerUrl(), useIdentity().id);
+  const outbox = useMemo(
+    () =>
+      createOutbox({
+        storage: createOutboxStorage(AsyncStorage, ownerKey),
+        sendItem: (item) => sendOutboxItem({ item, api, queryClient }),
+      }),
+    [ownerKey, api, queryClient],
+  );
+  useAutomaticFlush(outbox);
+  return <OutboxContext value={outbox}>{children}</OutboxContext>;
+}
