@@ -1,1 +1,1 @@
-export { ThemedStack as default } from "@/shell/themed-stack";
+export { SignedInLayout as default } from "@/shell/signed-in-layout";

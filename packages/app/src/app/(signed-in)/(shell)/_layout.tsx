@@ -1,1 +1,1 @@
-export { ThemedStack as default } from "@/shell/themed-stack";
+export { ShellLayout as default } from "@/shell/shell-layout";

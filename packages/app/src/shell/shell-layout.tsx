@@ -1,0 +1,33 @@
+import { usePathname } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { useLayoutSize } from "@/styles/use-layout-size";
+import { Sidebar } from "./sidebar";
+import { TabBar } from "./tab-bar";
+import { ThemedStack } from "./themed-stack";
+
+const TOP_LEVEL_PATH = /^\/(notifications|workspaces\/[^/]+(\/settings)?)$/;
+
+/** Frames its screens with a sidebar on desktop, and a tab bar on top-level screens otherwise. */
+export function ShellLayout(): ReactNode {
+  const pathname = usePathname();
+  const insets = useSafeAreaInsets();
+  const hasSidebar = useLayoutSize() === "desktop";
+  const hasTabBar = !hasSidebar && TOP_LEVEL_PATH.test(pathname);
+  const remainingInsets = { ...insets, left: hasSidebar ? 0 : insets.left, bottom: hasTabBar ? 0 : insets.bottom };
+  return (
+    <View style={[styles.fill, hasSidebar && styles.row]}>
+      {hasSidebar && <Sidebar />}
+      <View style={styles.fill}>
+        <SafeAreaInsetsContext value={remainingInsets}>
+          <ThemedStack />
+        </SafeAreaInsetsContext>
+      </View>
+      {hasTabBar && <TabBar bottomInset={insets.bottom} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, row: { flexDirection: "row" } });

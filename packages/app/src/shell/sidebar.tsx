@@ -1,0 +1,80 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { Icon } from "@/components/ui/icon";
+import { Badge } from "@/components/ui/status/badge";
+import { Text } from "@/components/ui/text";
+import { Touchable, type TouchableProps } from "@/components/ui/touchable";
+import { AccountMenu } from "./account-menu";
+import { useDestinations } from "./destinations";
+import { WorkspaceSwitcher } from "./workspace-switcher";
+
+export function Sidebar(): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const destinations = useDestinations();
+  return (
+    <View role="navigation" aria-label={t("shell.navigation")} style={styles.sidebar(insets)}>
+      <View style={styles.switcher}>
+        <WorkspaceSwitcher />
+      </View>
+      <View style={styles.items}>
+        {destinations.map(({ label, icon, badgeCount, isActive, linkProps }) => (
+          <SidebarItem key={label} {...linkProps} label={label} icon={icon} isActive={isActive}>
+            <Badge count={badgeCount} />
+          </SidebarItem>
+        ))}
+      </View>
+      <View style={styles.account}>
+        <AccountMenu />
+      </View>
+    </View>
+  );
+}
+
+interface SidebarItemProps extends TouchableProps {
+  label: string;
+  icon: LucideIcon;
+  isActive?: boolean;
+}
+
+function SidebarItem({ label, icon, isActive, children, ...props }: SidebarItemProps): ReactNode {
+  const color = isActive ? "default" : "muted";
+  return (
+    <Touchable {...props} style={[styles.item, isActive && styles.activeItem]}>
+      <Icon icon={icon} size={18} color={color} />
+      <Text weight="medium" color={color} numberOfLines={1} style={styles.itemLabel}>
+        {label}
+      </Text>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  sidebar: (insets: EdgeInsets) => ({
+    width: theme.sizes.sidebar + insets.left,
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    borderRightWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.sidebar,
+  }),
+  switcher: { justifyContent: "center", minHeight: theme.sizes.header, paddingHorizontal: theme.spacing[2] },
+  items: { flex: 1, gap: theme.spacing[0.5], padding: theme.spacing[2] },
+  item: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    minHeight: theme.sizes.control,
+    paddingHorizontal: theme.spacing[2],
+    borderRadius: theme.radius.md,
+  },
+  activeItem: { backgroundColor: theme.colors.hover },
+  itemLabel: { flex: 1 },
+  account: { padding: theme.spacing[2], borderTopWidth: 1, borderColor: theme.colors.border },
+}));
