@@ -5,8 +5,6 @@ import { once } from "es-toolkit";
 import escapeHtml from "escape-html";
 import { FONT_WEIGHTS, getFontPath, type Drawing, type Shape } from "./drawing.ts";
 
-const PIXELS_PER_POINT = 3;
-
 const loadResvg = once(() =>
   initWasm(readFile(createRequire(import.meta.url).resolve("@resvg/resvg-wasm/index_bg.wasm"))),
 );
@@ -23,7 +21,10 @@ function renderShape(shape: Shape): string {
     : `<path d="${path}" fill="none" stroke="${paint.stroke}" stroke-width="${paint.width}"/>`;
 }
 
-export async function encodePng({ width, height, background, shapes }: Drawing): Promise<Buffer> {
+export async function encodePng(
+  { width, height, background, shapes }: Drawing,
+  { pixelsPerPoint = 3 }: { pixelsPerPoint?: number } = {},
+): Promise<Buffer> {
   await loadResvg();
   const fontBuffers = await Promise.all(
     FONT_WEIGHTS.map((weight) => readFile(getFontPath(weight))),
@@ -31,6 +32,6 @@ export async function encodePng({ width, height, background, shapes }: Drawing):
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"
     font-family="Noto Sans" stroke-linecap="round" stroke-linejoin="round">
     ${shapes.map(renderShape).join("")}</svg>`;
-  const fitTo = { mode: "zoom", value: PIXELS_PER_POINT } as const;
+  const fitTo = { mode: "zoom", value: pixelsPerPoint } as const;
   return Buffer.from(new Resvg(svg, { background, fitTo, font: { fontBuffers } }).render().asPng());
 }

@@ -1,12 +1,5 @@
 import { range } from "es-toolkit";
-import {
-  drawCircle,
-  drawLines,
-  drawPath,
-  drawRectangle,
-  drawText,
-  type Drawing,
-} from "./drawing.ts";
+import { drawCircle, drawLines, drawRectangle, drawText, type Drawing } from "./drawing.ts";
 
 const NAVY = "#14213d";
 const GOLD = "#fcb424";

@@ -1,0 +1,23 @@
+import { defineConfig } from "@playwright/test";
+import { DESKTOP, getLaunchOptions, PHONE } from "./test/support/browser/chromium.ts";
+
+export default defineConfig({
+  testDir: "test/journeys",
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 15_000,
+    locale: "en-GB",
+    timezoneId: "UTC",
+    screenshot: "only-on-failure",
+  },
+  // A journey runs at both sizes unless it is tagged for one.
+  projects: [
+    { name: "phone", use: PHONE, grepInvert: /@desktop/ },
+    { name: "desktop", use: DESKTOP, grepInvert: /@phone/ },
+  ],
+});

@@ -1,0 +1,19 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+
+const WCAG_22_AA_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+
+async function listViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(WCAG_22_AA_TAGS)
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
+  );
+}
+
+/** Polls, because text that is still fading in fails the contrast rule. */
+export async function expectAccessible(page: Page) {
+  await expect.poll(() => listViolations(page), { intervals: [500, 5000] }).toEqual([]);
+}
