@@ -7,22 +7,33 @@ import {
   instantSchema,
 } from "../http/fields.ts";
 
+export const MAX_PROJECT_NAME_LENGTH = 120;
+
 export const projectStatusSchema = z.enum(["active", "changes_requested", "approved", "archived"]);
 
 export type ProjectStatus = z.infer<typeof projectStatusSchema>;
 
-export const projectSchema = z
+/** The part of a project that a guest may see. */
+export const projectSummarySchema = z
   .object({
     id: idSchema,
-    workspaceId: idSchema,
     name: z.string(),
     orderNumber: z.string().nullable(),
-    description: z.string().nullable(),
-    stageId: idSchema,
     status: projectStatusSchema,
     dueDate: calendarDateSchema.nullable(),
     requiredReviewerCount: z.int(),
     approvedReviewerCount: z.int(),
+  })
+  .meta({ id: "ProjectSummary" });
+
+export type ProjectSummary = z.infer<typeof projectSummarySchema>;
+
+export const projectSchema = z
+  .object({
+    ...projectSummarySchema.shape,
+    workspaceId: idSchema,
+    description: z.string().nullable(),
+    stageId: idSchema,
     createdBy: idSchema.describe("The user or integration that created the project"),
     createdAt: instantSchema,
     updatedAt: instantSchema,
@@ -32,8 +43,38 @@ export const projectSchema = z
 export type Project = z.infer<typeof projectSchema>;
 
 export const projectInputSchema = z.object({
-  name: createTextSchema({ min: 1, max: 120, requiredMessage: "Enter a project name" }),
-  orderNumber: createOptionalTextSchema(80),
+  name: createTextSchema({
+    min: 1,
+    max: MAX_PROJECT_NAME_LENGTH,
+    requiredMessage: "Enter a project name",
+  }),
+  orderNumber: createOptionalTextSchema(80).describe("Unique in the workspace"),
   dueDate: calendarDateSchema.nullish(),
-  description: createOptionalTextSchema(10_000),
+  description: createOptionalTextSchema(10_000).describe("Guests never see it"),
 });
+
+export type ProjectInput = z.output<typeof projectInputSchema>;
+
+export const projectChangesSchema = projectInputSchema.partial().extend({
+  stageId: idSchema.optional(),
+  afterProjectId: idSchema
+    .nullish()
+    .describe("Puts the card below this one in `stageId`; null puts it at the top"),
+  allowReopen: z
+    .boolean()
+    .default(true)
+    .describe("Pass false to get a 409 instead of reopening a project by moving it"),
+});
+
+export const projectFiltersSchema = z.object({
+  q: createTextSchema({ max: MAX_PROJECT_NAME_LENGTH })
+    .optional()
+    .describe("Any part of the name or order number, ignoring case and accents"),
+  status: projectStatusSchema.optional(),
+  overdueOn: calendarDateSchema
+    .optional()
+    .describe("Only open projects that were due before this date"),
+  awaitedUserId: idSchema.optional().describe("Only projects that await this member's decision"),
+});
+
+export type ProjectFilters = z.infer<typeof projectFiltersSchema>;

@@ -1,3 +1,17 @@
+import type { ActivityEvent } from "@cropmark/contract/activity/schemas";
+import type { List } from "@cropmark/contract/http/pagination";
+import { paginateQuery } from "../database/pagination.ts";
 import type { Feature } from "../feature.ts";
+import type { ApiRequest } from "../http/api-request.ts";
+import { handleRead } from "../http/handlers.ts";
+import type { Services } from "../services.ts";
 
-export const activityFeature: Feature = {};
+function listActivity(
+  { database }: Services,
+  { grant, query }: ApiRequest<"listActivity">,
+): Promise<List<ActivityEvent>> {
+  const events = database("activityEvents").where({ projectId: grant.projectId });
+  return paginateQuery(events, { ...query, orderBy: ["sequence"], direction: "desc" });
+}
+
+export const activityFeature: Feature = { routes: [handleRead("listActivity", listActivity)] };

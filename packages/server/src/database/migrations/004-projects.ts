@@ -1,19 +1,26 @@
 import type { Knex } from "knex";
 import { addCreationTimeColumn } from "../columns.ts";
 
+const REVIEW_STATUSES = ["active", "changes_requested", "approved"];
+
 export async function up(knex: Knex): Promise<void> {
+  await knex.raw("create extension if not exists pg_trgm; create sequence project_rank_sequence");
+
   await knex.schema.createTable("projects", (table) => {
     table.uuid("id").primary();
     table.uuid("workspaceId").notNullable().references("workspaces.id");
     table.text("name").notNullable();
     table.text("orderNumber");
+    table.text("searchText").notNullable();
     table.text("description");
     table.uuid("stageId").notNullable().references("stages.id");
-    table.specificType("rank", 'text collate "C"').notNullable();
+    // A stage lists its highest rank first, so the default puts a card at the top.
+    table.specificType("rank", "numeric not null default nextval('project_rank_sequence')");
     table
-      .enum("status", ["active", "changes_requested", "approved", "archived"])
+      .enum("status", [...REVIEW_STATUSES, "archived"])
       .notNullable()
       .defaultTo("active");
+    table.enum("statusBeforeArchive", REVIEW_STATUSES);
     table.date("dueDate");
     table.uuid("stageIdBeforeApproval").references("stages.id").onDelete("set null");
     // Decisions with a lower review_sequence value no longer stand.
@@ -24,10 +31,20 @@ export async function up(knex: Knex): Promise<void> {
     addCreationTimeColumn(table);
     addCreationTimeColumn(table, "updatedAt");
     table.unique(["workspaceId", "orderNumber"], { indexName: "projects_order_number_unique" });
-    table.index(["stageId", "rank", "id"]);
+    table.index(["workspaceId", "createdAt", "id"]);
+    table.index(["stageId", "status", "rank", "id"]);
   });
+
+  await knex.raw(`
+    create index projects_on_board on projects (stage_id, rank, id) where status <> 'archived';
+    create index projects_open_by_due_date on projects (workspace_id, due_date)
+      where status in ('active', 'changes_requested');
+    -- With fastupdate, every search would also scan the list of pending entries.
+    create index projects_search on projects using gin (search_text gin_trgm_ops)
+      with (fastupdate = off);
+  `);
 }
 
 export async function down(knex: Knex): Promise<void> {
-  await knex.raw("drop table projects");
+  await knex.raw("drop table projects; drop sequence project_rank_sequence");
 }

@@ -1,0 +1,20 @@
+import { OPEN_STATUSES } from "@cropmark/contract/projects/rules";
+import type { ProjectFilters } from "@cropmark/contract/projects/schemas";
+import type { Knex } from "knex";
+import { buildSearchPattern } from "./search-text.ts";
+
+export function buildFilteredProjectsQuery(
+  database: Knex,
+  { workspaceId, filters }: { workspaceId: string; filters: ProjectFilters },
+): Knex.QueryBuilder {
+  const { q, status, overdueOn, awaitedUserId } = filters;
+  const query = database("projects").where({ workspaceId });
+  if (q) query.whereLike("searchText", buildSearchPattern(q));
+  if (status) query.where({ status });
+  if (overdueOn) query.where("dueDate", "<", overdueOn).whereIn("status", OPEN_STATUSES);
+  if (awaitedUserId) {
+    const awaitedReviews = database("reviewers").where({ userId: awaitedUserId, isAwaited: true });
+    query.whereIn("id", awaitedReviews.select("projectId"));
+  }
+  return query;
+}
