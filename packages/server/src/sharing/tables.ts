@@ -1,3 +1,6 @@
+import type { MailPurpose } from "@cropmark/contract/approvals/schemas";
+import type { LinkPermission } from "@cropmark/contract/sharing/schemas";
+
 export interface ReviewerRow {
   id: string;
   projectId: string;
@@ -5,9 +8,20 @@ export interface ReviewerRow {
   name: string;
   userId: string | null;
   invitedAt: string | null;
+  invitationMessage: string | null;
+  step: number;
+  isHeld: boolean;
   isAwaited: boolean;
+  notifiedSequence: number | null;
+  lastMailId: string | null;
+  lastMailPurpose: MailPurpose | null;
+  reminderCount: number;
+  lastContactAt: string | null;
+  openedAt: string | null;
+  confirmedAt: string | null;
   createdAt: string;
   removedAt: string | null;
+  removalReason: string | null;
 }
 
 export interface ShareLinkRow {
@@ -16,11 +30,12 @@ export interface ShareLinkRow {
   reviewerId: string | null;
   tokenHash: string;
   encryptedToken: string;
-  permission: "view" | "comment";
+  permission: LinkPermission;
   allowDownload: boolean;
   expiresAt: string | null;
   revoked: boolean;
-  createdBy: string | null;
+  creatorName: string;
+  isCreatedByUser: boolean;
   createdAt: string;
 }
 
@@ -32,6 +47,7 @@ export interface GuestRow {
   email: string;
   confirmedAt: string | null;
   createdAt: string;
+  removedAt: string | null;
 }
 
 interface GuestTokenRow {

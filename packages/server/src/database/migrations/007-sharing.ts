@@ -10,11 +10,27 @@ export async function up(knex: Knex): Promise<void> {
     table.uuid("userId").references("users.id").index();
     // Null for a person who became a reviewer by deciding.
     addInstantColumn(table, "invitedAt");
+    table.text("invitationMessage");
+    table.integer("step").notNullable().defaultTo(1);
+    table.boolean("isHeld").notNullable().defaultTo(false);
     // True while the reviewer is required and has not decided on every current version.
     table.boolean("isAwaited").notNullable().defaultTo(false);
+    // The latest upload or reopening that the reviewer knows of. Null until the invitation is mailed.
+    table.bigInteger("notifiedSequence");
+    table.uuid("lastMailId").references("outgoingMails.id").onDelete("set null").index();
+    table.enum("lastMailPurpose", ["invitation", "new_version", "reopened", "reminder"]);
+    table.integer("reminderCount").notNullable().defaultTo(0);
+    // The latest mail to the reviewer or decision by them, from which silence is measured.
+    addInstantColumn(table, "lastContactAt");
+    addInstantColumn(table, "openedAt");
+    addInstantColumn(table, "confirmedAt");
     addCreationTimeColumn(table);
     addInstantColumn(table, "removedAt");
-    table.unique(["projectId", "email"]);
+    table.text("removalReason");
+    // A removed reviewer keeps their row, so that inviting them again revives no old decision.
+    table.unique(["projectId", "email"], { predicate: knex.whereNull("removedAt") });
+    table.index(["projectId"]);
+    table.index(["reminderCount"], "reviewers_awaited", { predicate: knex.whereRaw("is_awaited") });
   });
 
   await knex.schema.createTable("shareLinks", (table) => {
@@ -28,7 +44,8 @@ export async function up(knex: Knex): Promise<void> {
     table.boolean("allowDownload").notNullable().defaultTo(false);
     addInstantColumn(table, "expiresAt");
     table.boolean("revoked").notNullable().defaultTo(false);
-    table.uuid("createdBy");
+    table.text("creatorName").notNullable();
+    table.boolean("isCreatedByUser").notNullable();
     addCreationTimeColumn(table);
   });
 
@@ -40,6 +57,7 @@ export async function up(knex: Knex): Promise<void> {
     table.text("email").notNullable();
     addInstantColumn(table, "confirmedAt");
     addCreationTimeColumn(table);
+    addInstantColumn(table, "removedAt");
   });
 
   await knex.schema.createTable("guestTokens", (table) => {
