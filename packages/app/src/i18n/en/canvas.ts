@@ -1,0 +1,17 @@
+export const canvas = {
+  zoom: {
+    title: "Zoom",
+    level: "Zoom, {{percent}}%",
+    percent: "{{percent}}%",
+    fit: "Fit to screen",
+    actualSize: "Zoom to 100%",
+    in: "Zoom in",
+    out: "Zoom out",
+  },
+  pan: { left: "Look left", right: "Look right", up: "Look up", down: "Look down" },
+  backdrop: { title: "Backdrop", light: "White", grey: "Grey", dark: "Black" },
+  loadFailed: {
+    title: "This page didn’t load",
+    message: "Check your connection, then try again.",
+  },
+} as const;
