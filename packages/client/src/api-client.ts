@@ -113,8 +113,9 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
     input: RequestParts & Partial<UploadParts>,
     options: UploadOptions = {},
   ): Promise<Output> {
-    const { method, path }: Route = routes[name];
-    const url = serverUrl + buildRouteUrl(path, input);
+    const route: Route = routes[name];
+    const { method } = route;
+    const url = serverUrl + buildRouteUrl(route, input);
     const baseHeaders: Record<string, string> = {};
     if (method !== "GET") baseHeaders[IDEMPOTENCY_HEADER] = options.idempotencyKey ?? createId();
     if (input.body !== undefined) baseHeaders["Content-Type"] = "application/json";

@@ -1,15 +1,12 @@
-import { API_BASE_PATH } from "@cropmark/contract/http/route";
+import { API_BASE_PATH, type Route } from "@cropmark/contract/http/route";
+import { buildRoutePath } from "@cropmark/contract/http/route-path";
 import type { RequestParts } from "./route-types.ts";
 
-/** Fills in a route's `path` pattern. The result is relative to the server's address. */
-export function buildRouteUrl(path: string, { params = {}, query = {} }: RequestParts): string {
-  const paramValues = new Map(Object.entries(params));
-  const pathname = path.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent(paramValues.get(name)),
-  );
+/** The result is relative to the server's address. */
+export function buildRouteUrl(route: Route, { params, query = {} }: RequestParts): string {
   const queryString = Object.entries(query)
     .filter(([, value]) => value !== undefined && value !== null)
     .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
     .join("&");
-  return `${API_BASE_PATH}${pathname}${queryString && `?${queryString}`}`;
+  return API_BASE_PATH + buildRoutePath(route, { ...params }) + (queryString && `?${queryString}`);
 }

@@ -1,3 +1,4 @@
+import type { ApiClient } from "@cropmark/client/api-client";
 import type { RealtimeListener, RealtimeMessage } from "@cropmark/client/realtime";
 import { hashKey, type QueryClient, type QueryKey } from "@tanstack/react-query";
 
@@ -9,7 +10,7 @@ const ALL_QUERIES: QueryKey = [];
 export interface CacheRule {
   types: readonly RealtimeMessage["type"][] | "all";
   /** Returns the keys to refetch. It may also patch `queryClient` directly. */
-  getStaleKeys: (message: RealtimeMessage, queryClient: QueryClient) => QueryKey[];
+  getStaleKeys: (message: RealtimeMessage, queryClient: QueryClient, api: ApiClient) => QueryKey[];
 }
 
 /** A fetch in flight may predate the change, so it is awaited and then repeated. */
@@ -21,7 +22,7 @@ async function refetchStaleQueries(queryClient: QueryClient, queryKey: QueryKey)
 
 /** Routes realtime messages into the cache. A lone message acts at once; a burst is coalesced. */
 export function createCacheUpdater(
-  queryClient: QueryClient,
+  { queryClient, api }: { queryClient: QueryClient; api: ApiClient },
   rules: readonly CacheRule[],
 ): RealtimeListener {
   const pendingKeys = new Map<string, QueryKey>();
@@ -44,7 +45,7 @@ export function createCacheUpdater(
       const matchingRules = rules.filter(
         ({ types }) => types === "all" || types.includes(message.type),
       );
-      markStale(matchingRules.flatMap((rule) => rule.getStaleKeys(message, queryClient)));
+      markStale(matchingRules.flatMap((rule) => rule.getStaleKeys(message, queryClient, api)));
     },
     onResync: () => markStale([ALL_QUERIES]),
   };

@@ -3,6 +3,7 @@ import type { Credentials } from "@cropmark/client/credentials";
 import type { ApiError } from "@cropmark/contract/http/errors";
 import { type QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
+import { OfflineProvider } from "@/features/offline/offline-provider";
 import { cacheRules } from "./cache-rule-table";
 import { createCacheUpdater } from "./cache-updater";
 import { createId } from "./create-id";
@@ -53,13 +54,15 @@ export function DataProvider(props: DataProviderProps): ReactElement {
   const isAnonymous = identity.kind === "anonymous";
   useEffect(() => {
     if (isAnonymous) return undefined;
-    return scope.realtime.connect(createCacheUpdater(scope.queryClient, cacheRules));
+    return scope.realtime.connect(createCacheUpdater(scope, cacheRules));
   }, [scope, isAnonymous]);
 
   return (
     <DataClientsContext value={scope}>
       <IdentityContext value={identity}>
-        <QueryClientProvider client={scope.queryClient}>{children}</QueryClientProvider>
+        <QueryClientProvider client={scope.queryClient}>
+          <OfflineProvider>{children}</OfflineProvider>
+        </QueryClientProvider>
       </IdentityContext>
     </DataClientsContext>
   );

@@ -3,6 +3,9 @@ export interface UserRow {
   email: string;
   displayName: string;
   passwordHash: string | null;
+  /** In E.164 form, and stored only after its code was confirmed. */
+  phoneNumber: string | null;
+  avatarId: string | null;
   createdAt: string;
   deletedAt: string | null;
 }
@@ -17,6 +20,14 @@ interface SessionTokenRow {
   tokenHash: string;
   sessionId: string;
   kind: "access" | "refresh";
+  generation: number;
+  expiresAt: string;
+}
+
+interface VerificationCodeRow {
+  purpose: string;
+  address: string;
+  codeHash: string;
   expiresAt: string;
 }
 
@@ -25,5 +36,6 @@ declare module "knex/types/tables" {
     users: UserRow;
     sessions: SessionRow;
     sessionTokens: SessionTokenRow;
+    verificationCodes: VerificationCodeRow;
   }
 }

@@ -7,6 +7,8 @@ export async function up(knex: Knex): Promise<void> {
     table.text("email").notNullable().unique();
     table.text("displayName").notNullable();
     table.text("passwordHash");
+    table.text("phoneNumber");
+    table.uuid("avatarId");
     addCreationTimeColumn(table);
     addInstantColumn(table, "deletedAt");
   });
@@ -21,10 +23,20 @@ export async function up(knex: Knex): Promise<void> {
     table.text("tokenHash").primary();
     table.uuid("sessionId").notNullable().references("sessions.id").onDelete("cascade").index();
     table.enum("kind", ["access", "refresh"]).notNullable();
+    // The number of rotations since sign-in.
+    table.integer("generation").notNullable();
     addInstantColumn(table, "expiresAt").notNullable();
+  });
+
+  await knex.schema.createTable("verificationCodes", (table) => {
+    table.text("purpose").notNullable();
+    table.text("address").notNullable();
+    table.text("codeHash").notNullable();
+    addInstantColumn(table, "expiresAt").notNullable();
+    table.primary(["purpose", "address"]);
   });
 }
 
 export async function down(knex: Knex): Promise<void> {
-  await knex.raw("drop table session_tokens, sessions, users");
+  await knex.raw("drop table verification_codes, session_tokens, sessions, users");
 }

@@ -1,5 +1,5 @@
 import type { Knex } from "knex";
-import { addCreationTimeColumn } from "../columns.ts";
+import { addCreationTimeColumn, addInstantColumn } from "../columns.ts";
 
 export async function up(knex: Knex): Promise<void> {
   await knex.schema.createTable("workspaces", (table) => {
@@ -19,6 +19,17 @@ export async function up(knex: Knex): Promise<void> {
     table.primary(["workspaceId", "userId"]);
   });
 
+  await knex.schema.createTable("memberInvitations", (table) => {
+    table.uuid("id").primary();
+    table.uuid("workspaceId").notNullable().references("workspaces.id");
+    table.text("email").notNullable().index();
+    table.enum("role", ["admin", "member"]).notNullable();
+    table.text("inviterName").notNullable();
+    table.uuid("mailId").references("outgoingMails.id").onDelete("set null").index();
+    addInstantColumn(table, "expiresAt").notNullable();
+    table.unique(["workspaceId", "email"]);
+  });
+
   await knex.schema.createTable("stages", (table) => {
     table.uuid("id").primary();
     table.uuid("workspaceId").notNullable().references("workspaces.id").index();
@@ -33,5 +44,5 @@ export async function up(knex: Knex): Promise<void> {
 }
 
 export async function down(knex: Knex): Promise<void> {
-  await knex.raw("drop table stages, memberships, workspaces");
+  await knex.raw("drop table stages, member_invitations, memberships, workspaces");
 }

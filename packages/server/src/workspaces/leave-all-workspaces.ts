@@ -1,0 +1,34 @@
+import { ApiError } from "@cropmark/contract/http/errors";
+import type { Write } from "../writes/write.ts";
+import { lockWorkspace } from "./lock-workspace.ts";
+import { removeMember } from "./members.ts";
+import type { WorkspaceRow } from "./tables.ts";
+
+/** Nobody is left who could revoke the workspace's links, keys and invitations, so they all end. */
+async function closeWorkspace(write: Write, workspace: WorkspaceRow): Promise<void> {
+  const { database } = write;
+  const { id: workspaceId, name } = workspace;
+  const memberCount = await database("memberships").where({ workspaceId }).delete();
+  if (memberCount > 1) {
+    const message = `Transfer ownership of “${name}” to another member first`;
+    throw new ApiError({ code: "conflict", message });
+  }
+
+  await database("memberInvitations").where({ workspaceId }).delete();
+  await database("integrations").where({ workspaceId }).update({ active: false });
+  await database("projects").where({ workspaceId }).update({ status: "archived" });
+  write.recordEvent(
+    { workspaceId, projectId: null },
+    { type: "workspace.closed", payload: { name } },
+  );
+}
+
+/** Throws a 409 if the user owns a workspace that has other members. */
+export async function leaveAllWorkspaces(write: Write, userId: string): Promise<void> {
+  const memberships = await write.database("memberships").where({ userId }).orderBy("workspaceId");
+  for (const { workspaceId } of memberships) {
+    const workspace = await lockWorkspace(write, workspaceId);
+    if (workspace.ownerId === userId) await closeWorkspace(write, workspace);
+    else await removeMember(write, { workspaceId, userId });
+  }
+}
