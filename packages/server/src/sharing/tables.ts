@@ -16,7 +16,7 @@ export interface ReviewerRow {
   lastMailId: string | null;
   lastMailPurpose: MailPurpose | null;
   reminderCount: number;
-  lastContactAt: string | null;
+  silentSince: string | null;
   openedAt: string | null;
   confirmedAt: string | null;
   createdAt: string;

@@ -20,8 +20,8 @@ export async function up(knex: Knex): Promise<void> {
     table.uuid("lastMailId").references("outgoingMails.id").onDelete("set null").index();
     table.enum("lastMailPurpose", ["invitation", "new_version", "reopened", "reminder"]);
     table.integer("reminderCount").notNullable().defaultTo(0);
-    // The latest mail to the reviewer or decision by them, from which silence is measured.
-    addInstantColumn(table, "lastContactAt");
+    // When the reviewer was last mailed, last decided or became awaited.
+    addInstantColumn(table, "silentSince");
     addInstantColumn(table, "openedAt");
     addInstantColumn(table, "confirmedAt");
     addCreationTimeColumn(table);
@@ -30,7 +30,7 @@ export async function up(knex: Knex): Promise<void> {
     // A removed reviewer keeps their row, so that inviting them again revives no old decision.
     table.unique(["projectId", "email"], { predicate: knex.whereNull("removedAt") });
     table.index(["projectId"]);
-    table.index(["reminderCount"], "reviewers_awaited", { predicate: knex.whereRaw("is_awaited") });
+    table.index(["userId"], "reviewers_awaited", { predicate: knex.whereRaw("is_awaited") });
   });
 
   await knex.schema.createTable("shareLinks", (table) => {
