@@ -1,0 +1,62 @@
+import type { ApiClient } from "@cropmark/client/api-client";
+import { getReviewPath } from "@cropmark/contract/app-paths";
+import { createNodeClient } from "./client.ts";
+import { extractLink, waitForMail } from "./mail.ts";
+import { generateEmail, type Team } from "./team.ts";
+
+export interface GuestAccess {
+  email: string;
+  /** The guest's bearer token. */
+  token: string;
+  api: ApiClient;
+  /** `/review/<link token>`. */
+  reviewPath: string;
+}
+
+interface GuestDetails {
+  name?: string;
+  email?: string;
+  permission?: "view" | "comment";
+}
+
+async function enterWithLink(
+  { server }: Team,
+  body: { token: string; email: string; name?: string },
+): Promise<GuestAccess> {
+  const { token } = await createNodeClient(server.url).call("enterAsGuest", { body });
+  const api = createNodeClient(server.url, token);
+  return { email: body.email, token, api, reviewPath: getReviewPath(body.token) };
+}
+
+/** Invites a reviewer by e-mail, and opens the personal link in that mail. */
+export async function inviteReviewer(
+  team: Team,
+  projectId: string,
+  { email = generateEmail("reviewer"), name }: Omit<GuestDetails, "permission"> = {},
+): Promise<GuestAccess> {
+  const fromIndex = team.server.sentMail.length;
+  await team.owner.api.call("inviteReviewers", {
+    params: { id: projectId },
+    body: { emails: [email] },
+  });
+  const mail = await waitForMail(team.server, { to: email, matching: /\/review\//, fromIndex });
+  const token = new URL(extractLink(mail, "/review/")).pathname.replace("/review/", "");
+  return enterWithLink(team, { token, email, name });
+}
+
+/** Creates a share link, and enters through it with a typed name and address. */
+export async function enterAsGuest(
+  team: Team,
+  projectId: string,
+  {
+    name = "Gail Guest",
+    email = generateEmail("guest"),
+    permission = "comment",
+  }: GuestDetails = {},
+): Promise<GuestAccess> {
+  const { token } = await team.owner.api.call("createShareLink", {
+    params: { id: projectId },
+    body: { permission },
+  });
+  return enterWithLink(team, { token, email, name });
+}
