@@ -37,7 +37,7 @@ export async function inviteReviewer(
   const fromIndex = team.server.sentMail.length;
   await team.owner.api.call("inviteReviewers", {
     params: { id: projectId },
-    body: { emails: [email] },
+    body: { emails: [name ? `${name} <${email}>` : email] },
   });
   const mail = await waitForMail(team.server, { to: email, matching: /\/review\//, fromIndex });
   const token = new URL(extractLink(mail, "/review/")).pathname.replace("/review/", "");

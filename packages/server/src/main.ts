@@ -2,13 +2,17 @@ import { createServer } from "./create-server.ts";
 import { createLogger } from "./logger.ts";
 import { createSmtpSender } from "./mail/smtp-sender.ts";
 import { parseSettings } from "./settings.ts";
+import { createGatewaySmsSender } from "./sms/gateway-sender.ts";
 import { describeStartupError } from "./startup-errors.ts";
 
 async function runServer(): Promise<void> {
   const settings = parseSettings(process.env);
   const logger = createLogger(settings);
   const mailSender = createSmtpSender(settings);
-  const server = createServer({ settings, logger, mailSender });
+  const smsSender = settings.smsGateway
+    ? createGatewaySmsSender(settings.smsGateway, mailSender)
+    : undefined;
+  const server = createServer({ settings, logger, mailSender, smsSender });
   await server.start();
   const { host, port, publicUrl, role } = settings;
   logger.info({ host, port, publicUrl, role }, "server started");
