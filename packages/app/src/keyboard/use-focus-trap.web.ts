@@ -31,7 +31,9 @@ function wrapTabKey(event: KeyboardEvent, container: HTMLElement): void {
 function restoreFocus(container: HTMLElement, returnTargets: Element[]): void {
   const focused = document.activeElement;
   if (focused !== document.body && !container.contains(focused)) return;
-  const target = returnTargets.find((element) => element.isConnected);
+  const target = returnTargets.find(
+    (element) => element.isConnected && !element.closest('[aria-hidden="true"]'),
+  );
   if (target instanceof HTMLElement) target.focus({ preventScroll: true });
 }
 

@@ -36,7 +36,11 @@ export function AccountMenu(): ReactNode {
       items={items}
       placement="top-start"
       renderTrigger={(props) => (
-        <Touchable {...props} aria-label={`${t("shell.account")}: ${user.displayName}`} style={styles.trigger}>
+        <Touchable
+          {...props}
+          aria-label={`${t("shell.account")}: ${user.displayName}`}
+          style={styles.trigger}
+        >
           <Avatar name={user.displayName} imageUrl={user.avatarUrl} />
           <View style={styles.text}>
             <Text variant="label" numberOfLines={1}>
@@ -53,6 +57,12 @@ export function AccountMenu(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  trigger: { flexDirection: "row", alignItems: "center", gap: theme.spacing[2], padding: theme.spacing[1.5], borderRadius: theme.radius.md },
+  trigger: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: theme.spacing[2],
+    padding: theme.spacing[1.5],
+    borderRadius: theme.radius.md,
+  },
   text: { flex: 1 },
 }));

@@ -38,7 +38,12 @@ export function useDestinations(): Destination[] {
   const definitions = [
     { name: "board", icon: SquareKanban, path: workspaceId && getBoardPath(workspaceId), count: 0 },
     { name: "notifications", icon: Bell, path: NOTIFICATIONS_PATH, count: unreadCount },
-    { name: "settings", icon: Settings, path: workspaceId && getSettingsPath(workspaceId), count: 0 },
+    {
+      name: "settings",
+      icon: Settings,
+      path: workspaceId && getSettingsPath(workspaceId),
+      count: 0,
+    },
   ] as const;
 
   return definitions.map(({ name, icon, path, count }) => {

@@ -16,7 +16,11 @@ export function ShellLayout(): ReactNode {
   const insets = useSafeAreaInsets();
   const hasSidebar = useLayoutSize() === "desktop";
   const hasTabBar = !hasSidebar && TOP_LEVEL_PATH.test(pathname);
-  const remainingInsets = { ...insets, left: hasSidebar ? 0 : insets.left, bottom: hasTabBar ? 0 : insets.bottom };
+  const remainingInsets = {
+    ...insets,
+    left: hasSidebar ? 0 : insets.left,
+    bottom: hasTabBar ? 0 : insets.bottom,
+  };
   return (
     <View style={[styles.fill, hasSidebar && styles.row]}>
       {hasSidebar && <Sidebar />}

@@ -64,7 +64,11 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.sidebar,
   }),
-  switcher: { justifyContent: "center", minHeight: theme.sizes.header, paddingHorizontal: theme.spacing[2] },
+  switcher: {
+    justifyContent: "center",
+    minHeight: theme.sizes.header,
+    paddingHorizontal: theme.spacing[2],
+  },
   items: { flex: 1, gap: theme.spacing[0.5], padding: theme.spacing[2] },
   item: {
     flexDirection: "row",

@@ -21,7 +21,13 @@ export function TabBar({ bottomInset }: { bottomInset: number }): ReactNode {
               <Badge count={badgeCount} />
             </View>
           </View>
-          <Text variant="caption" weight="medium" color={isActive ? "accent" : "muted"} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="caption"
+            weight="medium"
+            color={isActive ? "accent" : "muted"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
             {label}
           </Text>
         </Touchable>
@@ -39,6 +45,13 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.background,
   }),
-  tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: theme.spacing[0.5], maxWidth: 180, minHeight: 54 },
+  tab: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: theme.spacing[0.5],
+    maxWidth: 180,
+    minHeight: 54,
+  },
   badge: { position: "absolute", top: -5, left: 13, width: 44, alignItems: "flex-start" },
 }));

@@ -16,9 +16,16 @@ const useLastWorkspaceStore = create(
 
 /** Remembers the workspace of the current route, or of the route's project. */
 export function useTrackCurrentWorkspace(): void {
-  const { workspaceId, projectId = "" } = useGlobalSearchParams<{ workspaceId?: string; projectId?: string }>();
-  const project = useApiQuery("getProject", { params: { id: projectId } }, { enabled: false });
-  const routeWorkspaceId = workspaceId ?? project.data?.workspaceId;
+  const { workspaceId, projectId = "" } = useGlobalSearchParams<{
+    workspaceId?: string;
+    projectId?: string;
+  }>();
+  const { data: project } = useApiQuery(
+    "getProject",
+    { params: { id: projectId } },
+    { enabled: false },
+  );
+  const routeWorkspaceId = project && "workspaceId" in project ? project.workspaceId : workspaceId;
   useEffect(() => {
     if (routeWorkspaceId) useLastWorkspaceStore.setState({ workspaceId: routeWorkspaceId });
   }, [routeWorkspaceId]);

@@ -25,12 +25,20 @@ export function WorkspaceSwitcher(): ReactNode {
       checked: workspace.id === currentWorkspace?.id,
       onSelect: () => openDestination(getBoardPath(workspace.id)),
     })),
-    { label: t("shell.allWorkspaces"), startsGroup: true, onSelect: () => router.push("/workspaces") },
+    {
+      label: t("shell.allWorkspaces"),
+      startsGroup: true,
+      onSelect: () => router.push("/workspaces"),
+    },
   ];
 
   function renderTrigger(props: MenuTriggerProps): ReactNode {
     return (
-      <Touchable {...props} aria-label={`${t("shell.switchWorkspace")}: ${name}`} style={styles.trigger}>
+      <Touchable
+        {...props}
+        aria-label={`${t("shell.switchWorkspace")}: ${name}`}
+        style={styles.trigger}
+      >
         <Logo size={22} />
         <Text weight="semibold" numberOfLines={1} style={styles.name}>
           {name}
@@ -40,7 +48,14 @@ export function WorkspaceSwitcher(): ReactNode {
     );
   }
 
-  return <Menu label={t("shell.switchWorkspace")} items={items} placement="bottom-start" renderTrigger={renderTrigger} />;
+  return (
+    <Menu
+      label={t("shell.switchWorkspace")}
+      items={items}
+      placement="bottom-start"
+      renderTrigger={renderTrigger}
+    />
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

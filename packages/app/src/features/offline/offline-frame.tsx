@@ -41,7 +41,13 @@ export function OfflineFrame({ children }: PropsWithChildren): ReactNode {
           <Text variant="caption" weight="medium" style={styles.message}>
             {message}
           </Text>
-          {hasItems && <Button variant="link" label={t("offline.bar.show")} onPress={() => setIsSheetOpen(true)} />}
+          {hasItems && (
+            <Button
+              variant="link"
+              label={t("offline.bar.show")}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          )}
         </View>
       )}
       <SafeAreaInsetsContext value={message ? { ...insets, top: 0 } : insets}>

@@ -2,6 +2,7 @@ import { accounts } from "./accounts";
 import { activity } from "./activity";
 import { approvals } from "./approvals";
 import { board } from "./board";
+import { canvas } from "./canvas";
 import { commandPalette } from "./command-palette";
 import { common } from "./common";
 import { compare } from "./compare";
@@ -27,6 +28,7 @@ export const en = {
   activity,
   approvals,
   board,
+  canvas,
   commandPalette,
   common,
   compare,

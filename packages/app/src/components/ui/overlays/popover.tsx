@@ -59,7 +59,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     maxHeight: Math.min(480, runtime.screen.height - theme.spacing[8]),
     borderRadius: theme.radius.md,
     borderWidth: 1,
-    borderColor: theme.colors.border,
+    borderColor: theme.colors.borderStrong,
     backgroundColor: theme.colors.surfaceOverlay,
     boxShadow: theme.shadows.overlay,
   },
