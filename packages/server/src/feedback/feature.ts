@@ -1,3 +1,28 @@
 import type { Feature } from "../feature.ts";
+import { handleRead, handleWrite } from "../http/handlers.ts";
+import { subscribeToEvents } from "../writes/subscribers.ts";
+import { getAnnotation, listAnnotations } from "./annotation-queries.ts";
+import { createAnnotation, deleteAnnotation, updateAnnotation } from "./annotation-writes.ts";
+import { getComment, listComments, listDiscussionThreads } from "./comment-queries.ts";
+import { createComment, deleteComment, updateComment } from "./comment-writes.ts";
+import { listMentionCandidates } from "./mentions.ts";
+import { markHistoryUnread, markMessagesRead } from "./unread-messages.ts";
 
-export const feedbackFeature: Feature = {};
+export const feedbackFeature: Feature = {
+  routes: [
+    handleWrite("createAnnotation", createAnnotation),
+    handleRead("listAnnotations", listAnnotations),
+    handleRead("getAnnotation", getAnnotation),
+    handleWrite("updateAnnotation", updateAnnotation),
+    handleWrite("deleteAnnotation", deleteAnnotation),
+    handleWrite("createComment", createComment, { lockProject: false }),
+    handleRead("listComments", listComments),
+    handleRead("listDiscussionThreads", listDiscussionThreads),
+    handleRead("getComment", getComment),
+    handleWrite("updateComment", updateComment),
+    handleWrite("deleteComment", deleteComment),
+    handleRead("listMentionCandidates", listMentionCandidates),
+    handleWrite("markMessagesRead", markMessagesRead, { lockProject: false }),
+  ],
+  subscribers: [subscribeToEvents(["member.joined"], markHistoryUnread)],
+};

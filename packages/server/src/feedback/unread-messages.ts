@@ -1,0 +1,71 @@
+import type { Knex } from "knex";
+import type { ApiRequest } from "../http/api-request.ts";
+import type { RecordedEvent, Write } from "../writes/write.ts";
+import { getPersonIds } from "./person-ids.ts";
+import type { Thread, ThreadRequest } from "./threads.ts";
+
+// View-only guests are left out: a link posted in public could bring any number of them.
+const INSERT_UNREAD_SQL = `
+  insert into unread_messages (project_id, reader_id, thread_id, message_id)
+  select :projectId, reader_id, :threadId, :messageId
+  from (
+    select user_id as reader_id from memberships where workspace_id = :workspaceId
+    union all
+    select id from reviewers where :isShared and project_id = :projectId and removed_at is null
+    union all
+    select guests.id from guests join share_links on share_links.id = share_link_id
+    where :isShared and share_links.project_id = :projectId and permission = 'comment'
+  ) as readers
+  where reader_id <> all(:authorIds)`;
+
+/** Builds the statement that makes a new message unread for everyone else who can see it. */
+export function buildUnreadInsert(
+  database: Knex,
+  { caller, grant, thread, messageId }: ThreadRequest & { thread: Thread; messageId: string },
+): Knex.Raw {
+  return database.raw(INSERT_UNREAD_SQL, {
+    ...grant,
+    messageId,
+    threadId: thread.id,
+    isShared: thread.kind === "shared",
+    authorIds: getPersonIds(caller),
+  });
+}
+
+export async function markMessagesRead(
+  write: Write,
+  { caller, grant: { projectId }, body }: ApiRequest<"markMessagesRead">,
+): Promise<void> {
+  await write
+    .database("unreadMessages")
+    .where({ projectId })
+    .whereIn("readerId", getPersonIds(caller))
+    .whereIn("messageId", body.messageIds)
+    .delete();
+  write.runAfterCommit(() =>
+    write.broadcaster.sendToUser(caller.id, { type: "feedback.read", projectId }),
+  );
+}
+
+const INSERT_UNREAD_HISTORY_SQL = `
+  insert into unread_messages (project_id, reader_id, thread_id, message_id)
+  select project_id, :userId, thread_id, messages.id
+  from (
+    select id, id as thread_id, project_id, author_id from annotations where deleted_at is null
+    union all
+    select id, thread_id, project_id, author_id from comments where deleted_at is null
+  ) as messages
+  join projects on projects.id = project_id
+  where workspace_id = :workspaceId and author_id is distinct from :userId
+  on conflict do nothing`;
+
+/** A new member has seen none of the workspace's earlier messages. */
+export async function markHistoryUnread(
+  write: Write,
+  { workspaceId, payload: { userId } }: RecordedEvent<"member.joined">,
+): Promise<void> {
+  await write.database.raw(INSERT_UNREAD_HISTORY_SQL, { workspaceId, userId });
+  write.runAfterCommit(() =>
+    write.broadcaster.sendToUser(userId, { type: "feedback.read", projectId: null }),
+  );
+}
