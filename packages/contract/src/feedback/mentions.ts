@@ -1,3 +1,4 @@
+import { foldText } from "../projects/fold-text.ts";
 import type { MentionCandidate } from "./schemas.ts";
 
 /** Reviewers see a `shared` thread only, but can be mailed one `discussion` message. */
@@ -20,15 +21,8 @@ const MENTION_SIGN_PATTERN = /(?<![\w/])[@＠]/g;
 const WORD_CONTINUATION_PATTERN = /^-?[\p{L}\p{N}\p{M}_]/u;
 /** Thai, kana, Han and Hangul put no space between a name and the next word. */
 const UNSPACED_SCRIPT_PATTERN = /^[\u0E00-\u0E7F\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7AF]/;
-const MAX_QUERY_LENGTH = 80;
-
-function normalizeName(text: string): string {
-  return text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036F]/g, "")
-    .replaceAll("’", "'")
-    .toUpperCase();
-}
+/** In UTF-16 code units, of which a name's 80 characters can take two each. */
+const MAX_NAME_LENGTH = 160;
 
 /** The longest run of whole words of a name wins. Failing that, a prefix of the first name fits. */
 function matchMention<Person extends Named>(
@@ -38,8 +32,9 @@ function matchMention<Person extends Named>(
 ): MentionMatch<Person> | undefined {
   let bestMatch: MentionMatch<Person> | undefined;
   let prefixed = entries;
-  for (let end = start + 2; end <= body.length && prefixed.length > 0; end++) {
-    const typed = normalizeName(body.slice(start + 1, end));
+  const maxEnd = Math.min(body.length, start + 1 + MAX_NAME_LENGTH);
+  for (let end = start + 2; end <= maxEnd && prefixed.length > 0; end++) {
+    const typed = foldText(body.slice(start + 1, end));
     const following = body.slice(end, end + 3);
     prefixed = prefixed.filter(({ name }) => name.startsWith(typed));
     const isWordEnd = !WORD_CONTINUATION_PATTERN.test(following);
@@ -58,7 +53,7 @@ export function findMentions<Person extends Named>(
   body: string,
   people: readonly Person[],
 ): MentionMatch<Person>[] {
-  const entries = people.map((person) => ({ person, name: normalizeName(person.name) }));
+  const entries = people.map((person) => ({ person, name: foldText(person.name) }));
   const matches: MentionMatch<Person>[] = [];
   for (const sign of body.matchAll(MENTION_SIGN_PATTERN)) {
     if (sign.index < (matches.at(-1)?.end ?? 0)) continue;
@@ -114,10 +109,10 @@ export function suggestMentions(
   candidates: readonly MentionCandidate[],
 ): MentionMatch | undefined {
   const start = [...body.slice(0, caretIndex).matchAll(MENTION_SIGN_PATTERN)].at(-1)?.index;
-  if (start === undefined || caretIndex - start > MAX_QUERY_LENGTH) return undefined;
-  const query = ` ${normalizeName(body.slice(start + 1, caretIndex))}`;
+  if (start === undefined || caretIndex - start > MAX_NAME_LENGTH) return undefined;
+  const query = ` ${foldText(body.slice(start + 1, caretIndex))}`;
   const ranked = candidates
-    .map((person) => ({ person, index: ` ${normalizeName(person.name)}`.indexOf(query) }))
+    .map((person) => ({ person, index: ` ${foldText(person.name)}`.indexOf(query) }))
     .filter(({ index }) => index >= 0);
   const people = [
     ...ranked.filter(({ index }) => index === 0),
