@@ -26,7 +26,10 @@ async function findNextNumber(
   database: Knex,
   series: { versionId: string; teamOnly: boolean },
 ): Promise<number> {
-  const last = await database("annotations").where(series).orderBy("number", "desc").first("number");
+  const last = await database("annotations")
+    .where(series)
+    .orderBy("number", "desc")
+    .first("number");
   return (last?.number ?? 0) + 1;
 }
 

@@ -1,6 +1,6 @@
 import type { MessageInput } from "@cropmark/contract/feedback/schemas";
-import type { Write } from "../writes/write.ts";
 import { requireRow } from "../database/rows.ts";
+import type { Write } from "../writes/write.ts";
 import { resolveMessageMentions } from "./mentions.ts";
 import type { MessageState } from "./message-query.ts";
 import type { MessageRow, MessageTables } from "./tables.ts";

@@ -70,7 +70,11 @@ export async function loadAnnotationThread(
 
 export async function loadCommentThread(
   database: Knex,
-  { annotationId, projectId, threadId }: Pick<CommentRow, "annotationId" | "projectId" | "threadId">,
+  {
+    annotationId,
+    projectId,
+    threadId,
+  }: Pick<CommentRow, "annotationId" | "projectId" | "threadId">,
 ): Promise<Thread> {
   if (annotationId === null) return { id: threadId, kind: "discussion" };
   return loadAnnotationThread(database, { id: annotationId, projectId });
