@@ -1,7 +1,7 @@
 import type { CoveredVersion } from "@cropmark/contract/approvals/events";
 import type { Review } from "@cropmark/contract/approvals/status";
 import type { Knex } from "knex";
-import { requireRow } from "../database/rows.ts";
+import { loadProject } from "../projects/project-rows.ts";
 import type { ProjectRow } from "../projects/tables.ts";
 import type { ReviewerRow } from "../sharing/tables.ts";
 import type { EventScope } from "../writes/write.ts";
@@ -16,14 +16,11 @@ export interface ProjectReview extends Review {
 }
 
 /** The current version of each file under review, in the order in which files are listed. */
-export function selectCurrentVersions(
-  database: Knex,
-  projectId: string,
-): Knex.QueryBuilder<object, CoveredVersion[]> {
-  return database
-    .from("assets")
+export function loadCurrentVersions(database: Knex, projectId: string): Promise<CoveredVersion[]> {
+  return database("assets")
     .join("versions", "versions.id", "assets.currentVersionId")
-    .where({ "assets.projectId": projectId, "assets.withdrawnAt": null })
+    .where("assets.projectId", projectId)
+    .whereNull("assets.withdrawnAt")
     .orderBy(["assets.createdAt", "assets.id"])
     .select<CoveredVersion[]>(
       "assets.id as assetId",
@@ -37,16 +34,12 @@ export function selectCurrentVersions(
 
 /** Loads the input of `evaluateReview`. */
 export async function loadReview(database: Knex, projectId: string): Promise<ProjectReview> {
-  const latestUpload = database("versions").where({ projectId }).max("sequence");
-  const { latestUploadSequence, ...project } = requireRow(
-    await database("projects")
-      .where({ id: projectId })
-      .select<(ProjectRow & { latestUploadSequence: number | null })[]>(
-        "*",
-        latestUpload.as("latestUploadSequence"),
-      ),
-  );
-  const files = await selectCurrentVersions(database, projectId);
+  const project = await loadProject(database, projectId);
+  const latestUpload = await database("versions")
+    .where({ projectId })
+    .orderBy("sequence", "desc")
+    .first("sequence");
+  const files = await loadCurrentVersions(database, projectId);
   const reviewers = await database("reviewers")
     .where({ projectId, removedAt: null })
     .orderBy(["step", "createdAt", "id"]);
@@ -60,7 +53,7 @@ export async function loadReview(database: Knex, projectId: string): Promise<Pro
     files,
     reviewers,
     decisions,
-    latestUploadSequence: latestUploadSequence ?? 0,
+    latestUploadSequence: latestUpload?.sequence ?? 0,
     reopenedSequence: project.reopenedSequence,
   };
 }
