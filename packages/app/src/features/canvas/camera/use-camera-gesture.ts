@@ -1,0 +1,83 @@
+import { Gesture, type PanGesture } from "react-native-gesture-handler";
+import { cancelAnimation, type SharedValue, useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { animateCamera } from "./animate-camera";
+import { type Camera, type CameraLayout, constrainCamera, isZoomedIn } from "./camera";
+import {
+  followTouches,
+  getSwipeStep,
+  MOMENTUM_DURATION_MS,
+  projectMomentum,
+  type TouchBaseline,
+} from "./touch-tracking";
+
+/** A finger that rests this long before it lifts has no momentum. */
+const MAX_RELEASE_DELAY_MS = 80;
+
+interface CameraGestureOptions {
+  live: SharedValue<Camera>;
+  layout: CameraLayout;
+  /** 2 while one finger draws. */
+  minTouchCount: number;
+  onSwipe: ((step: number) => void) | undefined;
+}
+
+interface TouchState {
+  baseline: SharedValue<TouchBaseline | null>;
+  hasPinched: SharedValue<boolean>;
+  lastMoveTime: SharedValue<number>;
+}
+
+export function useCameraGesture(options: CameraGestureOptions): PanGesture {
+  const baseline = useSharedValue<TouchBaseline | null>(null);
+  const hasPinched = useSharedValue(false);
+  const lastMoveTime = useSharedValue(0);
+  return createCameraGesture(options, { baseline, hasPinched, lastMoveTime });
+}
+
+/**
+ * Pans and pinches from raw touches. Gesture.Pinch is not used because it drops the movement
+ * before activation and, on the web, reports its focal point in window coordinates.
+ */
+function createCameraGesture(
+  { live, layout, minTouchCount, onSwipe }: CameraGestureOptions,
+  { baseline, hasPinched, lastMoveTime }: TouchState,
+): PanGesture {
+  return Gesture.Pan()
+    .minPointers(minTouchCount)
+    .onTouchesDown(({ allTouches }, manager) => {
+      "worklet";
+      cancelAnimation(live);
+      baseline.set({ camera: live.get(), touches: allTouches });
+      hasPinched.set(allTouches.length > 1);
+      // A symmetric pinch has no translation to activate the pan, and would end as a tap.
+      if (allTouches.length > 1) manager.activate();
+    })
+    .onTouchesMove(({ allTouches }) => {
+      "worklet";
+      const start = baseline.get();
+      if (start?.touches.length !== allTouches.length) {
+        baseline.set({ camera: live.get(), touches: allTouches });
+      } else if (allTouches.length >= minTouchCount) {
+        live.set(followTouches(allTouches, { baseline: start, layout }));
+        lastMoveTime.set(Date.now());
+      }
+    })
+    .onFinalize((event, isCompleted) => {
+      "worklet";
+      const camera = live.get();
+      const isPan = isCompleted && !hasPinched.get();
+      const isMoving = Date.now() - lastMoveTime.get() < MAX_RELEASE_DELAY_MS;
+      if (isPan && isMoving && isZoomedIn(camera, layout)) {
+        const velocity = { x: event.velocityX, y: event.velocityY };
+        const destination = projectMomentum(camera, { velocity, layout });
+        live.set(animateCamera(destination, MOMENTUM_DURATION_MS));
+        return;
+      }
+      live.set(animateCamera(constrainCamera(camera, layout)));
+      const step = getSwipeStep({ x: event.translationX, y: event.translationY });
+      if (onSwipe && isPan && step !== 0 && !isZoomedIn(camera, layout)) {
+        scheduleOnRN(onSwipe, step);
+      }
+    });
+}

@@ -1,0 +1,76 @@
+import { expandBox } from "@cropmark/contract/geometry/boxes";
+import type { Box, Size } from "@cropmark/contract/geometry/schemas";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import Svg, { G, Path } from "react-native-svg";
+import { toViewportBox } from "../camera/camera";
+import { CameraLayer } from "../camera/camera-layer";
+import type { CameraController } from "../camera/use-camera";
+import { OVERSCAN } from "../camera/use-rendered-camera";
+import { type CanvasMark, STROKE_WIDTH } from "./canvas-mark";
+import { LabelLayer } from "./label-layer";
+import { groupOutlines } from "./outline-groups";
+
+const STROKES = {
+  dimmed: { width: STROKE_WIDTH, opacity: 0.4 },
+  normal: { width: STROKE_WIDTH, opacity: 1 },
+  selected: { width: STROKE_WIDTH + 1.5, opacity: 1 },
+};
+
+/** A white edge on each side keeps a stroke visible on artwork of its own colour. */
+const HALO_WIDTH = 1;
+
+interface MarkLayerProps {
+  camera: CameraController;
+  /** The page's box in content units. */
+  bounds: Box;
+  marks: readonly CanvasMark[];
+}
+
+export function MarkLayer({ camera, bounds, marks }: MarkLayerProps): ReactNode {
+  const { live, rendered, viewport } = camera;
+  if (!rendered || marks.length === 0) return null;
+  return (
+    <>
+      <CameraLayer live={live} rendered={rendered}>
+        <Outlines marks={marks} frame={toViewportBox(rendered, bounds)} viewport={viewport} />
+      </CameraLayer>
+      <LabelLayer live={live} renderedScale={rendered.scale} bounds={bounds} marks={marks} />
+    </>
+  );
+}
+
+interface OutlinesProps {
+  marks: readonly CanvasMark[];
+  frame: Box;
+  viewport: Size;
+}
+
+/** The SVG covers the viewport and not the page, because iOS and Android back it with a bitmap. */
+function Outlines({ marks, frame, viewport }: OutlinesProps): ReactNode {
+  const region = expandBox({ x: 0, y: 0, ...viewport }, OVERSCAN);
+  const groups = groupOutlines(marks, { frame, region });
+  if (groups.length === 0) return null;
+  const { x, y, width, height } = region;
+  return (
+    <View aria-hidden testID="mark-outlines" style={{ position: "absolute", left: x, top: y }}>
+      <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`} fill="none">
+        {groups.map(({ key, path, color, emphasis }) => (
+          <G
+            key={key}
+            strokeOpacity={STROKES[emphasis].opacity}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          >
+            <Path
+              d={path}
+              stroke="#ffffff"
+              strokeWidth={STROKES[emphasis].width + 2 * HALO_WIDTH}
+            />
+            <Path d={path} stroke={color} strokeWidth={STROKES[emphasis].width} />
+          </G>
+        ))}
+      </Svg>
+    </View>
+  );
+}

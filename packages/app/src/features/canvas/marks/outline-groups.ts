@@ -1,0 +1,34 @@
+import { doBoxesOverlap, expandBox } from "@cropmark/contract/geometry/boxes";
+import { toFrameBox } from "@cropmark/contract/geometry/frames";
+import { getMarkBounds } from "@cropmark/contract/geometry/marks";
+import { getOutlinePath } from "@cropmark/contract/geometry/outlines";
+import type { Box } from "@cropmark/contract/geometry/schemas";
+import { ARROW_HEAD_LENGTH, type CanvasMark } from "./canvas-mark";
+
+const PAINT_ORDER = { dimmed: 0, normal: 1, selected: 2 };
+
+interface OutlineGroup extends Pick<CanvasMark, "color" | "emphasis"> {
+  key: string;
+  path: string;
+}
+
+/** Merges the outlines that reach into `region` into one path per style, in painting order. */
+export function groupOutlines(
+  marks: readonly CanvasMark[],
+  { frame, region }: { frame: Box; region: Box },
+): OutlineGroup[] {
+  const cullingBox = expandBox(region, ARROW_HEAD_LENGTH);
+  const groups = new Map<string, OutlineGroup>();
+  for (const mark of marks) {
+    if (mark.shape === "pin") continue;
+    if (!doBoxesOverlap(toFrameBox(getMarkBounds(mark), frame), cullingBox)) continue;
+    const { color, emphasis } = mark;
+    const key = emphasis + color;
+    const group = groups.get(key) ?? { key, color, emphasis, path: "" };
+    group.path += getOutlinePath(mark, { frame, arrowHeadLength: ARROW_HEAD_LENGTH });
+    groups.set(key, group);
+  }
+  const sortedGroups = [...groups.values()];
+  sortedGroups.sort((first, second) => PAINT_ORDER[first.emphasis] - PAINT_ORDER[second.emphasis]);
+  return sortedGroups;
+}
