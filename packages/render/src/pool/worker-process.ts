@@ -1,0 +1,124 @@
+import { fork, type ChildProcess } from "node:child_process";
+import { getPriority, setPriority } from "node:os";
+import path from "node:path";
+import pidusage from "pidusage";
+import { RenderError } from "../render-error.ts";
+import type { TaskName, TaskOutput, TaskReply, TaskRequest } from "./tasks.ts";
+
+export interface WorkerOptions {
+  ghostscriptPath: string;
+  timeoutMs: number;
+  memoryLimitBytes: number;
+  niceness?: number;
+}
+
+export interface WorkerProcess {
+  /** The caller runs one task at a time. */
+  runTask<Name extends TaskName>(request: TaskRequest<Name>): Promise<TaskOutput<Name>>;
+  isRunning(): boolean;
+  /** The memory in use at the end of the last task. */
+  getResidentBytes(): number;
+  stop(): Promise<void>;
+}
+
+const MEMORY_CHECK_INTERVAL_MS = 250;
+const HAS_PROCESS_GROUPS = process.platform !== "win32";
+
+function forkWorker({ ghostscriptPath, niceness }: WorkerOptions): ChildProcess {
+  const extension = path.extname(import.meta.filename);
+  const child = fork(path.join(import.meta.dirname, `render-worker${extension}`), {
+    execArgv: extension === ".ts" ? ["--import", "tsx"] : [],
+    // The process parses untrusted files, so it inherits none of the server's secrets.
+    env: { PATH: process.env.PATH, GHOSTSCRIPT_PATH: ghostscriptPath },
+    serialization: "advanced",
+    stdio: ["ignore", "ignore", "inherit", "ipc"],
+    // Its own process group lets one signal end Ghostscript too.
+    detached: HAS_PROCESS_GROUPS,
+  });
+  if (child.pid !== undefined && niceness !== undefined) {
+    setPriority(child.pid, Math.max(niceness, getPriority()));
+  }
+  return child;
+}
+
+export function startWorkerProcess(options: WorkerOptions): WorkerProcess {
+  const { timeoutMs, memoryLimitBytes } = options;
+  const child = forkWorker(options);
+  let residentBytes = 0;
+  let isReady = false;
+  let exitError: Error | undefined;
+  let rejectReceiver: ((error: Error) => void) | undefined;
+
+  function describeExit(cause: string): Error {
+    const message = `The render process ended with ${cause}`;
+    // A failed start or a shutdown signal says nothing about the file.
+    return isReady && cause !== "SIGTERM"
+      ? new RenderError("crashed", message)
+      : new Error(message);
+  }
+
+  const exited = new Promise<void>((resolve) => {
+    function handleExit(cause: string): void {
+      exitError ??= describeExit(cause);
+      rejectReceiver?.(exitError);
+      resolve();
+    }
+    child.on("exit", (code, signal) => handleExit(signal ?? `exit code ${code}`));
+    child.on("error", (error) => handleExit(error.message));
+  });
+
+  function receiveMessage<Message>(): Promise<Message> {
+    return new Promise((resolve, reject) => {
+      rejectReceiver = reject;
+      child.once("message", (message: Message) => resolve(message));
+    });
+  }
+
+  function kill(reason: Error): void {
+    if (exitError !== undefined || child.pid === undefined) return;
+    exitError = reason;
+    process.kill(HAS_PROCESS_GROUPS ? -child.pid : child.pid, "SIGKILL");
+  }
+
+  function checkMemory(): void {
+    if (child.pid === undefined) return;
+    pidusage(child.pid, (error, usage) => {
+      if (error || usage.memory <= memoryLimitBytes) return;
+      kill(new RenderError("out_of_memory", `${usage.memory} bytes exceed ${memoryLimitBytes}`));
+    });
+  }
+
+  const ready = receiveMessage();
+
+  async function runTask<Name extends TaskName>(
+    request: TaskRequest<Name>,
+  ): Promise<TaskOutput<Name>> {
+    await ready;
+    isReady = true;
+    const timeoutMessage = `${request.name} exceeded ${timeoutMs} ms`;
+    const timeout = setTimeout(() => kill(new RenderError("timeout", timeoutMessage)), timeoutMs);
+    const memoryCheck = setInterval(checkMemory, MEMORY_CHECK_INTERVAL_MS);
+    try {
+      child.send(request);
+      const reply = await receiveMessage<TaskReply<Name>>();
+      residentBytes = reply.residentBytes;
+      const { result } = reply;
+      if (result.status === "done") return result.output;
+      if (result.status === "file_error") throw new RenderError(result.code, result.message);
+      throw new Error(result.message);
+    } finally {
+      clearTimeout(timeout);
+      clearInterval(memoryCheck);
+    }
+  }
+
+  return {
+    runTask,
+    isRunning: () => exitError === undefined,
+    getResidentBytes: () => residentBytes,
+    stop: () => {
+      kill(new Error("The render process was stopped"));
+      return exited;
+    },
+  };
+}

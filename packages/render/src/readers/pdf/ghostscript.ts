@@ -1,0 +1,70 @@
+import { execFile, spawn } from "node:child_process";
+import { once } from "node:events";
+import path from "node:path";
+import { PROCESS_MEMORY_LIMIT_BYTES, TASK_TIMEOUT_MS } from "../../limits.ts";
+import { RenderError } from "../../render-error.ts";
+import { getFontPath } from "../fonts.ts";
+import type { PageAddress, Region, Size } from "../reader.ts";
+
+export interface GhostscriptPage extends PageAddress {
+  ghostscriptPath: string;
+  /** The CropBox after rotation, in user space units. */
+  size: Size;
+}
+
+const POINTS_PER_INCH = 72;
+
+/** Earlier releases lack overprint simulation in their PDF interpreter. */
+const MIN_MAJOR_VERSION = 10;
+
+const VERSION_TIMEOUT_MS = 30_000;
+
+export function isGhostscriptAvailable(ghostscriptPath: string): Promise<boolean> {
+  return new Promise((resolve) => {
+    execFile(ghostscriptPath, ["--version"], { timeout: VERSION_TIMEOUT_MS }, (error, version) =>
+      resolve(!error && Number.parseInt(version) >= MIN_MAJOR_VERSION),
+    );
+  });
+}
+
+function buildArguments(page: GhostscriptPage, region: Region): string[] {
+  const scaleX = region.pageWidth / page.size.width;
+  const scaleY = region.pageHeight / page.size.height;
+  const offsetX = -region.left / scaleX;
+  const offsetY = -(region.pageHeight - region.top - region.height) / scaleY;
+  const cjkFontPath = getFontPath("Noto Sans SC");
+  return [
+    ["-q", "-dSAFER", "-dBATCH", "-dNOPAUSE", `-K${PROCESS_MEMORY_LIMIT_BYTES / 1024 - 1}`],
+    ["-sDEVICE=pamcmyk32", "-sOutputFile=-", "-sstdout=%stderr"],
+    ["-dOverprint=/simulate", "-dUsePDFX3Profile"],
+    ["-dUseCropBox", "-dNoUserUnit", "-dPrinted=false"],
+    [`-dFirstPage=${page.pageNumber}`, `-dLastPage=${page.pageNumber}`],
+    [`-r${scaleX * POINTS_PER_INCH}x${scaleY * POINTS_PER_INCH}`],
+    [`-g${region.width}x${region.height}`, "-dFIXEDMEDIA"],
+    [`-sCIDFSubstPath=${path.dirname(cjkFontPath)}${path.sep}`],
+    [`-sCIDFSubstFont=${path.basename(cjkFontPath)}`, `--permit-file-read=${cjkFontPath}`],
+    [`-sInputFile=${page.filePath}`, `--permit-file-read=${page.filePath}`],
+    ["-c", `<< /Install { ${offsetX} ${offsetY} translate } >> setpagedevice`],
+    // Unlike a file argument, runpdf never executes the input as PostScript.
+    ["InputFile (r) file runpdf"],
+  ].flat();
+}
+
+/** Streams `region` with overprint simulated, as a PAM image of 8-bit CMYK. */
+export async function* streamSeparations(
+  page: GhostscriptPage,
+  region: Region,
+): AsyncGenerator<Buffer> {
+  const child = spawn(page.ghostscriptPath, buildArguments(page, region), {
+    stdio: ["ignore", "pipe", "ignore"],
+    timeout: TASK_TIMEOUT_MS,
+    killSignal: "SIGKILL",
+  });
+  await once(child, "spawn");
+  const closed = once(child, "close");
+  yield* child.stdout;
+  const [exitCode, signal] = await closed;
+  if (exitCode !== 0) {
+    throw new RenderError("crashed", `Ghostscript ended with ${signal ?? `exit code ${exitCode}`}`);
+  }
+}

@@ -1,0 +1,64 @@
+import { RenderError } from "../../render-error.ts";
+import { registerSubstituteFonts } from "./pdfium-fonts.ts";
+import { allocateStruct, freeMemory, pdfium, runtime } from "./pdfium.ts";
+
+export interface PdfiumDocument {
+  handle: number;
+  formHandle: number;
+  pageCount: number;
+  close(): void;
+}
+
+/** FPDF_ERR_PASSWORD and FPDF_ERR_SECURITY */
+const ENCRYPTION_ERRORS = new Set([4, 5]);
+
+const TRAILER_SEARCH_BYTES = 4096;
+
+registerSubstituteFonts();
+
+/** PDFium reconstructs what it can of a cut-off file and leaves the rest of each page blank. */
+function isTruncated(handle: number, bytes: Buffer): boolean {
+  const hasEndMarker = bytes.subarray(-TRAILER_SEARCH_BYTES).includes("%%EOF");
+  return !hasEndMarker && !pdfium.FPDF_DocumentHasValidCrossReferenceTable(handle);
+}
+
+/** PDFium copies only the blocks of `bytes` that it needs. */
+export function openPdfiumDocument(bytes: Buffer): PdfiumDocument {
+  const readBlock = runtime.addFunction((...parameters: number[]) => {
+    const [, position = 0, bufferPointer = 0, byteCount = 0] = parameters;
+    runtime.HEAPU8.set(bytes.subarray(position, position + byteCount), bufferPointer);
+    return 1;
+  }, "iiiii");
+  const fileAccess = allocateStruct([bytes.length, readBlock, 0]);
+  const handle = pdfium.FPDF_LoadCustomDocument(fileAccess, "");
+
+  function closeFile(): void {
+    pdfium.FPDF_CloseDocument(handle);
+    freeMemory(fileAccess);
+    runtime.removeFunction(readBlock);
+  }
+
+  if (!handle) {
+    const errorCode = pdfium.FPDF_GetLastError();
+    closeFile();
+    const code = ENCRYPTION_ERRORS.has(errorCode) ? "password_required" : "damaged";
+    throw new RenderError(code, `FPDF_LoadCustomDocument failed with error ${errorCode}`);
+  }
+  if (isTruncated(handle, bytes)) {
+    closeFile();
+    throw new RenderError("damaged", "The PDF has no valid trailer");
+  }
+
+  const formInfo = pdfium.PDFiumExt_OpenFormFillInfo();
+  const formHandle = pdfium.PDFiumExt_InitFormFillEnvironment(handle, formInfo);
+  return {
+    handle,
+    formHandle,
+    pageCount: pdfium.FPDF_GetPageCount(handle),
+    close: () => {
+      pdfium.PDFiumExt_ExitFormFillEnvironment(formHandle);
+      pdfium.PDFiumExt_CloseFormFillInfo(formInfo);
+      closeFile();
+    },
+  };
+}

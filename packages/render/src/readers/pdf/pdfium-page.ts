@@ -1,0 +1,53 @@
+import { RenderError } from "../../render-error.ts";
+import type { Pixels, Region, Size, Word } from "../reader.ts";
+import type { PdfiumDocument } from "./pdfium-document.ts";
+import { readPageWords } from "./pdfium-words.ts";
+import { allocateMemory, freeMemory, pdfium, runtime } from "./pdfium.ts";
+
+export interface PdfiumPage {
+  /** The CropBox after rotation, in user space units. */
+  size: Size;
+  renderRegion(region: Region): Promise<Pixels>;
+  readWords(): Word[];
+  close(): void;
+}
+
+const BITMAP_FORMAT_BGR = 2;
+const CHANNEL_COUNT = 3;
+
+/** FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER, which turns BGR into RGB. */
+const RENDER_FLAGS = 0x01 | 0x10;
+
+export function openPdfiumPage(document: PdfiumDocument, pageNumber: number): PdfiumPage {
+  const handle = pdfium.FPDF_LoadPage(document.handle, pageNumber - 1);
+  if (!handle) throw new RenderError("damaged", `FPDF_LoadPage failed for page ${pageNumber}`);
+  pdfium.FORM_OnAfterLoadPage(handle, document.formHandle);
+
+  async function renderRegion(region: Region): Promise<Pixels> {
+    const { width, height } = region;
+    const stride = width * CHANNEL_COUNT;
+    const start = allocateMemory(stride * height);
+    const end = start + stride * height;
+    runtime.HEAPU8.fill(0xff, start, end);
+
+    const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, BITMAP_FORMAT_BGR, start, stride);
+    const placement = [-region.left, -region.top, region.pageWidth, region.pageHeight] as const;
+    pdfium.FPDF_RenderPageBitmap(bitmap, handle, ...placement, 0, RENDER_FLAGS);
+    pdfium.FPDF_FFLDraw(document.formHandle, bitmap, handle, ...placement, 0, RENDER_FLAGS);
+    pdfium.FPDFBitmap_Destroy(bitmap);
+
+    const data = runtime.HEAPU8.slice(start, end);
+    freeMemory(start);
+    return { data, width, height, channels: CHANNEL_COUNT };
+  }
+
+  return {
+    size: { width: pdfium.FPDF_GetPageWidthF(handle), height: pdfium.FPDF_GetPageHeightF(handle) },
+    renderRegion,
+    readWords: () => readPageWords(handle),
+    close: () => {
+      pdfium.FORM_OnBeforeClosePage(handle, document.formHandle);
+      pdfium.FPDF_ClosePage(handle);
+    },
+  };
+}

@@ -1,0 +1,78 @@
+// A plane holds one channel of a whole decoded image.
+import sharp from "sharp";
+import type { Samples } from "../../color/color-converter.ts";
+import type { Region, Size } from "../reader.ts";
+import { resampleRegion } from "./raster-page.ts";
+
+export interface PlanarImage {
+  size: Size;
+  /** One plane for gray, otherwise three or four. */
+  colorPlanes: Samples[];
+  alphaPlane: Samples | undefined;
+  /** The colour that transparent pixels were blended with, from 0 to 1 for each colour plane. */
+  matte: number[] | undefined;
+}
+
+function getMaxSample(plane: Samples): number {
+  return plane instanceof Uint16Array ? 0xffff : 0xff;
+}
+
+export function invertPlane(plane: Samples): void {
+  const maxSample = getMaxSample(plane);
+  for (let index = 0; index < plane.length; index++) plane[index] = maxSample - (plane[index] ?? 0);
+}
+
+/** Maps 0–1 to 16 bits and clips brighter values. */
+export function quantizePlane(plane: ArrayLike<number>): Uint16Array {
+  const samples = new Uint16Array(plane.length);
+  for (let index = 0; index < plane.length; index++) {
+    samples[index] = Math.min(Math.max(plane[index] ?? 0, 0), 1) * 0xffff + 0.5;
+  }
+  return samples;
+}
+
+function removeMatte(plane: Samples, blend: { alphaPlane: Samples; matte: number }): void {
+  const maxSample = getMaxSample(plane);
+  const matteSample = blend.matte * maxSample;
+  for (let index = 0; index < plane.length; index++) {
+    const alpha = blend.alphaPlane[index] ?? 0;
+    if (alpha === 0 || alpha === maxSample) continue;
+    const sample = matteSample + (((plane[index] ?? 0) - matteSample) * maxSample) / alpha;
+    plane[index] = Math.min(Math.max(Math.round(sample), 0), maxSample);
+  }
+}
+
+function interleavePlanes(planes: Samples[], pixelCount: number): Samples {
+  const channelCount = planes.length;
+  const length = pixelCount * channelCount;
+  const samples = planes[0] instanceof Uint16Array ? new Uint16Array(length) : Buffer.alloc(length);
+  for (const [channel, plane] of planes.entries()) {
+    for (let index = 0; index < pixelCount; index++) {
+      samples[index * channelCount + channel] = plane[index] ?? 0;
+    }
+  }
+  return samples;
+}
+
+/** Gives the interleaved samples of `region`, with straight alpha and gray as three channels. */
+export async function readPlanarSamples(image: PlanarImage, region: Region): Promise<Samples> {
+  function resamplePlane(plane: Samples): Promise<Samples> {
+    const bytesPerSample = plane.BYTES_PER_ELEMENT;
+    const grayImage = sharp(plane, { raw: { ...image.size, channels: 1 } });
+    grayImage.toColourspace(bytesPerSample === 2 ? "grey16" : "b-w");
+    return resampleRegion(grayImage, { region, bytesPerSample });
+  }
+
+  const [alphaPlane, ...colorPlanes] = await Promise.all([
+    image.alphaPlane && resamplePlane(image.alphaPlane),
+    ...image.colorPlanes.map(resamplePlane),
+  ]);
+  for (const [index, plane] of colorPlanes.entries()) {
+    const matte = image.matte?.[index];
+    if (alphaPlane && matte !== undefined) removeMatte(plane, { alphaPlane, matte });
+  }
+  const planes =
+    colorPlanes.length === 1 ? [...colorPlanes, ...colorPlanes, ...colorPlanes] : colorPlanes;
+  if (alphaPlane) planes.push(alphaPlane);
+  return interleavePlanes(planes, region.width * region.height);
+}
