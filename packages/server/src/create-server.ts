@@ -1,12 +1,14 @@
 import { once } from "node:events";
 import http from "node:http";
 import { API_BASE_PATH } from "@cropmark/contract/http/route";
+import { createRenderer, type Renderer } from "@cropmark/render/renderer";
 import express, { type Express, type RequestHandler } from "express";
 import type { Logger } from "pino";
 import { createCipher } from "./crypto/cipher.ts";
 import { createDatabase, createPool } from "./database/connection.ts";
 import { migrateDatabase } from "./database/migrate.ts";
 import { features } from "./features.ts";
+import { checkPressView } from "./files/rendering/press-view.ts";
 import { createApiRouter } from "./http/api-router.ts";
 import { sendError } from "./http/error-handler.ts";
 import { createRequestLogger } from "./http/request-logging.ts";
@@ -34,6 +36,8 @@ export interface ServerOptions {
   smsSender?: SmsSender;
   /** Defaults to the storage that the settings name. */
   storage?: Storage;
+  /** Defaults to a renderer with the standard limits. The server closes it. */
+  renderer?: Renderer;
   /** Serves every path that no feature does. Defaults to the exported web app. */
   webApp?: RequestHandler;
 }
@@ -84,6 +88,7 @@ export function createServer(options: ServerOptions): Server {
     database: createDatabase(settings.databaseUrl, logger),
     cipher: createCipher(settings.appSecret),
     storage: options.storage ?? createDiskStorage(settings.storageDirectory),
+    renderer: options.renderer ?? createRenderer(),
     rateLimiter: createRateLimiter(pool),
     broadcaster: createBroadcaster(socketServer.io),
   };
@@ -95,6 +100,7 @@ export function createServer(options: ServerOptions): Server {
 
   async function start(): Promise<void> {
     await migrateDatabase(services.database, pool);
+    await checkPressView(services);
     if (settings.role !== "api") {
       jobRunner = await startJobRunner({ pool, logger, tasks: createJobTasks(services) });
     }
@@ -107,7 +113,7 @@ export function createServer(options: ServerOptions): Server {
     // Jobs broadcast their events, so they finish before the socket adapter closes.
     await jobRunner?.stop();
     await socketServer.close();
-    await Promise.all([services.database.destroy(), pool.end()]);
+    await Promise.all([services.renderer.close(), services.database.destroy(), pool.end()]);
   }
 
   return { services, httpServer, start, stop };

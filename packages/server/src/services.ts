@@ -1,3 +1,4 @@
+import type { Renderer } from "@cropmark/render/renderer";
 import type { Knex } from "knex";
 import type { Logger } from "pino";
 import type { Cipher } from "./crypto/cipher.ts";
@@ -16,6 +17,7 @@ export interface Services {
   database: Knex;
   cipher: Cipher;
   storage: Storage;
+  renderer: Renderer;
   rateLimiter: RateLimiter;
   broadcaster: Broadcaster;
   mailSender: MailSender;

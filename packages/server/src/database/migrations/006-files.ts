@@ -25,13 +25,14 @@ export async function up(knex: Knex): Promise<void> {
     table.integer("number").notNullable();
     table.bigInteger("sequence").notNullable().defaultTo(knex.raw("nextval('review_sequence')"));
     table.text("fileName").notNullable();
-    table.text("storagePath").notNullable();
+    table.text("storagePath").notNullable().unique();
     table.text("mimeType").notNullable();
     table.integer("sizeBytes").notNullable();
     table.text("sha256").notNullable();
     table.integer("pageCount").notNullable().defaultTo(0);
     table.enum("renderState", ["pending", "ready", "failed"]).notNullable().defaultTo("pending");
     table.text("renderError");
+    table.boolean("hasFailedPage").notNullable().defaultTo(false);
     table.uuid("uploadedBy").notNullable();
     table.text("uploaderName").notNullable();
     addCreationTimeColumn(table);
@@ -41,8 +42,20 @@ export async function up(knex: Knex): Promise<void> {
   await knex.schema.alterTable("assets", (table) => {
     table.foreign("currentVersionId").references("versions.id").deferrable("deferred");
   });
+
+  await knex.schema.createTable("pages", (table) => {
+    table.uuid("versionId").notNullable().references("versions.id");
+    table.integer("number").notNullable();
+    table.jsonb("info");
+    table.text("renderError");
+    table.primary(["versionId", "number"]);
+    table.check("(info is null) <> (render_error is null)");
+  });
+  await knex.raw(`
+    create index pages_awaiting_press_view on pages (version_id)
+    where info->>'pressView' = 'unavailable'`);
 }
 
 export async function down(knex: Knex): Promise<void> {
-  await knex.raw("drop table versions, assets; drop sequence review_sequence");
+  await knex.raw("drop table pages, versions, assets; drop sequence review_sequence");
 }

@@ -1,0 +1,120 @@
+import { buffer } from "node:stream/consumers";
+import { pipeline } from "node:stream/promises";
+import { getTileRegion, hasTile } from "@cropmark/contract/files/tiles";
+import {
+  ApiError,
+  createForbiddenError,
+  createNotFoundError,
+} from "@cropmark/contract/http/errors";
+import { detectMimeType } from "@cropmark/render/file-format";
+import contentDisposition from "content-disposition";
+import type { Response } from "express";
+import type { Exchange } from "../http/handlers.ts";
+import type { Services } from "../services.ts";
+import type { Storage, StoredFile } from "../storage/storage.ts";
+import { loadVersion } from "./file-rows.ts";
+import { canDownload } from "./media-urls.ts";
+import { loadRenderedPage } from "./pages.ts";
+import { rethrowAsApiError } from "./rendering/error-messages.ts";
+import { getPageImageKey, getTileKey, type PageImageKind } from "./storage-keys.ts";
+import type { RenderedPage } from "./tables.ts";
+
+const CACHE_CONTROL_BY_KIND = {
+  preview: "private, max-age=31536000, immutable",
+  tile: "private, max-age=31536000, immutable",
+  // A thumbnail keeps its URL when its page is redrawn.
+  thumbnail: "private, max-age=86400, stale-while-revalidate=31536000",
+};
+
+async function requireFile(storage: Storage, key: string): Promise<StoredFile> {
+  const file = await storage.read(key);
+  if (!file) throw new Error(`Storage has no file at key ${key}`);
+  return file;
+}
+
+async function sendImage(
+  response: Response,
+  { image, kind }: { image: Buffer; kind: PageImageKind | "tile" },
+): Promise<void> {
+  const mimeType = await detectMimeType(image);
+  response.set({ "Content-Type": mimeType, "Cache-Control": CACHE_CONTROL_BY_KIND[kind] });
+  response.send(image);
+}
+
+export async function sendPageImage(
+  { storage }: Services,
+  { response, page, kind }: { response: Response; page: RenderedPage; kind: PageImageKind },
+): Promise<void> {
+  const file = await requireFile(storage, getPageImageKey(page, kind));
+  await sendImage(response, { image: await buffer(file.stream), kind });
+}
+
+export async function sendPreview(
+  services: Services,
+  { authorize, httpResponse }: Exchange<"getPreview">,
+): Promise<void> {
+  const { page } = await loadRenderedPage(services, (await authorize()).params);
+  await sendPageImage(services, { response: httpResponse, page, kind: "preview" });
+}
+
+export async function sendThumbnail(
+  services: Services,
+  { authorize, httpResponse }: Exchange<"getThumbnail">,
+): Promise<void> {
+  const { page } = await loadRenderedPage(services, (await authorize()).params);
+  await sendPageImage(services, { response: httpResponse, page, kind: "thumbnail" });
+}
+
+export async function sendTile(
+  services: Services,
+  { authorize, httpResponse }: Exchange<"getTile">,
+): Promise<void> {
+  const { storage, renderer, logger } = services;
+  // A viewer that pans away closes its requests, and their tiles are then not rendered.
+  const disconnection = new AbortController();
+  httpResponse.once("close", () => disconnection.abort());
+
+  const { params } = await authorize();
+  const { version, page } = await loadRenderedPage(services, params);
+  if (!hasTile(page.info, params)) throw createNotFoundError();
+  const key = getTileKey(page, params);
+  const cachedFile = await storage.read(key);
+  if (cachedFile) {
+    return sendImage(httpResponse, { image: await buffer(cachedFile.stream), kind: "tile" });
+  }
+
+  const input = {
+    filePath: await storage.getLocalPath(version.storagePath),
+    pageNumber: page.number,
+    region: getTileRegion(page.info, params),
+  };
+  const { image, pressView } = await renderer
+    .runTask({ name: "renderTile", input, signal: disconnection.signal })
+    .catch(rethrowAsApiError);
+  if (pressView !== page.info.pressView) {
+    const message = "Press view was switched on or off after this page was drawn";
+    throw new ApiError({ code: "unavailable", message });
+  }
+  await sendImage(httpResponse, { image, kind: "tile" });
+  await storage.write(key, image).catch((error: unknown) => {
+    logger.warn({ err: error, key }, "could not cache a tile");
+  });
+}
+
+export async function sendOriginal(
+  services: Services,
+  { authorize, httpResponse }: Exchange<"downloadVersion">,
+): Promise<void> {
+  const { params, caller } = await authorize();
+  const version = await loadVersion(services.database, params.id);
+  if (!canDownload(caller, version)) throw createForbiddenError();
+  const file = await requireFile(services.storage, version.storagePath);
+  const asciiFileName = version.fileName.replaceAll(/[^ -~]/gu, "_");
+  httpResponse.set({
+    "Content-Type": version.mimeType,
+    "Content-Length": String(file.sizeBytes),
+    "Content-Disposition": contentDisposition(version.fileName, { fallback: asciiFileName }),
+    "Content-Security-Policy": "default-src 'none'; sandbox",
+  });
+  await pipeline(file.stream, httpResponse);
+}
