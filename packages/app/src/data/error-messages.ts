@@ -2,6 +2,7 @@ import { ConnectionError, TimeoutError } from "@cropmark/client/errors";
 import { ApiError, type ErrorCode } from "@cropmark/contract/http/errors";
 import { t } from "i18next";
 import { type FieldValues, get, type Path, type UseFormReturn } from "react-hook-form";
+import { showToast } from "@/components/ui/overlays/toast";
 
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
@@ -30,4 +31,9 @@ export function setFormError<Values extends FieldValues>(
   for (const [index, [path, message]] of fieldErrors.entries()) {
     form.setError(path, { message }, { shouldFocus: index === 0 });
   }
+}
+
+/** For a failed action that has no form, such as a switch or a menu item. */
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), { tone: "danger" });
 }

@@ -5,9 +5,16 @@ import { secureStorage, watchSecureStorage } from "@/device/secure-storage";
 
 const STORAGE_KEY = "cropmark.session";
 
+interface SessionState {
+  session: Session | null;
+  /** True after the user chose to sign out, as opposed to a session that expired. */
+  hasSignedOut?: boolean;
+}
+
 const useSessionStore = create(
-  persist<{ session: Session | null }>(() => ({ session: null }), {
+  persist<SessionState>(() => ({ session: null }), {
     name: STORAGE_KEY,
+    partialize: ({ session }) => ({ session }),
     storage: createJSONStorage(() => secureStorage),
   }),
 );
@@ -20,7 +27,15 @@ export function getSession(): Session | null {
 }
 
 export function setSession(session: Session | null): void {
-  useSessionStore.setState({ session });
+  useSessionStore.setState({ session, hasSignedOut: false });
+}
+
+export function signOutLocally(): void {
+  useSessionStore.setState({ session: null, hasSignedOut: true });
+}
+
+export function useHasSignedOut(): boolean {
+  return useSessionStore((state) => state.hasSignedOut === true);
 }
 
 /** The signed-in account. A screen that guests can also open uses `useIdentity` instead. */

@@ -1,4 +1,4 @@
-import { getSession, setSession } from "@/data/session-store";
+import { getSession, signOutLocally } from "@/data/session-store";
 import { useApiMutation } from "@/data/use-api-mutation";
 import { useConfirmSignOut } from "@/features/offline/use-confirm-sign-out";
 
@@ -11,6 +11,6 @@ export function useSignOut(): () => Promise<void> {
     if (!(await confirmSignOut())) return;
     const session = getSession();
     if (session) logOut({ body: { refreshToken: session.refreshToken } });
-    setSession(null);
+    signOutLocally();
   };
 }

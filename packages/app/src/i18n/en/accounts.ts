@@ -1,1 +1,84 @@
-export const accounts = {} as const;
+export const accounts = {
+  tagline: "Review, mark up and approve designs in one place.",
+  email: "E-mail",
+  name: "Your name",
+  password: "Password",
+  newPassword: "New password",
+  passwordHint: "At least {{length}} characters",
+  showPassword: "Show password",
+  hidePassword: "Hide password",
+  signIn: "Sign in",
+  signOut: "Sign out",
+  useMagicLink: "Use a magic link instead",
+  forgotPassword: "Forgot password?",
+  createAccount: "Create account",
+  request: {
+    "sign-in": {
+      title: "Get a magic link",
+      description: "We’ll send you a link and a code. Either one signs you in, with no password.",
+    },
+    "sign-up": {
+      title: "Create your account",
+      description: "We’ll send you a code to confirm your address.",
+    },
+    "reset-password": {
+      title: "Reset your password",
+      description: "We’ll send you a code, and then you can choose a new password.",
+    },
+    invitedOnly: "This server is open only to invited people. Use the address that was invited.",
+    channel: "How to send the code",
+    byEmail: "By e-mail",
+    bySms: "By text message",
+    submit: "Send code",
+  },
+  code: {
+    label: "Code",
+    title: { email: "Check your e-mail", sms: "Check your phone" },
+    description: {
+      email:
+        "Enter the {{length}}-digit code we sent to {{email}}, or open the link in that e-mail. Both work for {{minutes}} minutes.",
+      sms: "If {{email}} has a confirmed phone number, we texted it a code. If not, the code is in your e-mail.",
+      link: "Continue as {{email}}.",
+    },
+    resend: "Send a new code",
+    resent: "We sent you a new code",
+  },
+  verify: {
+    "sign-in": { title: "Sign in", submit: "Sign in" },
+    "sign-up": { title: "Create your account", submit: "Create account" },
+    "reset-password": { title: "Choose a new password", submit: "Set password" },
+  },
+  profile: { signingIn: "Signing in", changeName: "Change your name" },
+  avatar: { title: "Picture", upload: "Upload", change: "Change", remove: "Remove picture" },
+  changePassword: {
+    title: "Change your password",
+    notSet: "Not set. We’ll e-mail you a code to set one.",
+    notice: "Your other devices will be signed out.",
+    current: "Current password",
+    submit: "Change password",
+    done: "Password changed",
+  },
+  phone: {
+    title: "Get codes by text message",
+    label: "Phone number",
+    notSet: "Add one to get sign-in codes by text message.",
+    hint: "With its country code, such as +44 7700 900123",
+    codeHint: "We texted a code to this number.",
+    confirm: "Confirm number",
+    restart: "Change the number or send again",
+    remove: "Remove phone number",
+  },
+  theme: {
+    title: "Theme",
+    description: "For this device.",
+    system: "System",
+    light: "Light",
+    dark: "Dark",
+  },
+  delete: {
+    action: "Delete account",
+    question: "Delete your account?",
+    warning:
+      "You’ll leave every workspace. A workspace where you are the only member closes, and its review links stop working. Your name stays on your comments and decisions. This can’t be undone.",
+  },
+} as const;
