@@ -6,6 +6,7 @@ import {
   decisionBatchInputSchema,
   decisionInputSchema,
   decisionSchema,
+  decisionSummarySchema,
   removalInputSchema,
   reviewerSchema,
   stepSchema,
@@ -49,11 +50,7 @@ export const approvalRoutes = {
     summary: "Get what the caller should know before deciding",
     access: { resource: "project", permission: "proof.decide" },
     params: idParamsSchema,
-    response: z.object({
-      ownDecisions: z.array(decisionSchema).describe("The caller's standing decisions"),
-      otherDecisions: z.array(decisionSchema).describe("Everyone else's standing decisions"),
-      openMarkCounts: z.array(z.object({ versionId: idSchema, count: z.int() })),
-    }),
+    response: decisionSummarySchema,
   }),
   previewStatus: defineRoute({
     method: "GET",

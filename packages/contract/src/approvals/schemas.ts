@@ -53,6 +53,16 @@ export const decisionSchema = z
 
 export type Decision = z.infer<typeof decisionSchema>;
 
+export const decisionSummarySchema = z
+  .object({
+    ownDecisions: z.array(decisionSchema).describe("The caller's standing decisions"),
+    otherDecisions: z.array(decisionSchema).describe("Everyone else's standing decisions"),
+    openMarkCounts: z.array(z.object({ versionId: idSchema, count: z.int() })),
+  })
+  .meta({ id: "DecisionSummary" });
+
+export type DecisionSummary = z.infer<typeof decisionSummarySchema>;
+
 export const decisionNoteSchema = z.object({ note: createOptionalTextSchema(5_000) });
 
 export const decisionInputSchema = decisionNoteSchema.extend({
@@ -76,6 +86,7 @@ const reviewerProgressSchema = z.object({
     .enum(["undecided", "approved", "changes_requested"])
     .describe("`approved` takes a standing approval on every file"),
   approvedFileCount: z.int(),
+  undecidedVersionIds: z.array(idSchema),
   isRequired: z.boolean(),
   isAwaited: z.boolean().describe("Required, and without a standing decision on some file"),
   isStepOpen: z.boolean().describe("Every earlier step has approved the current versions"),
@@ -98,7 +109,7 @@ export const reviewerSchema = z
     lastMail: z
       .object({
         purpose: mailPurposeSchema,
-        state: z.enum(["queued", "sent", "failed"]),
+        state: z.enum(["queued", "retrying", "sent", "failed"]),
         createdAt: instantSchema,
       })
       .nullable(),

@@ -78,17 +78,21 @@ function evaluateReviewers<Input extends Review>(
   standingDecisions: Decisions,
 ): ReviewOutcome<Input>["reviewers"] {
   const decisionsByReviewer = groupDecisions(standingDecisions, "reviewerId");
+  const versionIds = review.files.map((file) => file.versionId);
   const isAnyoneInvited = review.reviewers.some((reviewer) => reviewer.invitedAt !== null);
   const reviewers = review.reviewers.map((reviewer: Input["reviewers"][number]) => {
     const decisions = decisionsByReviewer.get(reviewer.id) ?? [];
     // A reviewer who is not invited exists only because they decided on the project.
     const isRequired = reviewer.invitedAt !== null || !isAnyoneInvited;
+    const decidedVersionIds = new Set(decisions.map((decision) => decision.versionId));
+    const undecidedVersionIds = versionIds.filter((id) => !decidedVersionIds.has(id));
     return {
       ...reviewer,
       state: getReviewerState(decisions, review.files.length),
       approvedFileCount: decisions.filter((decision) => !isChangeRequest(decision)).length,
+      undecidedVersionIds,
       isRequired,
-      isAwaited: isRequired && decisions.length < review.files.length,
+      isAwaited: isRequired && undecidedVersionIds.length > 0,
     };
   });
   const currentStep = reviewers

@@ -10,6 +10,8 @@ export async function up(knex: Knex): Promise<void> {
     table.bigInteger("sequence").notNullable().defaultTo(knex.raw("nextval('review_sequence')"));
     table.enum("kind", ["approved", "changes_requested"]).notNullable();
     table.text("note");
+    // The user or guest who acted for the reviewer.
+    table.uuid("deciderId").notNullable();
     // Copied at the time of the decision, because the reviewer's row changes later.
     table.text("reviewerName").notNullable();
     table.text("reviewerEmail").notNullable();
