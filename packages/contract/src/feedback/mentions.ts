@@ -67,6 +67,10 @@ export function hasMentionSign(body: string): boolean {
   return body.search(MENTION_SIGN_PATTERN) >= 0;
 }
 
+export function canSeeThread({ kind }: MentionCandidate, threadKind: ThreadKind): boolean {
+  return kind === "member" || threadKind === "shared";
+}
+
 export function filterMentionable(
   candidates: readonly MentionCandidate[],
   threadKind: ThreadKind,
@@ -95,7 +99,7 @@ export function resolveMentions(request: MentionRequest): MentionResolution {
   const unresolved: MentionMatch[] = [];
   for (const match of findMentions(body, filterMentionable(candidates, threadKind))) {
     const chosen = match.people.filter(({ id }) => chosenIds.includes(id));
-    const readers = match.people.filter(({ kind }) => kind === "member" || threadKind === "shared");
+    const readers = match.people.filter((person) => canSeeThread(person, threadKind));
     if (chosen.length === 0 && readers.length !== 1) unresolved.push(match);
     else for (const { id } of chosen.length > 0 ? chosen : readers) ids.add(id);
   }

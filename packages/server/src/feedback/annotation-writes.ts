@@ -97,6 +97,8 @@ export async function deleteAnnotation(
   request: ApiRequest<"deleteAnnotation">,
 ): Promise<Annotation> {
   const message = await getAnnotation(write, request);
+  assertOwnMessage(message);
+  if (message.deletedAt) return message;
   await eraseMessage(write, { table: "annotations", message });
   const thread = await loadAnnotationThread(write.database, message);
   write.recordEvent(request.grant, {

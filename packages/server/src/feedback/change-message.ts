@@ -66,8 +66,6 @@ export async function eraseMessage(
   { database }: Write,
   { table, message }: StoredMessage,
 ): Promise<void> {
-  assertOwnMessage(message);
-  assertNotDeleted(message);
   const { id, projectId } = message;
   await database<MessageRow>(table)
     .where({ id })

@@ -7,7 +7,7 @@ import {
 import { requireRow } from "../database/rows.ts";
 import type { ApiRequest } from "../http/api-request.ts";
 import type { Write } from "../writes/write.ts";
-import { editMessage, eraseMessage } from "./change-message.ts";
+import { assertOwnMessage, editMessage, eraseMessage } from "./change-message.ts";
 import { getComment, toComment } from "./comment-queries.ts";
 import { insertMessage } from "./insert-message.ts";
 import { loadAnnotationThread, loadCommentThread, type Thread } from "./threads.ts";
@@ -94,6 +94,8 @@ export async function deleteComment(
   request: ApiRequest<"deleteComment">,
 ): Promise<Comment> {
   const message = await getComment(write, request);
+  assertOwnMessage(message);
+  if (message.deletedAt) return message;
   await eraseMessage(write, { table: "comments", message });
   const thread = await loadCommentThread(write.database, message);
   write.recordEvent(request.grant, {

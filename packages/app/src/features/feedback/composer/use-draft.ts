@@ -1,0 +1,46 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { useEffect, useState } from "react";
+import { useIdentity } from "@/data/data-context";
+import { useServerUrl } from "@/data/server-url";
+import { getOwnerKey } from "@/features/offline/storage-keys";
+
+const DRAFT_KEY_PREFIX = "cropmark.draft|";
+
+export interface Draft {
+  text: string;
+  /** The people whom the author picked for the mentions in `text`. */
+  chosenIds: string[];
+}
+
+interface DraftControls {
+  draft: Draft;
+  saveDraft: (draft: Draft) => void;
+}
+
+export const EMPTY_DRAFT: Draft = { text: "", chosenIds: [] };
+
+/** Keeps unsent text under `draftKey` across reloads. Remount the caller when the key changes. */
+export function useDraft(draftKey: string, initialDraft: Draft = EMPTY_DRAFT): DraftControls {
+  const storageKey = `${DRAFT_KEY_PREFIX}${getOwnerKey(useServerUrl(), useIdentity().id)}|${draftKey}`;
+  const [draft, setDraft] = useState<Draft>();
+
+  useEffect(() => {
+    async function restoreDraft(): Promise<void> {
+      const json = await AsyncStorage.getItem(storageKey);
+      if (json) setDraft((typedDraft) => typedDraft ?? JSON.parse(json));
+    }
+    void restoreDraft();
+  }, [storageKey]);
+
+  function saveDraft(nextDraft: Draft): void {
+    setDraft(nextDraft);
+    // When the storage is full, the text is still on screen and can be sent.
+    void Promise.allSettled([
+      nextDraft.text
+        ? AsyncStorage.setItem(storageKey, JSON.stringify(nextDraft))
+        : AsyncStorage.removeItem(storageKey),
+    ]);
+  }
+
+  return { draft: draft ?? initialDraft, saveDraft };
+}
