@@ -32,7 +32,7 @@ function AnnotationChips({ annotation }: { annotation: LocalAnnotation }): React
   return (
     <View style={styles.chips}>
       {teamOnly && <Chip icon={Lock} label={t("feedback.teamOnly")} />}
-      {resolved && <Chip icon={Check} tone="success" label={t("feedback.resolvedBy", { name })} />}
+      {name && <Chip icon={Check} tone="success" label={t("feedback.resolvedBy", { name })} />}
     </View>
   );
 }

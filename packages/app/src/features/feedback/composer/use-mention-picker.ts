@@ -5,7 +5,7 @@ import {
 } from "@cropmark/contract/feedback/mentions";
 import type { MentionCandidate } from "@cropmark/contract/feedback/schemas";
 import { useState } from "react";
-import type { TextInputProps } from "react-native";
+import type { TextFieldProps } from "@/components/ui/forms/text-field";
 import { useDismissKey } from "@/keyboard/use-dismiss-key";
 import type { Draft } from "./use-draft";
 
@@ -25,33 +25,32 @@ interface MentionPicker {
   moveActiveSuggestion: (step: number) => void;
   insertMention: (person: MentionCandidate) => void;
   insertMentionSign: () => void;
-  inputProps: Pick<TextInputProps, "value" | "selection" | "onChangeText" | "onSelectionChange">;
+  inputProps: Pick<TextFieldProps, "value" | "selection" | "onChangeText" | "onSelectionChange">;
 }
 
 /** Tracks the caret, and suggests people for the `@name` before it. */
 export function useMentionPicker(options: MentionPickerOptions): MentionPicker {
   const { draft, candidates, threadKind, onChange } = options;
   const { text, chosenIds } = draft;
-  // Measured from the end, because typing leaves that distance unchanged, and platforms report
-  // the text and the selection in different orders.
-  const [caret, setCaret] = useState({ trailingLength: 0, isControlled: false });
+  // The input owns its selection, except directly after an insertion.
+  const [caret, setCaret] = useState({ index: Infinity, isControlled: text !== "" });
   const [activeIndex, setActiveIndex] = useState(0);
   const [isDismissed, setIsDismissed] = useState(true);
 
-  const caretIndex = Math.max(0, text.length - caret.trailingLength);
+  const caretIndex = Math.min(caret.index, text.length);
   const match = isDismissed ? undefined : suggestMentions(text, caretIndex, candidates);
   const suggestions = match?.people.slice(0, MAX_SUGGESTION_COUNT) ?? [];
   useDismissKey(() => setIsDismissed(true), match !== undefined);
 
-  function changeText(nextDraft: Draft, isCaretControlled: boolean): void {
-    onChange(nextDraft);
-    setCaret((current) => ({ ...current, isControlled: isCaretControlled }));
+  function changeText(nextText: string, pickedIds: string[] = []): void {
+    onChange({ text: nextText, chosenIds: nextText ? [...chosenIds, ...pickedIds] : [] });
     setActiveIndex(0);
     setIsDismissed(false);
   }
 
-  function spliceText(start: number, insertion: string): string {
-    return text.slice(0, start) + insertion + text.slice(caretIndex);
+  function replaceBeforeCaret(leadingText: string, pickedIds?: string[]): void {
+    changeText(leadingText + text.slice(caretIndex), pickedIds);
+    setCaret({ index: leadingText.length, isControlled: true });
   }
 
   return {
@@ -62,20 +61,22 @@ export function useMentionPicker(options: MentionPickerOptions): MentionPicker {
       if (!match) return;
       // Someone who cannot see the thread is confirmed on sending instead.
       const pickedIds = canSeeThread(person, threadKind) ? [person.id] : [];
-      const nextText = spliceText(match.start, `@${person.name} `);
-      changeText({ text: nextText, chosenIds: [...chosenIds, ...pickedIds] }, true);
+      replaceBeforeCaret(`${text.slice(0, match.start)}@${person.name} `, pickedIds);
       setIsDismissed(true);
     },
     insertMentionSign() {
-      const sign = /\S/.test(text.charAt(caretIndex - 1)) ? " @" : "@";
-      changeText({ text: spliceText(caretIndex, sign), chosenIds }, true);
+      const leadingText = text.slice(0, caretIndex);
+      replaceBeforeCaret(leadingText + (/\S$/.test(leadingText) ? " @" : "@"));
     },
     inputProps: {
       value: text,
       selection: caret.isControlled ? { start: caretIndex, end: caretIndex } : undefined,
-      onChangeText: (nextText) => changeText({ text: nextText, chosenIds }, false),
-      onSelectionChange: ({ nativeEvent: { selection } }) =>
-        setCaret({ trailingLength: Math.max(0, text.length - selection.end), isControlled: false }),
+      onChangeText(nextText) {
+        changeText(nextText);
+        setCaret(({ index }) => ({ index, isControlled: false }));
+      },
+      onSelectionChange: ({ nativeEvent }) =>
+        setCaret({ index: nativeEvent.selection.end, isControlled: false }),
     },
   };
 }
