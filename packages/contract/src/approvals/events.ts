@@ -6,7 +6,7 @@ import { decisionSchema, mailPurposeSchema } from "./schemas.ts";
 const reviewerPayload = z.object({ reviewerId: idSchema, reviewerName: z.string() });
 
 /** Identifies the exact bytes that a decision or an approval covers. */
-const coveredVersionSchema = z.object({
+export const coveredVersionSchema = z.object({
   assetId: idSchema,
   assetTitle: z.string(),
   versionId: idSchema,
