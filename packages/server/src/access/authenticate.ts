@@ -15,7 +15,7 @@ const SELECT_GUEST = `
     guests.reviewer_id, guests.share_link_id, share_links.project_id, share_links.permission,
     share_links.allow_download,
     share_links.revoked or share_links.expires_at <= now() or projects.status = 'archived'
-      as is_link_inactive
+      or guests.removed_at is not null as is_link_inactive
   from guests
   join share_links on share_links.id = guests.share_link_id
   join projects on projects.id = share_links.project_id`;
