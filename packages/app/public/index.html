@@ -9,6 +9,9 @@
     <meta name="theme-color" content="#ffffff" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#19191b" media="(prefers-color-scheme: dark)" />
     <title>Cropmark</title>
+    <link rel="icon" href="/icons/favicon.png" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       /* Unistyles defines the --colors-* variables. The fallbacks apply until the bundle has run. */
       html {

@@ -2,3 +2,5 @@
 export function useServerUrl(): string {
   return window.location.origin;
 }
+
+export const canChangeServer: boolean = false;

@@ -5,14 +5,18 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { OverlayProvider } from "@/components/ui/overlays/overlay-provider";
 import { setColorScheme } from "@/device/color-scheme";
+import { useConnectivity } from "@/features/offline/use-connectivity";
 import { KeyboardHost } from "@/keyboard/keyboard-host";
 import { useThemePreference } from "@/styles/theme-preference";
 import { useThemeColors, useThemeName } from "@/styles/use-theme-colors";
 import { ConfirmHost } from "./confirm-host";
 import { ThemedStack } from "./themed-stack";
 import { ToastHost } from "./toast-host";
+import { usePlatformSetup } from "./use-platform-setup";
 
 export function RootLayout(): ReactNode {
+  usePlatformSetup();
+  useConnectivity();
   const preference = useThemePreference();
   useEffect(() => setColorScheme(preference), [preference]);
 

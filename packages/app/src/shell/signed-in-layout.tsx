@@ -1,10 +1,14 @@
+import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
+import { useServerUrl } from "@/data/server-url";
 import { RequireSession } from "@/features/accounts/require-session";
 import { OfflineFrame } from "@/features/offline/offline-frame";
+import { usePushNotifications } from "@/features/push/use-push-notifications";
 import { ThemedStack } from "./themed-stack";
 import { useTrackCurrentWorkspace } from "./use-current-workspace";
 
 export function SignedInLayout(): ReactNode {
+  if (useServerUrl() === "") return <Redirect href="/server" />;
   return (
     <RequireSession>
       <SignedInScreens />
@@ -14,6 +18,7 @@ export function SignedInLayout(): ReactNode {
 
 function SignedInScreens(): ReactNode {
   useTrackCurrentWorkspace();
+  usePushNotifications();
   return (
     <OfflineFrame>
       <ThemedStack />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { StyleSheet, withUnistyles } from "react-native-unistyles";
+import { logoPaths } from "@/styles/logo-paths";
 import { Text } from "./text";
 
 interface MarkProps {
@@ -14,8 +15,8 @@ interface MarkProps {
 function Mark({ size, cornerColor, tickColor }: MarkProps): ReactNode {
   return (
     <Svg width={size} height={size} viewBox="0 0 32 32" fill="none">
-      <Path d="M7 0v7H0M25 0v7h7M7 32v-7H0M25 32v-7h7" stroke={cornerColor} strokeWidth={2} />
-      <Path d="m10.2 16 4.1 4.1 7.7-8.2" stroke={tickColor} strokeWidth={3} />
+      <Path {...logoPaths.cropMarks} stroke={cornerColor} />
+      <Path {...logoPaths.tick} stroke={tickColor} />
     </Svg>
   );
 }

@@ -1,9 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { focusManager, onlineManager, useQueryClient } from "@tanstack/react-query";
+import {
+  focusManager,
+  IsRestoringProvider,
+  onlineManager,
+  useQueryClient,
+} from "@tanstack/react-query";
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 import { useApi, useIdentity } from "@/data/data-context";
 import { useServerUrl } from "@/data/server-url";
+import { usePersistedCache } from "./cache/use-persisted-cache";
 import { createOutbox, type Outbox } from "./outbox";
 import { createOutboxStorage } from "./outbox-storage";
 import { sendOutboxItem } from "./send-outbox-item";
@@ -32,7 +38,7 @@ function useAutomaticFlush({ store, flushInBackground }: Outbox): void {
   }, [failureCount, flushInBackground]);
 }
 
-/** Gives the enclosing DataProvider's identity its outbox. */
+/** Gives the enclosing DataProvider's identity its outbox and its persisted query cache. */
 export function OfflineProvider({ children }: PropsWithChildren): ReactNode {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -46,5 +52,10 @@ export function OfflineProvider({ children }: PropsWithChildren): ReactNode {
     [ownerKey, api, queryClient],
   );
   useAutomaticFlush(outbox);
-  return <OutboxContext value={outbox}>{children}</OutboxContext>;
+  const isRestoring = usePersistedCache(ownerKey);
+  return (
+    <OutboxContext value={outbox}>
+      <IsRestoringProvider value={isRestoring}>{children}</IsRestoringProvider>
+    </OutboxContext>
+  );
 }

@@ -12,6 +12,7 @@ export const offline = {
     refused_other: "{{count}} comments couldn’t be sent.",
     show: "Show",
   },
+  update: { available: "A new version of Cropmark is ready.", reload: "Reload" },
   unsent: "Unsent comments",
   signOut: {
     title_one: "{{count}} comment hasn’t been sent",

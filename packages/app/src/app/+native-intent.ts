@@ -1,0 +1,6 @@
+import { getServerUrl } from "@/data/server-url";
+import { resolveDeepLink } from "@/features/server-address/resolve-deep-link";
+
+export function redirectSystemPath({ path }: { path: string }): string {
+  return resolveDeepLink(path, getServerUrl());
+}

@@ -1,0 +1,7 @@
+import { Image } from "expo-image";
+import { deleteDownloadedFiles } from "@/device/save-file";
+
+export async function clearCachedMedia(): Promise<void> {
+  deleteDownloadedFiles();
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
