@@ -1,15 +1,12 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
-import { Icon } from "@/components/ui/icon";
 import { Badge } from "@/components/ui/status/badge";
-import { Text } from "@/components/ui/text";
-import { Touchable, type TouchableProps } from "@/components/ui/touchable";
 import { AccountMenu } from "./account-menu";
 import { useDestinations } from "./destinations";
+import { SidebarItem } from "./sidebar-item";
 import { WorkspaceSwitcher } from "./workspace-switcher";
 
 export function Sidebar(): ReactNode {
@@ -35,25 +32,6 @@ export function Sidebar(): ReactNode {
   );
 }
 
-interface SidebarItemProps extends TouchableProps {
-  label: string;
-  icon: LucideIcon;
-  isActive?: boolean;
-}
-
-function SidebarItem({ label, icon, isActive, children, ...props }: SidebarItemProps): ReactNode {
-  const color = isActive ? "default" : "muted";
-  return (
-    <Touchable {...props} style={[styles.item, isActive && styles.activeItem]}>
-      <Icon icon={icon} size={18} color={color} />
-      <Text weight="medium" color={color} numberOfLines={1} style={styles.itemLabel}>
-        {label}
-      </Text>
-      {children}
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create((theme) => ({
   sidebar: (insets: EdgeInsets) => ({
     width: theme.sizes.sidebar + insets.left,
@@ -70,15 +48,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.spacing[2],
   },
   items: { flex: 1, gap: theme.spacing[0.5], padding: theme.spacing[2] },
-  item: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 10,
-    minHeight: theme.sizes.control,
-    paddingHorizontal: theme.spacing[2],
-    borderRadius: theme.radius.md,
-  },
-  activeItem: { backgroundColor: theme.colors.hover },
-  itemLabel: { flex: 1 },
   account: { padding: theme.spacing[2], borderTopWidth: 1, borderColor: theme.colors.border },
 }));

@@ -1,7 +1,12 @@
 import type { RouteInput } from "@cropmark/client/route-types";
 import type { RouteName } from "@cropmark/contract/route-table";
-import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
-import { CACHE_KEY_PREFIX, OUTBOX_KEY_PREFIX } from "./storage-keys";
+import {
+  CACHE_KEY_PREFIX,
+  type KeyValueStorage,
+  listKeysWithPrefix,
+  OUTBOX_KEY_PREFIX,
+  removeKeysWithPrefix,
+} from "./storage-keys";
 
 export interface OutboxItem<Name extends RouteName = RouteName> {
   /** The write's Idempotency-Key, and the id of the record that it creates. */
@@ -22,24 +27,14 @@ export interface OutboxStorage {
   removeItem: (id: string) => Promise<void>;
 }
 
-type KeyValueStorage = Pick<
-  AsyncStorageStatic,
-  "getAllKeys" | "multiGet" | "multiRemove" | "setItem"
->;
-
 /** Stores each item under its own key, so that two tabs never overwrite each other's items. */
 export function createOutboxStorage(storage: KeyValueStorage, ownerKey: string): OutboxStorage {
   const itemPrefix = `${OUTBOX_KEY_PREFIX}${ownerKey}|`;
-
-  async function listKeys(prefix: string): Promise<string[]> {
-    return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  }
-
   return {
     async readItems() {
-      const keys = await listKeys(itemPrefix);
-      const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
-      const items = entries.flatMap(([, json]): OutboxItem[] => (json ? [JSON.parse(json)] : []));
+      const keys = await listKeysWithPrefix(storage, itemPrefix);
+      const values = await Promise.all(keys.map((key) => storage.getItem(key)));
+      const items = values.flatMap((json): OutboxItem[] => (json ? [JSON.parse(json)] : []));
       items.sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
       return items;
     },
@@ -49,10 +44,10 @@ export function createOutboxStorage(storage: KeyValueStorage, ownerKey: string):
         await storage.setItem(itemPrefix + item.id, json);
       } catch {
         // The storage is full. Cached responses can be fetched again; unsent feedback cannot.
-        await storage.multiRemove(await listKeys(CACHE_KEY_PREFIX));
+        await removeKeysWithPrefix(storage, CACHE_KEY_PREFIX);
         await storage.setItem(itemPrefix + item.id, json);
       }
     },
-    removeItem: (id) => storage.multiRemove([itemPrefix + id]),
+    removeItem: (id) => storage.removeItem(itemPrefix + id),
   };
 }

@@ -2,19 +2,18 @@ import { createApiClient } from "@cropmark/client/api-client";
 import { appPathSchema } from "@cropmark/contract/accounts/schemas";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { useForm, useFormState } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/forms/form-text-field";
 import { navigateBack } from "@/components/ui/layout/header";
-import { Screen, ScreenContent } from "@/components/ui/layout/screen";
-import { Logo } from "@/components/ui/logo";
 import { Banner } from "@/components/ui/status/banner";
-import { Text } from "@/components/ui/text";
 import { createId } from "@/data/create-id";
 import { useNetworkClients } from "@/data/data-context";
 import { setServerUrl, useServerUrl } from "@/data/server-url";
 import { getSession, useUser } from "@/data/session-store";
+import { useFormSubmit } from "@/data/use-form-submit";
+import { EntryLayout } from "@/features/accounts/entry-layout";
 import { useSignOut } from "@/features/accounts/use-sign-out";
 import { parseServerAddress } from "./parse-server-address";
 
@@ -26,22 +25,20 @@ export function ServerAddressScreen(): ReactNode {
   const user = useUser();
   const signOut = useSignOut();
   const { transport } = useNetworkClients();
-  const { control, handleSubmit, setError } = useForm({
-    defaultValues: { address: params.address ?? currentUrl },
-  });
-  const { isSubmitting } = useFormState({ control });
+  const form = useForm({ values: { address: params.address ?? currentUrl } });
 
-  const connect = handleSubmit(async ({ address }) => {
+  const { submit, isSubmitting } = useFormSubmit(form, async ({ address }) => {
     const serverUrl = parseServerAddress(address);
-    if (!serverUrl) return setError("address", { message: t("shell.server.invalid") });
+    if (!serverUrl) return form.setError("address", { message: t("shell.server.invalid") });
 
     const api = createApiClient({ serverUrl, transport, createId });
     const health = await api.call("getHealth", {}).catch(() => null);
     if (health?.status !== "ready")
-      return setError("address", { message: t("shell.server.unreachable") });
+      return form.setError("address", { message: t("shell.server.unreachable") });
 
     if (serverUrl !== currentUrl) {
       await signOut();
+      // The user chose to stay signed in because of unsent comments.
       if (getSession()) return;
       setServerUrl(serverUrl);
     }
@@ -49,40 +46,30 @@ export function ServerAddressScreen(): ReactNode {
   });
 
   return (
-    <Screen>
-      <ScreenContent centered maxWidth={420}>
-        <Logo withName />
-        <Text variant="display" headingLevel={1}>
-          {t("shell.server.title")}
-        </Text>
-        {user && (
-          <Banner
-            tone="warning"
-            message={t("shell.server.signOutWarning", { server: currentUrl })}
-          />
-        )}
-        <FormTextField
-          control={control}
-          name="address"
-          label={t("shell.server.address")}
-          hint={t("shell.server.hint")}
-          placeholder="proofs.example.com"
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="go"
-          onSubmitEditing={() => connect()}
-        />
-        <Button
-          variant="primary"
-          label={t("shell.server.connect")}
-          loading={isSubmitting}
-          onPress={() => connect()}
-        />
-        {currentUrl !== "" && (
-          <Button variant="ghost" label={t("common.cancel")} onPress={() => navigateBack("/")} />
-        )}
-      </ScreenContent>
-    </Screen>
+    <EntryLayout title={t("shell.server.title")} description={t("shell.server.hint")}>
+      {user && (
+        <Banner tone="warning" message={t("shell.server.signOutWarning", { server: currentUrl })} />
+      )}
+      <FormTextField
+        control={form.control}
+        name="address"
+        label={t("shell.server.address")}
+        placeholder="proofs.example.com"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Button
+        variant="primary"
+        label={t("shell.server.connect")}
+        loading={isSubmitting}
+        onPress={submit}
+      />
+      {currentUrl !== "" && (
+        <Button variant="ghost" label={t("common.cancel")} onPress={() => navigateBack("/")} />
+      )}
+    </EntryLayout>
   );
 }

@@ -32,28 +32,35 @@ export interface ScreenContentProps {
 
 const scrollContentStyle = { flexGrow: 1 };
 
-/** A padded, scrolling column that keeps the focused input above the keyboard. */
-export function ScreenContent({
-  maxWidth,
-  centered = false,
-  children,
-}: ScreenContentProps): ReactNode {
-  const insets = useSafeAreaInsets();
+/** A scrolling ScreenColumn that keeps the focused input above the keyboard. */
+export function ScreenContent(props: ScreenContentProps): ReactNode {
   return (
     <KeyboardAwareScrollView
       bottomOffset={64}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={scrollContentStyle}
     >
-      <View
-        style={[
-          styles.safeArea(centered ? insets.top : 0, insets.bottom),
-          centered && styles.centered,
-        ]}
-      >
-        <View style={styles.column(maxWidth)}>{children}</View>
-      </View>
+      <ScreenColumn {...props} />
     </KeyboardAwareScrollView>
+  );
+}
+
+/** A padded column of limited width, for a screen that brings its own scroll view. */
+export function ScreenColumn({
+  maxWidth,
+  centered = false,
+  children,
+}: ScreenContentProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.safeArea(centered ? insets.top : 0, insets.bottom),
+        centered && styles.centered,
+      ]}
+    >
+      <View style={styles.column(maxWidth)}>{children}</View>
+    </View>
   );
 }
 

@@ -2,9 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useEffect, useState } from "react";
 import { useIdentity } from "@/data/data-context";
 import { useServerUrl } from "@/data/server-url";
-import { getOwnerKey } from "@/features/offline/storage-keys";
-
-const DRAFT_KEY_PREFIX = "cropmark.draft|";
+import { DRAFT_KEY_PREFIX, getOwnerKey } from "@/features/offline/storage-keys";
 
 export interface Draft {
   text: string;

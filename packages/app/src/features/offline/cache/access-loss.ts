@@ -4,11 +4,11 @@ import type { QueryClient } from "@tanstack/react-query";
 const ACCESS_LOSS_STATUSES = new Set([401, 403, 404, 410]);
 
 /**
- * When the server refuses a query that it answered before, or the user's list of workspaces shrinks,
+ * When the server refuses a query that it answered before, or a workspace leaves the user's list,
  * erases that data and every query that is not on screen, then calls `onAccessLoss`.
  */
 export function watchAccessLoss(queryClient: QueryClient, onAccessLoss: () => void): () => void {
-  let workspaceCount = 0;
+  let workspaceIds: string[] = [];
 
   function eraseCache(): void {
     queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
@@ -22,9 +22,9 @@ export function watchAccessLoss(queryClient: QueryClient, onAccessLoss: () => vo
       query.setState({ data: undefined });
       eraseCache();
     } else if (query.queryKey[0] === "listWorkspaces" && Array.isArray(data)) {
-      const hasShrunk = data.length < workspaceCount;
-      workspaceCount = data.length;
-      if (hasShrunk) eraseCache();
+      const previousIds = workspaceIds;
+      workspaceIds = data.map((workspace: { id: string }) => workspace.id);
+      if (previousIds.some((id) => !workspaceIds.includes(id))) eraseCache();
     }
   });
 }

@@ -1,0 +1,43 @@
+import { expect, test } from "vitest";
+import { parseServerAddress } from "./parse-server-address";
+import { resolveDeepLink } from "./resolve-deep-link";
+
+const SERVER_URL = "https://proofs.example.com";
+
+test.each([
+  ["proofs.example.com", SERVER_URL],
+  [" HTTPS://Proofs.Example.com/ \n", SERVER_URL],
+  [`${SERVER_URL}/review/abc?page=2`, SERVER_URL],
+  ["proofs.example.com:8443", `${SERVER_URL}:8443`],
+  ["http://192.0.2.7:3000", "http://192.0.2.7:3000"],
+  ["", null],
+  ["my server", null],
+  ["sam@example.com", null],
+  ["ftp://example.com", null],
+])("the typed address %j is %s", (text, expected) => {
+  expect(parseServerAddress(text)).toBe(expected);
+});
+
+test.each([
+  [`${SERVER_URL}/review/abc?page=2`, "/review/abc?page=2"],
+  ["cropmark://review/abc", "/review/abc"],
+  ["cropmark:///", "/"],
+  [`cropmark://notifications?server=${SERVER_URL}`, "/notifications"],
+])("the link %s opens %s", (link, expected) => {
+  expect(resolveDeepLink(link, SERVER_URL)).toBe(expected);
+});
+
+test.each([
+  "https://other.example/review/abc",
+  "cropmark://review/abc?server=https://other.example",
+])("the link %s asks before changing servers", (link) => {
+  expect(decodeURIComponent(resolveDeepLink(link, SERVER_URL))).toBe(
+    "/server?address=https://other.example&next=/review/abc",
+  );
+});
+
+test("a link that arrives before any server is set is kept for afterwards", () => {
+  expect(decodeURIComponent(resolveDeepLink("cropmark://review/abc", ""))).toBe(
+    "/server?address=&next=/review/abc",
+  );
+});
