@@ -69,6 +69,15 @@ export const sharingRoutes = {
     params: z.object({ token: linkTokenSchema }),
     response: reviewLinkSchema,
   }),
+  getLinkPreview: defineRoute({
+    method: "GET",
+    path: "/versions/:id/pages/1/link-preview",
+    summary: "Get the image behind a shared link's `previewUrl`, before its guest has entered",
+    access: "public",
+    params: idParamsSchema,
+    query: z.object({ grant: linkTokenSchema }),
+    rawResponseType: "image/*",
+  }),
   enterAsGuest: defineRoute({
     method: "POST",
     path: "/guest/enter",

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { codeSchema, displayNameSchema } from "../accounts/schemas.ts";
 import { stepSchema } from "../approvals/schemas.ts";
+import { pageSchema } from "../files/schemas.ts";
 import { createOptionalTextSchema, emailSchema, idSchema, instantSchema } from "../http/fields.ts";
 import { recipientSchema } from "./recipients.ts";
 
@@ -89,6 +90,12 @@ const linkSenderSchema = z.object({
 
 export type LinkSender = z.infer<typeof linkSenderSchema>;
 
+const linkPreviewSchema = pageSchema
+  .pick({ previewUrl: true, previewSize: true, backdrop: true, pressView: true })
+  .extend({ versionId: idSchema });
+
+export type LinkPreview = z.infer<typeof linkPreviewSchema>;
+
 const activeLinkSchema = linkSenderSchema.extend({
   state: z.literal("active"),
   kind: z
@@ -98,6 +105,7 @@ const activeLinkSchema = linkSenderSchema.extend({
   projectName: z.string(),
   permission: linkPermissionSchema,
   firstVersionId: idSchema.nullable().describe("Null while the project has no file"),
+  preview: linkPreviewSchema.nullable().describe("Page 1 of that version, once it is rendered"),
 });
 
 export type ActiveLink = z.infer<typeof activeLinkSchema>;

@@ -1,9 +1,5 @@
 import { randomUUID } from "node:crypto";
-import {
-  createFieldError,
-  createLinkInactiveError,
-  createNotFoundError,
-} from "@cropmark/contract/http/errors";
+import { createFieldError } from "@cropmark/contract/http/errors";
 import type { GuestDetails, GuestSession } from "@cropmark/contract/sharing/schemas";
 import { generateToken, hashToken, TOKEN_PREFIXES } from "../crypto/tokens.ts";
 import { requireRow } from "../database/rows.ts";
@@ -11,7 +7,7 @@ import type { ApiRequest } from "../http/api-request.ts";
 import type { RateLimit } from "../rate-limits/rate-limiter.ts";
 import type { Write } from "../writes/write.ts";
 import { renameGuest, toGuest } from "./guest-identity.ts";
-import { findLinkByToken, type Link } from "./links.ts";
+import { type Link, requireActiveLink } from "./links.ts";
 import type { GuestRow } from "./tables.ts";
 
 const ENTRIES_PER_LINK_AND_CLIENT: RateLimit = {
@@ -59,9 +55,7 @@ export async function enterAsGuest(
   write: Write,
   { body: { token: linkToken, ...details }, clientAddress }: ApiRequest<"enterAsGuest">,
 ): Promise<GuestSession> {
-  const link = await findLinkByToken(write.database, linkToken);
-  if (!link) throw createNotFoundError();
-  if (!link.isActive) throw createLinkInactiveError();
+  const link = await requireActiveLink(write.database, linkToken);
   await write.rateLimiter.consume(ENTRIES_PER_LINK_AND_CLIENT, `${link.id} ${clientAddress}`);
 
   const enter = link.reviewerId ? enterPersonalLink : enterSharedLink;

@@ -1,8 +1,9 @@
 import type { Feature } from "../feature.ts";
-import { handleRead, handleWrite } from "../http/handlers.ts";
+import { handleExchange, handleRead, handleWrite } from "../http/handlers.ts";
 import { enterAsGuest } from "./enter-as-guest.ts";
 import { confirmGuest, renameGuest, requestGuestCode, toGuest } from "./guest-identity.ts";
 import { inviteReviewers, sendHeldInvitations } from "./invite-reviewers.ts";
+import { sendLinkPreview } from "./link-preview.ts";
 import { linkReviewersToNewMember, revokeLinksOfFormerMember } from "./member-reviewers.ts";
 import { getReviewLink } from "./review-link.ts";
 import { createShareLink, listShareLinks, revokeShareLink } from "./share-links.ts";
@@ -20,6 +21,7 @@ export const sharingFeature: Feature = {
       sendHeldInvitations(write, grant.projectId),
     ),
     handleRead("getReviewLink", getReviewLink),
+    handleExchange("getLinkPreview", sendLinkPreview),
     handleWrite("enterAsGuest", enterAsGuest),
     handleWrite("renameGuest", async (write, { caller, body }) =>
       toGuest(await renameGuest(write, { ...caller, ...body })),

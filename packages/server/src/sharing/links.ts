@@ -1,3 +1,4 @@
+import { createLinkInactiveError, createNotFoundError } from "@cropmark/contract/http/errors";
 import type { LinkSender } from "@cropmark/contract/sharing/schemas";
 import type { Knex } from "knex";
 import { generateToken, hashToken } from "../crypto/tokens.ts";
@@ -53,6 +54,14 @@ export function findLinkById(database: Knex, id: string): Promise<Link | undefin
 
 export function findLinkByToken(database: Knex, token: string): Promise<Link | undefined> {
   return findLink(database, ["tokenHash", hashToken(token)]);
+}
+
+/** Throws 404 for an unknown token, and 410 for a link that has ended. */
+export async function requireActiveLink(database: Knex, token: string): Promise<Link> {
+  const link = await findLinkByToken(database, token);
+  if (!link) throw createNotFoundError();
+  if (!link.isActive) throw createLinkInactiveError();
+  return link;
 }
 
 /** A reviewer has at most one personal link that is not revoked. */

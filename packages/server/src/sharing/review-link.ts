@@ -4,6 +4,7 @@ import type { Knex } from "knex";
 import { loadCurrentVersions } from "../approvals/load-review.ts";
 import type { ApiRequest } from "../http/api-request.ts";
 import type { Services } from "../services.ts";
+import { findLinkPreview } from "./link-preview.ts";
 import { findLinkByToken, type Link } from "./links.ts";
 
 async function getLinkKind(database: Knex, link: Link): Promise<ActiveLink["kind"]> {
@@ -13,9 +14,10 @@ async function getLinkKind(database: Knex, link: Link): Promise<ActiveLink["kind
 }
 
 export async function getReviewLink(
-  { database }: Services,
+  services: Services,
   { params }: ApiRequest<"getReviewLink">,
 ): Promise<ReviewLink> {
+  const { database } = services;
   const link = await findLinkByToken(database, params.token);
   if (!link) throw createNotFoundError();
   const { senderName, workspaceName, projectId, projectName, permission } = link;
@@ -31,5 +33,8 @@ export async function getReviewLink(
     projectName,
     permission,
     firstVersionId: firstFile?.versionId ?? null,
+    preview: firstFile
+      ? await findLinkPreview(services, { link, versionId: firstFile.versionId })
+      : null,
   };
 }
