@@ -1,3 +1,4 @@
+import { comparePages } from "../differences/compare-pages.ts";
 import { renderPreview } from "../images/render-preview.ts";
 import { renderTile } from "../images/render-tile.ts";
 import type { RenderErrorCode } from "../render-error.ts";
@@ -6,7 +7,7 @@ import type { RenderErrorCode } from "../render-error.ts";
  * What a child process can run. A task's input extends PageAddress, which routes it to the process
  * that has that page open. Input and output cross the process boundary by structured clone.
  */
-const tasks = { renderPreview, renderTile };
+const tasks = { renderPreview, renderTile, comparePages };
 
 export type TaskName = keyof typeof tasks;
 type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];
