@@ -134,6 +134,6 @@ export const accountRoutes = {
     summary: "Get a picture by the random id in its `avatarUrl`",
     access: "public",
     params: idParamsSchema,
-    rawResponseType: "image/webp",
+    rawResponseType: "image/jpeg",
   }),
 };

@@ -4,7 +4,6 @@ import { createTextSchema, emailSchema, idSchema, instantSchema } from "../http/
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MINUTES = 10;
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_AVATAR_MEGABYTES = 20;
 
 export const displayNameSchema = createTextSchema({
   min: 1,

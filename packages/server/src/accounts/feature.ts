@@ -1,6 +1,7 @@
 import { type Feature, handleJob } from "../feature.ts";
 import { handleExchange, handleRead, handleWrite } from "../http/handlers.ts";
 import { sendQueuedSms, sendSmsJob } from "../sms/queue-sms.ts";
+import { deleteAvatar, deleteAvatarJob, sendAvatar, setAvatar, uploadAvatar } from "./avatars.ts";
 import { requestSignInCode, verifySignInCode } from "./code-sign-in.ts";
 import { deleteAccount } from "./delete-account.ts";
 import { deleteExpiredCredentials, deleteExpiredCredentialsJob } from "./expired-credentials.ts";
@@ -29,8 +30,12 @@ export const accountsFeature: Feature = {
     handleWrite("removePhone", (write, { caller }) =>
       updateUser(write, caller.id, { phoneNumber: null }),
     ),
+    handleExchange("uploadAvatar", uploadAvatar),
+    handleWrite("removeAvatar", (write, { caller }) => setAvatar(write, caller.id, null)),
+    handleExchange("getAvatar", sendAvatar),
   ],
   jobs: [
+    handleJob(deleteAvatarJob, deleteAvatar),
     handleJob(sendSmsJob, sendQueuedSms),
     handleJob(deleteExpiredCredentialsJob, deleteExpiredCredentials, { cron: "17 * * * *" }),
   ],

@@ -1,8 +1,46 @@
+import type { EventContent } from "@cropmark/contract/event-table";
 import { ApiError, createFieldError } from "@cropmark/contract/http/errors";
+import type { Stage } from "@cropmark/contract/workspaces/schemas";
 import { requireRow } from "../database/rows.ts";
 import type { ApiRequest } from "../http/api-request.ts";
 import type { Write } from "../writes/write.ts";
 import { lockStages, saveStageOrder } from "./stages.ts";
+
+const MOVE_PROJECTS_SQL = `
+  with moved as (
+    update projects set stage_id = :stageId where stage_id = :previousStageId
+    returning id, workspace_id, name
+  )
+  insert into activity_events
+    (id, workspace_id, project_id, actor, actor_kind, actor_id, type, audience, payload)
+  select gen_random_uuid(), workspace_id, id, :actor, :actorKind, :actorId, 'project.moved', 'team',
+    cast(:payload as jsonb) || jsonb_build_object('name', name)
+  from moved`;
+
+/**
+ * Moves a stage's projects and returns their count. Each project's history gets its own event, but
+ * only the one `stage.deleted` is announced: thousands of moves would flood sockets and chat.
+ */
+async function moveProjects(
+  { database, actor }: Write,
+  source: Stage,
+  target: Stage,
+): Promise<number> {
+  const payload: Omit<EventContent<"project.moved">["payload"], "name"> = {
+    stageId: target.id,
+    stageName: target.name,
+    previousStageId: source.id,
+    previousStageName: source.name,
+  };
+  const { rowCount } = await database.raw(MOVE_PROJECTS_SQL, {
+    ...payload,
+    payload: JSON.stringify(payload),
+    actor: actor.name,
+    actorKind: actor.kind,
+    actorId: actor.id,
+  });
+  return rowCount;
+}
 
 /** Changes no project's status. The final stage cannot be deleted, so one stage always remains. */
 export async function deleteStage(
@@ -25,12 +63,11 @@ export async function deleteStage(
     throw createFieldError({ field: "targetStageId", message });
   }
 
-  const projects = database("projects").where({ stageId: stage.id });
-  if (!target && (await projects.first("id"))) {
+  if (!target && (await database("projects").where({ stageId: stage.id }).first("id"))) {
     const message = "This stage still holds projects. Choose a stage to move them to.";
     throw new ApiError({ code: "target_stage_required", message });
   }
-  const movedProjectCount = target ? await projects.update({ stageId: target.id }) : 0;
+  const movedProjectCount = target ? await moveProjects(write, stage, target) : 0;
 
   await database("stages").where({ id: stage.id }).delete();
   await saveStageOrder(write, otherStages);

@@ -16,7 +16,10 @@ async function closeWorkspace(write: Write, workspace: WorkspaceRow): Promise<vo
 
   await database("memberInvitations").where({ workspaceId }).delete();
   await database("integrations").where({ workspaceId }).update({ active: false });
-  await database("projects").where({ workspaceId }).update({ status: "archived" });
+  await database("projects")
+    .where({ workspaceId })
+    .whereNot({ status: "archived" })
+    .update({ status: "archived", statusBeforeArchive: database.ref("status") });
   write.recordEvent(
     { workspaceId, projectId: null },
     { type: "workspace.closed", payload: { name } },

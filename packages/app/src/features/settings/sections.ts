@@ -1,0 +1,36 @@
+import type { Workspace } from "@cropmark/contract/workspaces/schemas";
+import type { LucideIcon } from "lucide-react-native";
+import Building from "lucide-react-native/icons/building";
+import Columns3 from "lucide-react-native/icons/columns-3";
+import UserRound from "lucide-react-native/icons/user-round";
+import UsersRound from "lucide-react-native/icons/users-round";
+import type { ComponentType } from "react";
+import { ProfileSection } from "@/features/accounts/profile/profile-section";
+import { MembersSection } from "@/features/workspaces/members/members-section";
+import { canManageWorkspace } from "@/features/workspaces/permissions";
+import { StagesSection } from "@/features/workspaces/stages/stages-section";
+import { WorkspaceSection } from "@/features/workspaces/workspace-section";
+import type { settings } from "@/i18n/en/settings";
+
+export const SECTION_GROUPS = ["account", "workspace"] as const;
+
+export interface SettingsSection {
+  /** The last segment of the section's path. */
+  name: keyof typeof settings.sections;
+  group: (typeof SECTION_GROUPS)[number];
+  icon: LucideIcon;
+  adminOnly?: true;
+  /** Fills the space under the header, and scrolls by itself. */
+  Content: ComponentType<{ workspace: Workspace }>;
+}
+
+export const SECTIONS: SettingsSection[] = [
+  { name: "profile", group: "account", icon: UserRound, Content: ProfileSection },
+  { name: "workspace", group: "workspace", icon: Building, Content: WorkspaceSection },
+  { name: "stages", group: "workspace", icon: Columns3, adminOnly: true, Content: StagesSection },
+  { name: "members", group: "workspace", icon: UsersRound, Content: MembersSection },
+];
+
+export function canOpenSection({ adminOnly }: SettingsSection, workspace: Workspace): boolean {
+  return !adminOnly || canManageWorkspace(workspace);
+}
