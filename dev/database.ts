@@ -42,7 +42,10 @@ function describeProblem(error: unknown, client: pg.Client): string[] {
   const code = error instanceof pg.DatabaseError ? error.code : undefined;
   // pg itself refuses to start SCRAM authentication without a password.
   if (code?.startsWith(LOGIN_REFUSED_CLASS) || String(error).includes("SASL")) {
-    return [`PostgreSQL refused the login of "${client.user}". Run:`, ...listRoleCommands(client)];
+    return [
+      `PostgreSQL refused the login of "${client.user}". To make it accept this login, run:`,
+      ...listRoleCommands(client),
+    ];
   }
   if (code === INSUFFICIENT_PRIVILEGE) {
     return [`"${client.user}" may not create databases. Run:`, ...listRoleCommands(client)];

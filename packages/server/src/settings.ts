@@ -1,5 +1,6 @@
 import path from "node:path";
 import { z } from "zod";
+import { type PhoneAppSettings, phoneAppSettingsSchema } from "./phone-app-settings.ts";
 
 export interface Settings {
   databaseUrl: string;
@@ -21,7 +22,10 @@ export interface Settings {
   /** The number of reverse proxies in front of the server. */
   trustProxy: number;
   role: "all" | "api" | "worker";
+  phoneApp: PhoneAppSettings;
 }
+
+type Environment = Record<string, string | undefined>;
 
 export class SettingsError extends Error {
   override name = "SettingsError";
@@ -79,19 +83,24 @@ const environmentSchema = z.object({
   ROLE: z.enum(["all", "api", "worker"], "must be all, api or worker").default("all"),
 });
 
-/** Throws a SettingsError whose one-line message names the first missing or invalid variable. */
-export function parseSettings(environment: Record<string, string | undefined>): Settings {
-  // A blank variable counts as unset, as `NAME=` does in an env file.
-  const variables = Object.fromEntries(
-    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
-  );
-  const { data, error } = environmentSchema.safeParse(variables);
+function parseVariables<Values>(schema: z.ZodType<Values>, variables: Environment): Values {
+  const { data, error } = schema.safeParse(variables);
   if (error) {
     const [issue] = error.issues;
     const name = String(issue?.path[0]);
     const problem = variables[name] === undefined ? "is required" : issue?.message;
     throw new SettingsError(`${name} ${problem}`);
   }
+  return data;
+}
+
+/** Throws a SettingsError whose one-line message names the first missing or invalid variable. */
+export function parseSettings(environment: Environment): Settings {
+  // A blank variable counts as unset, as `NAME=` does in an env file.
+  const variables = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const data = parseVariables(environmentSchema, variables);
   return {
     databaseUrl: data.DATABASE_URL,
     publicUrl: new URL(data.PUBLIC_URL).origin,
@@ -108,5 +117,6 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     smsGateway: data.SMS_GATEWAY,
     trustProxy: data.TRUST_PROXY,
     role: data.ROLE,
+    phoneApp: parseVariables(phoneAppSettingsSchema, variables),
   };
 }
