@@ -1,3 +1,9 @@
 import type { CacheRule } from "@/data/cache-updater";
+import { getRouteKey } from "@/data/query-keys";
 
-export const sharingCacheRules: CacheRule[] = [];
+export const sharingCacheRules: CacheRule[] = [
+  {
+    types: ["share_link.created", "share_link.revoked"],
+    getStaleKeys: ({ projectId }) => [getRouteKey("listShareLinks", projectId)],
+  },
+];

@@ -1,1 +1,42 @@
-export const sharing = {} as const;
+export const sharing = {
+  title: "Share for review",
+  tabs: { invite: "Invite by e-mail", link: "Share a link" },
+  allowDownload: "Allow downloading originals",
+  invite: {
+    emails: "E-mail addresses",
+    emailsPlaceholder: "Jane Doe <jane@example.com>, sam@example.com",
+    emailsHint: "Type or paste up to {{max}}. Each person gets a personal link, and must approve.",
+    message: "Message",
+    waitForOthers: "Wait for the current reviewers",
+    waitForOthersHint: "The invitation is mailed once they have approved",
+    step: "Approval step",
+    submit: "Send invitation",
+    done_one: "Invited {{name}}",
+    done_other: "Invited {{count}} reviewers",
+  },
+  links: {
+    permissionLabel: "Anyone with the link",
+    permission: { comment: "Can comment", view: "View only" },
+    permissionHint: {
+      comment: "Anyone with the link can mark up the proof and decide, with no account.",
+      view: "Anyone with the link can see the proof and its marks, but can’t add to them or decide.",
+    },
+    expiry: "Expiry date",
+    create: "Create link",
+    created: "Link created",
+    listTitle: "Links",
+    copy: "Copy link",
+    copied: "Link copied",
+    revoke: "Revoke",
+    noExpiry: "No expiry",
+    expires: "Expires {{date}}",
+    downloads: "Downloads allowed",
+    creator: "Made by {{name}}, {{date}}",
+    state: { expired: "Expired", revoked: "Revoked" },
+    confirmRevoke: {
+      title: "Revoke this link?",
+      message: "Everyone who uses it loses access at once. Their comments and decisions stay.",
+      confirm: "Revoke link",
+    },
+  },
+} as const;
