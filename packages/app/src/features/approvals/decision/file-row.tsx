@@ -1,0 +1,128 @@
+import type { DecisionSummary } from "@cropmark/contract/approvals/schemas";
+import type { Asset, Version } from "@cropmark/contract/files/schemas";
+import { compact } from "es-toolkit";
+import { t } from "i18next";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Button } from "@/components/ui/button";
+import { Checkbox } from "@/components/ui/forms/checkbox";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { useSeenPages } from "@/features/viewer/seen-pages-store";
+import { formatDateTime } from "@/i18n/format";
+import { findDecision } from "./file-selection";
+
+const DECISION_KINDS = ["approved", "changes_requested"] as const;
+
+function describeDecisions(versionId: string, summary: DecisionSummary): string[] {
+  const own = findDecision(summary.ownDecisions, versionId);
+  const otherLines = DECISION_KINDS.map((kind) => {
+    const names = summary.otherDecisions
+      .filter((decision) => decision.versionId === versionId && decision.kind === kind)
+      .map(({ reviewerName: name, confirmation }) =>
+        confirmation === "none" ? t("approvals.sheet.unconfirmedName", { name }) : name,
+      )
+      .join(", ");
+    return names && t(`approvals.sheet.otherDecisions.${kind}`, { names });
+  });
+  return compact([
+    own && t(`approvals.sheet.ownDecision.${own.kind}`, { time: formatDateTime(own.createdAt) }),
+    ...otherLines,
+  ]);
+}
+
+function describeUnseenPages(
+  { renderState, pageCount }: Version,
+  seenCount: number,
+): string | null {
+  if (renderState === "pending") return t("approvals.sheet.stillRendering");
+  if (renderState === "failed") return t("approvals.sheet.noPreview");
+  if (seenCount === 0) return t("approvals.sheet.unseenFile");
+  const count = pageCount - seenCount;
+  return count > 0 ? t("approvals.sheet.unseenPages", { count, pageCount }) : null;
+}
+
+interface FileRowProps {
+  asset: Asset;
+  summary: DecisionSummary;
+  /** Omitted when there is nothing to choose. */
+  checkbox?: { value: boolean; onChange: (isSelected: boolean) => void };
+  /** Omitted for the file on screen. */
+  onView?: () => void;
+}
+
+export function FileRow({ asset, summary, checkbox, onView }: FileRowProps): ReactNode {
+  const { title, currentVersion: version } = asset;
+  const seenPages = useSeenPages(version.id);
+  const versionLabel = t("approvals.sheet.version", { number: version.number });
+  const openMarks = summary.openMarkCounts.find(({ versionId }) => versionId === version.id);
+  const warnings = compact([
+    openMarks && t("approvals.sheet.openMarks", { count: openMarks.count }),
+    describeUnseenPages(version, seenPages.length),
+  ]);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.fill}>
+        {checkbox ? (
+          <Checkbox
+            {...checkbox}
+            label={title}
+            description={versionLabel}
+            disabled={version.renderState === "pending"}
+          />
+        ) : (
+          <View style={styles.title}>
+            <Text>{title}</Text>
+            <Text variant="small" color="muted">
+              {versionLabel}
+            </Text>
+          </View>
+        )}
+        <View style={[styles.remarks, checkbox && styles.indented]}>
+          {warnings.map((warning) => (
+            <View key={warning} style={styles.warning}>
+              <Icon icon={TriangleAlert} size={14} color="warning" />
+              <Text variant="small" color="warning" style={styles.fill}>
+                {warning}
+              </Text>
+            </View>
+          ))}
+          {describeDecisions(version.id, summary).map((line) => (
+            <Text key={line} variant="small" color="muted">
+              {line}
+            </Text>
+          ))}
+        </View>
+      </View>
+      {onView && (
+        <Button
+          label={t("approvals.sheet.view")}
+          aria-label={t("approvals.sheet.viewFile", { title })}
+          variant="link"
+          onPress={onView}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    paddingTop: theme.spacing[1],
+    paddingBottom: theme.spacing[2],
+    paddingLeft: theme.spacing[4],
+    paddingRight: theme.spacing[2],
+    borderBottomWidth: 1,
+    borderColor: theme.colors.border,
+  },
+  fill: { flex: 1 },
+  title: { paddingVertical: theme.spacing[1.5] },
+  remarks: { gap: theme.spacing[0.5] },
+  indented: { marginLeft: theme.spacing[8] },
+  warning: { flexDirection: "row", alignItems: "center", gap: theme.spacing[1.5] },
+}));

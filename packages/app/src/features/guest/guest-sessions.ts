@@ -1,0 +1,47 @@
+import type { GuestSession, LinkPreview } from "@cropmark/contract/sharing/schemas";
+import { memoize } from "es-toolkit";
+import { createContext, use } from "react";
+import { createStore, useStore } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { secureStorage, watchSecureStorage } from "@/device/secure-storage";
+
+/** What the device remembers of a visit through one link. */
+export interface StoredGuestSession extends GuestSession {
+  linkToken: string;
+  isPersonalLink: boolean;
+  /** The picture that loaded before the guest entered. */
+  preview: LinkPreview | null;
+}
+
+// One key for each link, because secure storage limits the size of a value.
+const getSessionStore = memoize((linkToken: string) => {
+  const name = `cropmark.guest.${linkToken}`;
+  const store = createStore(
+    persist<{ session: StoredGuestSession | null }>(() => ({ session: null }), {
+      name,
+      storage: createJSONStorage(() => secureStorage),
+    }),
+  );
+  watchSecureStorage(name, () => void store.persist.rehydrate());
+  return store;
+});
+
+export function useStoredGuestSession(linkToken: string): StoredGuestSession | null {
+  return useStore(getSessionStore(linkToken), (state) => state.session);
+}
+
+export function saveGuestSession(session: StoredGuestSession): void {
+  getSessionStore(session.linkToken).setState({ session });
+}
+
+export function deleteGuestSession(linkToken: string): void {
+  getSessionStore(linkToken).setState({ session: null });
+}
+
+export const GuestSessionContext = createContext<StoredGuestSession | null>(null);
+
+export function useGuestSession(): StoredGuestSession {
+  const session = use(GuestSessionContext);
+  if (!session) throw new Error("useGuestSession was called outside <GuestScope>");
+  return session;
+}
