@@ -30,6 +30,7 @@ export const projectEvents = defineEvents({
     payload: stagePayloadSchema.extend({
       previousStageId: idSchema,
       previousStageName: z.string(),
+      isManual: z.boolean().optional().describe("True when the actor asked to move this card"),
     }),
   },
   /** The card changed its position within a stage. */

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { idParamsSchema } from "../http/fields.ts";
 import { createListSchema, listQuerySchema } from "../http/pagination.ts";
 import { defineRoute } from "../http/route.ts";
+import { boardSchema, cardListSchema } from "./board.ts";
 import {
   projectChangesSchema,
   projectFiltersSchema,
@@ -64,5 +65,23 @@ export const projectRoutes = {
     access: { resource: "project", permission: "team.write", allowArchived: true },
     params: idParamsSchema,
     response: projectSchema,
+  }),
+  getBoard: defineRoute({
+    method: "GET",
+    path: "/workspaces/:id/board",
+    summary: "Get every stage with its first page of cards",
+    access: { resource: "workspace", permission: "team.read" },
+    params: idParamsSchema,
+    query: filteredListQuerySchema.omit({ cursor: true }),
+    response: boardSchema,
+  }),
+  listCards: defineRoute({
+    method: "GET",
+    path: "/stages/:id/cards",
+    summary: "List a stage's cards from the top; archived ones only with status=archived",
+    access: { resource: "stage", permission: "team.read" },
+    params: idParamsSchema,
+    query: filteredListQuerySchema,
+    response: cardListSchema,
   }),
 };

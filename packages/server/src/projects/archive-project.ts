@@ -1,3 +1,4 @@
+import { refreshProjectStatus } from "../approvals/refresh-status.ts";
 import type { Write } from "../writes/write.ts";
 import { loadProject, updateProjectRow } from "./project-rows.ts";
 import type { ProjectRow } from "./tables.ts";
@@ -26,9 +27,11 @@ export async function restoreProject(write: Write, projectId: string): Promise<P
     { type: "project.restored", payload: { name: project.name } },
   );
   // Starting from the earlier status keeps an old approval from being announced again.
-  return updateProjectRow(write.database, {
+  await updateProjectRow(write.database, {
     id: projectId,
     status: project.statusBeforeArchive,
     statusBeforeArchive: null,
   });
+  await refreshProjectStatus(write, projectId);
+  return loadProject(write.database, projectId);
 }

@@ -1,6 +1,7 @@
 import type { Feature } from "../feature.ts";
 import { handleRead, handleWrite } from "../http/handlers.ts";
 import { archiveProject, restoreProject } from "./archive-project.ts";
+import { getBoard, listCards } from "./board.ts";
 import { createProject } from "./create-project.ts";
 import { getProject, listProjects } from "./read-projects.ts";
 import { updateProject } from "./update-project.ts";
@@ -15,5 +16,7 @@ export const projectsFeature: Feature = {
     handleWrite("updateProject", updateProject),
     handleWrite("archiveProject", (write, { grant }) => archiveProject(write, grant.projectId)),
     handleWrite("restoreProject", (write, { grant }) => restoreProject(write, grant.projectId)),
+    handleRead("getBoard", getBoard),
+    handleRead("listCards", listCards),
   ],
 };

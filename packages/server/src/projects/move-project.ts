@@ -22,12 +22,14 @@ interface ProjectMove {
   stageId: string;
   /** The card lands below this one, or at the top when this one is not in the stage. */
   afterProjectId?: string | null;
+  /** True when the actor asked for the move. */
+  isManual?: boolean;
 }
 
 /** Moves the card and records the move. It changes no status. Hold the project's row lock. */
 export async function moveProjectToStage(
   write: Write,
-  { projectId, stageId, afterProjectId = null }: ProjectMove,
+  { projectId, stageId, afterProjectId = null, isManual }: ProjectMove,
 ): Promise<{ sourceStage: Stage; targetStage: Stage }> {
   const { database } = write;
   const project = await loadProject(database, projectId);
@@ -42,7 +44,12 @@ export async function moveProjectToStage(
   } else {
     write.recordEvent(scope, {
       type: "project.moved",
-      payload: { ...payload, previousStageId: sourceStage.id, previousStageName: sourceStage.name },
+      payload: {
+        ...payload,
+        previousStageId: sourceStage.id,
+        previousStageName: sourceStage.name,
+        isManual,
+      },
     });
   }
   return { sourceStage, targetStage };
