@@ -1,1 +1,76 @@
-export const activity = {} as const;
+export const activity = {
+  today: "Today",
+  project: {
+    created: "{{actor}} created the project",
+    updated: "{{actor}} edited the details",
+    change: "{{field}}: {{previousValue}} → {{value}}",
+    noValue: "none",
+    moved: "{{actor}} moved the project from {{previousStageName}} to {{stageName}}",
+    movedAutomatically: "The project moved from {{previousStageName}} to {{stageName}}",
+    reordered: "{{actor}} moved the card within {{stageName}}",
+    archived: "{{actor}} archived the project",
+    restored: "{{actor}} restored the project",
+    approved: "The project was approved",
+    approvalLost: "The project is no longer approved",
+    changesRequested: "The status changed to Changes requested",
+    reopened: "{{actor}} reopened the project, so earlier decisions no longer count",
+  },
+  file: {
+    uploaded: "{{actor}} uploaded {{assetTitle}} v{{versionNumber}}",
+    rendered: "The preview of {{assetTitle}} v{{versionNumber}} is ready",
+    renderFailed: "{{assetTitle}} v{{versionNumber}} couldn’t be previewed",
+    renamed: "{{actor}} renamed {{previousTitle}} to {{assetTitle}}",
+    withdrawn: "{{actor}} withdrew {{assetTitle}}",
+    importFailed: "{{fileName}} couldn’t be imported",
+  },
+  annotation: {
+    subject: "mark {{label}} on {{assetTitle}} v{{versionNumber}}",
+    created: "{{actor}} added {{mark}}",
+    edited: "{{actor}} edited {{mark}}",
+    resolved: "{{actor}} resolved {{mark}}",
+    reopened: "{{actor}} reopened {{mark}}",
+    deleted: "{{actor}} deleted {{mark}}",
+  },
+  comment: {
+    created: "{{actor}} replied to {{mark}}",
+    edited: "{{actor}} edited a reply to {{mark}}",
+    deleted: "{{actor}} deleted a reply to {{mark}}",
+    created_discussion: "{{actor}} wrote in the discussion",
+    edited_discussion: "{{actor}} edited a message in the discussion",
+    deleted_discussion: "{{actor}} deleted a message in the discussion",
+  },
+  previousText: "Before: {{previousBody}}",
+  decision: {
+    approved: "{{reviewerName}} approved {{assetTitle}} v{{versionNumber}}",
+    changes_requested: "{{reviewerName}} requested changes to {{assetTitle}} v{{versionNumber}}",
+  },
+  unconfirmed: "{{name}} (unconfirmed)",
+  reviewer: {
+    invited: "{{actor}} invited {{email}} to review",
+    held: "{{actor}} lined up {{email}} as a reviewer",
+    stepChanged: "{{actor}} moved {{reviewerName}} to approval step {{step}}",
+    removed: "{{actor}} removed {{reviewerName}} as a reviewer",
+    notified: {
+      invitation: "An invitation e-mail was queued for {{reviewerName}}",
+      new_version: "An e-mail about the new version was queued for {{reviewerName}}",
+      reopened: "An e-mail about the reopened project was queued for {{reviewerName}}",
+      reminder: "A reminder e-mail was queued for {{reviewerName}}",
+    },
+  },
+  link: {
+    created: {
+      view: "{{actor}} created a view-only link",
+      comment: "{{actor}} created a comment link",
+    },
+    revoked: {
+      view: "{{actor}} revoked a view-only link",
+      comment: "{{actor}} revoked a comment link",
+    },
+    expiry: "Expires {{date}}",
+  },
+  guest: {
+    entered: "{{name}} opened the proof",
+    confirmed: "{{name}} confirmed the address {{email}}",
+    renamed: "{{previousName}} changed their name to {{name}}",
+  },
+} as const;

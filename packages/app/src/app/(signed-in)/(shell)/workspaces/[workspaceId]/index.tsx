@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { BoardScreen } from "@/features/board/board-screen";
+
+export default function BoardRoute(): ReactNode {
+  const { workspaceId } = useLocalSearchParams<{ workspaceId: string }>();
+  return <BoardScreen key={workspaceId} workspaceId={workspaceId} />;
+}

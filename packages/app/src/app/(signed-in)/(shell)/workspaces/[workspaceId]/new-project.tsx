@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { NewProjectScreen } from "@/features/projects/forms/new-project-screen";
+
+export default function NewProjectRoute(): ReactNode {
+  const { workspaceId } = useLocalSearchParams<{ workspaceId: string }>();
+  return <NewProjectScreen workspaceId={workspaceId} />;
+}

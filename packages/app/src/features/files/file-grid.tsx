@@ -1,0 +1,56 @@
+import type { Asset } from "@cropmark/contract/files/schemas";
+import type { Project } from "@cropmark/contract/projects/schemas";
+import ImagePlus from "lucide-react-native/icons/image-plus";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Section } from "@/components/ui/layout/section";
+import { EmptyState } from "@/components/ui/status/empty-state";
+import { FileTile } from "./file-tile";
+import { UploadButton } from "./uploads/upload-button";
+import { useProjectUploads } from "./uploads/upload-queue";
+import { useStartUploads } from "./uploads/use-start-uploads";
+
+export function FileGrid({ project, assets }: { project: Project; assets: Asset[] }): ReactNode {
+  const { t } = useTranslation();
+  const startUploads = useStartUploads(project.id);
+  const isUploading = useProjectUploads(project.id).some((upload) => upload.state !== "failed");
+  const isReadOnly = project.status === "archived";
+  const addButton = !isReadOnly && (
+    <UploadButton icon={Plus} label={t("files.add")} multiple onPick={startUploads} />
+  );
+
+  if (assets.length === 0) {
+    if (isUploading) return null;
+    return (
+      <EmptyState
+        icon={ImagePlus}
+        title={t("files.empty.title")}
+        message={isReadOnly ? undefined : t("files.empty.message")}
+        action={addButton}
+      />
+    );
+  }
+  return (
+    <Section title={t("files.count", { count: assets.length })} action={addButton}>
+      <View role="list" style={styles.grid}>
+        {assets.map((asset) => (
+          <View key={asset.id} role="listitem" style={styles.cell}>
+            <FileTile asset={asset} isReadOnly={isReadOnly} />
+          </View>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -theme.spacing[2] },
+  cell: {
+    width: { xs: "100%", sm: "50%", md: "100%", xl: "50%" },
+    maxWidth: { xl: 440 },
+    padding: theme.spacing[2],
+  },
+}));

@@ -1,0 +1,116 @@
+import { getViewerPath } from "@cropmark/contract/app-paths";
+import type { Asset, Version } from "@cropmark/contract/files/schemas";
+import { router } from "expo-router";
+import { t } from "i18next";
+import ImageOff from "lucide-react-native/icons/image-off";
+import Upload from "lucide-react-native/icons/upload";
+import { type ReactNode, useRef } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Icon } from "@/components/ui/icon";
+import { showToast } from "@/components/ui/overlays/toast";
+import { Spinner } from "@/components/ui/status/spinner";
+import { StatusChip } from "@/components/ui/status/status-chip";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import type { PickedFile } from "@/device/file-picker";
+import { useDroppedFiles } from "@/device/file-transfer";
+import { formatFileSize } from "@/i18n/format";
+import { FileMenu } from "./file-menu";
+import { Thumbnail } from "./thumbnail";
+import { DropOverlay } from "./uploads/drop-overlay";
+import { UploadButton } from "./uploads/upload-button";
+import { useStartUploads } from "./uploads/use-start-uploads";
+
+function describeVersion({ number, renderState, pageCount, sizeBytes }: Version): string {
+  const parts = [
+    t("files.version", { number }),
+    t(`files.renderState.${renderState}`),
+    pageCount > 1 && t("files.pages", { count: pageCount }),
+    formatFileSize(sizeBytes),
+  ];
+  return parts.filter(Boolean).join(" · ");
+}
+
+export function FileTile({ asset, isReadOnly }: { asset: Asset; isReadOnly: boolean }): ReactNode {
+  const { projectId, title, currentVersion: version } = asset;
+  const startUploads = useStartUploads(projectId, asset.id);
+  const tileRef = useRef<View>(null);
+
+  function uploadDroppedVersion(files: PickedFile[]): void {
+    if (files.length === 1) startUploads(files);
+    else showToast(t("files.dropOneVersion"), { tone: "danger" });
+  }
+  const isDragOver = useDroppedFiles(tileRef, isReadOnly ? null : uploadDroppedVersion);
+
+  const placeholder =
+    version.renderState === "pending" ? <Spinner decorative /> : <Icon icon={ImageOff} size={24} />;
+  return (
+    <View ref={tileRef} style={styles.tile}>
+      <Touchable
+        onPress={() => router.push(getViewerPath(projectId, { versionId: version.id }))}
+        style={styles.link}
+      >
+        <View style={styles.preview}>
+          <Thumbnail url={version.thumbnailUrl} placeholder={placeholder} />
+        </View>
+        <View style={styles.text}>
+          <Text weight="medium" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" color="muted">
+            {describeVersion(version)}
+          </Text>
+          {version.renderError !== null && (
+            <Text variant="small" color="danger">
+              {version.renderError}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <View style={styles.footer}>
+        {asset.status !== "active" && <StatusChip status={asset.status} />}
+        <View style={styles.actions}>
+          {!isReadOnly && (
+            <UploadButton
+              variant="ghost"
+              icon={Upload}
+              label={t("files.newVersion")}
+              aria-label={t("files.newVersionOf", { name: title })}
+              onPick={startUploads}
+            />
+          )}
+          <FileMenu asset={asset} isReadOnly={isReadOnly} />
+        </View>
+      </View>
+      {isDragOver && (
+        <DropOverlay label={t("files.dropToReplace", { number: version.number + 1 })} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  tile: {
+    flexGrow: 1,
+    overflow: "hidden",
+    borderWidth: 1,
+    borderRadius: theme.radius.md,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.surface,
+  },
+  link: { flexGrow: 1 },
+  preview: { height: { xs: 190, md: 240 } },
+  text: { gap: theme.spacing[0.5], padding: theme.spacing[3] },
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingVertical: { xs: 0, md: theme.spacing[1] },
+    paddingLeft: theme.spacing[3],
+    paddingRight: { xs: 0, md: theme.spacing[1] },
+    borderTopWidth: 1,
+    borderColor: theme.colors.border,
+  },
+  actions: { flexDirection: "row", marginLeft: "auto" },
+}));

@@ -1,0 +1,83 @@
+import { getProjectPath } from "@cropmark/contract/app-paths";
+import { useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { t } from "i18next";
+import { showToast } from "@/components/ui/overlays/toast";
+import { createId } from "@/data/create-id";
+import { useApi } from "@/data/data-context";
+import { getErrorMessage, hasErrorCode } from "@/data/error-messages";
+import { setExitWarning } from "@/device/exit-warning";
+import type { PickedFile } from "@/device/file-picker";
+import { invalidateProject } from "@/features/projects/invalidate-project";
+import { findFileProblem } from "./file-problems";
+import {
+  enqueueUpload,
+  subscribeToUploads,
+  type UploadAttempt,
+  type UploadFailure,
+} from "./upload-queue";
+
+subscribeToUploads((uploads) => setExitWarning(uploads.some(({ state }) => state !== "failed")));
+
+interface FileAttempt extends UploadAttempt {
+  file: PickedFile;
+  /** The same for every attempt, so a retry after a lost response adds no second version. */
+  idempotencyKey: string;
+}
+
+function describeFailure(error: unknown): UploadFailure {
+  const isFileRefused = hasErrorCode(error, "unsupported_file") || hasErrorCode(error, "too_large");
+  return { message: getErrorMessage(error), canRetry: !isFileRefused };
+}
+
+/** Returns a function that queues files as new files, or as new versions of `assetId`. */
+export function useStartUploads(
+  projectId: string,
+  assetId?: string,
+): (files: PickedFile[]) => void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  /** The user may have left the project's screen by now. */
+  function announceFailure({ name }: PickedFile): void {
+    const filesPath = getProjectPath({ projectId, tab: "files" });
+    showToast(t("files.upload.failed", { name }), {
+      tone: "danger",
+      action: { label: t("files.upload.show"), onPress: () => router.navigate(filesPath) },
+    });
+  }
+
+  async function sendFile({
+    file,
+    onProgress,
+    ...options
+  }: FileAttempt): Promise<UploadFailure | null> {
+    const problem = findFileProblem(file);
+    if (problem) return { message: problem, canRetry: false };
+    const input = { params: { id: projectId }, fields: assetId ? { assetId } : undefined, file };
+    try {
+      await api.upload("uploadVersion", input, {
+        ...options,
+        onProgress: ({ sentBytes, totalBytes }) => onProgress(sentBytes / totalBytes),
+      });
+    } catch (error) {
+      if (!options.signal.aborted) announceFailure(file);
+      return describeFailure(error);
+    }
+    await invalidateProject(queryClient, projectId);
+    return null;
+  }
+
+  return function startUploads(files): void {
+    for (const file of files) {
+      const id = createId();
+      enqueueUpload({
+        id,
+        projectId,
+        fileName: file.name,
+        sizeBytes: file.sizeBytes,
+        send: (attempt) => sendFile({ ...attempt, file, idempotencyKey: id }),
+      });
+    }
+  };
+}

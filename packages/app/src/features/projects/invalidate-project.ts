@@ -1,0 +1,17 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { getRouteKey } from "@/data/query-keys";
+
+/** Refetches the views of a project after the user's own change, without relying on the socket. */
+export async function invalidateProject(
+  queryClient: QueryClient,
+  projectId: string,
+): Promise<void> {
+  const queryKeys = [
+    getRouteKey("getBoard"),
+    getRouteKey("getProject", projectId),
+    getRouteKey("listAssets", projectId),
+    getRouteKey("listReviewers", projectId),
+    getRouteKey("listActivity", projectId),
+  ];
+  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}

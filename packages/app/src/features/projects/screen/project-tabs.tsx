@@ -1,0 +1,49 @@
+import type { ProjectTab } from "@cropmark/contract/app-paths";
+import type { Project } from "@cropmark/contract/projects/schemas";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Tabs } from "@/components/ui/tabs";
+import { StatusSummary } from "./status-summary";
+
+const TABS: ProjectTab[] = ["files", "discussion", "activity"];
+
+export function parseProjectTab(value: string | undefined): ProjectTab {
+  return TABS.find((tab) => tab === value) ?? "files";
+}
+
+/** The tabs with the project's status beside them, or above them on a phone. */
+export function ProjectTabs({ project, tab }: { project: Project; tab: ProjectTab }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.summary}>
+        <StatusSummary project={project} />
+      </View>
+      <Tabs
+        label={t("projects.tabs.label")}
+        options={TABS.map((value) => ({ value, label: t(`projects.tabs.${value}`) }))}
+        value={tab}
+        onChange={(value) => router.setParams({ tab: value, comment: undefined })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  bar: { flexDirection: { xs: "column", md: "row-reverse" } },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: { xs: "space-between", md: "flex-end" },
+    gap: theme.spacing[3],
+    paddingLeft: theme.spacing[4],
+    paddingRight: theme.spacing[2],
+    borderBottomWidth: 1,
+    borderColor: theme.colors.border,
+  },
+}));

@@ -1,0 +1,63 @@
+import type { Project } from "@cropmark/contract/projects/schemas";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import SquareKanban from "lucide-react-native/icons/square-kanban";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Button } from "@/components/ui/button";
+import { Menu } from "@/components/ui/overlays/menu";
+import { useWholeList } from "@/data/queries";
+import { DueDate } from "../indicators/due-date";
+import { ProjectStatusChip } from "../indicators/project-status-chip";
+import { createStageMenuItems } from "../stage-menu-items";
+import { useMoveProject, usePendingMoves } from "../use-move-project";
+
+export function StatusSummary({ project }: { project: Project }): ReactNode {
+  const { t } = useTranslation();
+  const { data: stages = [] } = useWholeList("listStages", { params: { id: project.workspaceId } });
+  const moveProject = useMoveProject(stages);
+  const isMoving = usePendingMoves((moves) => moves.some((move) => move.projectId === project.id));
+  const stage = stages.find(({ id }) => id === project.stageId);
+  return (
+    <>
+      <View style={styles.status}>
+        <ProjectStatusChip status={project.status} isInFinalStage={stage?.isFinal ?? false} />
+        <DueDate project={project} />
+      </View>
+      {stage && (
+        <View style={styles.stage}>
+          <Menu
+            label={t("projects.move.title")}
+            items={createStageMenuItems({ project, stages, moveProject })}
+            renderTrigger={(props) => (
+              <Button
+                {...props}
+                variant="ghost"
+                icon={SquareKanban}
+                trailingIcon={ChevronDown}
+                label={stage.name}
+                aria-label={t("projects.move.trigger", { stage: stage.name })}
+                loading={isMoving}
+                disabled={project.status === "archived"}
+              />
+            )}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  status: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: theme.spacing[2],
+    rowGap: theme.spacing[1],
+    paddingVertical: theme.spacing[2],
+  },
+  stage: { maxWidth: "55%" },
+}));
