@@ -1,0 +1,28 @@
+import type { ActiveLink } from "@cropmark/contract/sharing/schemas";
+import { useQueryClient } from "@tanstack/react-query";
+import { hasErrorCode } from "@/data/error-messages";
+import { getRouteKey } from "@/data/query-keys";
+import { useApiMutation } from "@/data/use-api-mutation";
+import { saveGuestSession } from "./guest-sessions";
+
+export interface OpenedLink {
+  linkToken: string;
+  link: ActiveLink;
+}
+
+export function useEnterLink({
+  linkToken,
+  link,
+}: OpenedLink): ReturnType<typeof useApiMutation<"enterAsGuest">> {
+  const queryClient = useQueryClient();
+  const isPersonalLink = link.kind !== "shared";
+  return useApiMutation("enterAsGuest", {
+    onSuccess: (session) =>
+      saveGuestSession({ ...session, linkToken, isPersonalLink, preview: link.preview }),
+    onError(error) {
+      if (hasErrorCode(error, "link_inactive")) {
+        void queryClient.invalidateQueries({ queryKey: getRouteKey("getReviewLink") });
+      }
+    },
+  });
+}
