@@ -6,11 +6,11 @@ import { StyleSheet } from "react-native-unistyles";
 import { isZoomedIn, toViewportBox } from "./camera/camera";
 import type { CameraController } from "./camera/use-camera";
 import { useCameraGesture } from "./camera/use-camera-gesture";
-import { useWheel } from "./camera/use-wheel";
 import { composeGestures } from "./compose-gestures";
 import type { CanvasTap } from "./marks/canvas-mark";
 import { StrokePreview } from "./tools/stroke-preview";
 import { type ActiveTool, useToolGesture } from "./tools/use-tool-gesture";
+import { useBrowserEvents } from "./use-browser-events";
 
 const DOUBLE_TAP_ZOOM = 3;
 
@@ -31,7 +31,7 @@ export function Canvas(props: CanvasProps): ReactNode {
   const { camera, bounds, tool = null, onTap, onSwipe, children } = props;
   const { live, layout, zoomTo } = camera;
   const surfaceRef = useRef<View>(null);
-  useWheel(surfaceRef, camera);
+  useBrowserEvents(surfaceRef, camera);
 
   function getFrame(): Box {
     return toViewportBox(live.get(), bounds);

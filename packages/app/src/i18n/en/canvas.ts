@@ -10,6 +10,10 @@ export const canvas = {
   },
   pan: { left: "Look left", right: "Look right", up: "Look up", down: "Look down" },
   backdrop: { title: "Backdrop", light: "White", grey: "Grey", dark: "Black" },
+  pageLabel: "Page {{page}} of version {{version}}",
+  pending: { title: "Preparing the preview", message: "It opens here as soon as it is ready." },
+  unavailable: "Preview unavailable",
+  download: "Download original",
   loadFailed: {
     title: "This page didn’t load",
     message: "Check your connection, then try again.",

@@ -1,1 +1,1 @@
-export const compare = {} as const;
+export const compare = { title: "Compare" } as const;

@@ -40,7 +40,7 @@ export interface CameraController {
   panBy: (offset: Point) => void;
 }
 
-type AppliedOptions = Pick<CameraOptions, "viewport" | "contentKey" | "target"> & {
+type AppliedOptions = Pick<CameraOptions, "contentKey" | "target"> & {
   layout: CameraLayout;
 };
 
@@ -55,7 +55,7 @@ export function useCamera(options: CameraOptions): CameraController {
 
   useLayoutEffect(() => {
     const previous = applied.current;
-    applied.current = { viewport, layout, contentKey, target };
+    applied.current = { layout, contentKey, target };
     // Compared by value, so that a refetch does not move a camera that the user has positioned.
     if (isEqual(previous, applied.current)) return;
 
@@ -65,8 +65,9 @@ export function useCamera(options: CameraOptions): CameraController {
       ? adaptCamera(live.get(), { previous: previous.layout, next: layout, isCovered })
       : getFitCamera(layout);
     const next = target ? revealTarget(adapted, { layout, target }) : adapted;
-    live.set(isSameContent && isEqual(previous.viewport, viewport) ? animateCamera(next) : next);
-  }, [live, viewport, layout, contentKey, target, isCovered]);
+    const isResized = previous?.layout.area.width !== layout.area.width;
+    live.set(isSameContent && !isResized ? animateCamera(next) : next);
+  }, [live, layout, contentKey, target, isCovered]);
 
   function zoomTo(scale: number, focalPoint?: Point): void {
     live.set(animateCamera(zoomWithinLayout(live.get(), { layout, scale, focalPoint })));

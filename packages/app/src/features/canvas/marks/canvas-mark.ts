@@ -1,3 +1,4 @@
+import type { Annotation } from "@cropmark/contract/feedback/schemas";
 import { findMarksAtPoint } from "@cropmark/contract/geometry/hit-testing";
 import type { Box, Mark, Point } from "@cropmark/contract/geometry/schemas";
 import { hasFinePointer } from "@/device/pointer";
@@ -24,4 +25,26 @@ export interface CanvasTap {
 
 export function findTappedMarks<T extends Mark>(marks: readonly T[], tap: CanvasTap): T[] {
   return findMarksAtPoint(marks, { ...tap, tolerance: HIT_TOLERANCE, labelSize: LABEL_SIZE });
+}
+
+/** A deleted annotation stays on the page only while other people's replies refer to it. */
+export function isDrawn(annotation: Annotation): boolean {
+  return annotation.deletedAt === null || annotation.replyCount > 0;
+}
+
+export function isOpen(annotation: Annotation): boolean {
+  return isDrawn(annotation) && !annotation.resolved;
+}
+
+/** Returns the marks of the annotations on one page. */
+export function getPageMarks(
+  annotations: readonly Annotation[],
+  { pageNumber, selectedId }: { pageNumber: number; selectedId: string | undefined },
+): CanvasMark[] {
+  return annotations
+    .filter((annotation) => annotation.page === pageNumber && isDrawn(annotation))
+    .map((annotation) => {
+      if (annotation.id === selectedId) return { ...annotation, emphasis: "selected" };
+      return { ...annotation, emphasis: annotation.resolved ? "dimmed" : "normal" };
+    });
 }

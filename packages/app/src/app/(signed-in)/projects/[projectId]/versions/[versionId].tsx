@@ -1,0 +1,1 @@
+export { MemberViewer as default } from "@/features/viewer/member-viewer";

@@ -1,0 +1,92 @@
+import MessageSquare from "lucide-react-native/icons/message-square";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Button } from "@/components/ui/button";
+import { Header } from "@/components/ui/layout/header";
+import { Logo } from "@/components/ui/logo";
+import type { MenuItem } from "@/components/ui/overlays/menu";
+import { DecisionButton } from "@/features/approvals/decision-button";
+import { isDrawn } from "@/features/canvas/marks/canvas-mark";
+import { useLayoutSize } from "@/styles/use-layout-size";
+import { PageControls } from "../pages/page-controls";
+import { useReview } from "../review/review-context";
+import { useHasSidePanel } from "../use-has-side-panel";
+import { FileSwitcher } from "./file-switcher";
+import { VersionControls } from "./version-controls";
+import { ViewerMenu } from "./viewer-menu";
+
+/** One row beside a side panel. On a phone, a second row holds the version and page controls. */
+export function ViewerHeader({ menuItems }: { menuItems?: readonly MenuItem[] }): ReactNode {
+  const { proof, navigation } = useReview();
+  const { project, assets, asset, version } = proof;
+  const hasSidePanel = useHasSidePanel();
+  const isDesktop = useLayoutSize() === "desktop";
+  const actions = (
+    <>
+      {hasSidePanel && <PageControls />}
+      {hasSidePanel && version.renderState === "ready" && <PanelToggle />}
+      <ViewerMenu extraItems={menuItems} />
+      <DecisionButton
+        project={project}
+        asset={asset}
+        version={version}
+        onOpenVersion={(versionId) => navigation.setTarget({ versionId })}
+      />
+    </>
+  );
+  return (
+    <>
+      <Header
+        title={asset.title}
+        subtitle={project.name}
+        titleContent={assets.length > 1 ? <FileSwitcher /> : undefined}
+        onBack={navigation.goBack}
+        leading={!navigation.goBack && <Logo size={24} />}
+        accessory={hasSidePanel && <VersionControls isCompact={!isDesktop} />}
+        actions={actions}
+      />
+      {!hasSidePanel && (
+        <View style={styles.secondRow}>
+          <VersionControls isCompact={false} />
+          <PageControls />
+        </View>
+      )}
+    </>
+  );
+}
+
+function PanelToggle(): ReactNode {
+  const { t } = useTranslation();
+  const { annotations, selected, selectAnnotation, isListOpen, setIsListOpen } = useReview();
+  const count = annotations.filter(isDrawn).length;
+  const isExpanded = isListOpen || selected !== undefined;
+
+  function togglePanel(): void {
+    setIsListOpen(!isExpanded);
+    if (selected) selectAnnotation(undefined);
+  }
+
+  return (
+    <Button
+      variant="ghost"
+      icon={MessageSquare}
+      label={String(count)}
+      aria-label={t("viewer.list.toggle", { total: count })}
+      aria-expanded={isExpanded}
+      onPress={togglePanel}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  secondRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    paddingHorizontal: theme.spacing[2],
+    borderBottomWidth: 1,
+    borderColor: theme.colors.border,
+  },
+}));

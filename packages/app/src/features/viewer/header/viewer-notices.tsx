@@ -1,0 +1,115 @@
+import type { Version } from "@cropmark/contract/files/schemas";
+import Archive from "lucide-react-native/icons/archive";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { Button } from "@/components/ui/button";
+import { Banner } from "@/components/ui/status/banner";
+import { isOpen } from "@/features/canvas/marks/canvas-mark";
+import { useAnnotations } from "@/features/feedback/data/use-annotations";
+import { useReview } from "../review/review-context";
+
+/** Below this height, as above a keyboard, the notices give way to the comment being written. */
+const MIN_HEIGHT_FOR_NOTICES = 560;
+
+export function ViewerNotices(): ReactNode {
+  const { t } = useTranslation();
+  const { proof, pageQuery, draft, selected } = useReview();
+  const { project, asset, version, versions } = proof;
+  const [isFeedbackDismissed, setIsFeedbackDismissed] = useState(false);
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const isShort = useWindowDimensions().height - keyboardHeight < MIN_HEIGHT_FOR_NOTICES;
+  if (isShort && (draft || selected)) return null;
+
+  function renderVersionNotice(): ReactNode {
+    if (asset.withdrawnAt) return <Banner fullBleed message={t("viewer.notices.withdrawn")} />;
+    if (version.id !== asset.currentVersionId) return <OldVersionNotice />;
+    if (project.status === "archived") {
+      return <Banner fullBleed icon={Archive} message={t("viewer.notices.archived")} />;
+    }
+    if (isFeedbackDismissed || version.renderState !== "ready") return null;
+    return (
+      <OpenFeedbackNotice
+        olderVersions={versions.filter((other) => other.number < version.number)}
+        onDismiss={() => setIsFeedbackDismissed(true)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderVersionNotice()}
+      {pageQuery.data?.pressView === "unavailable" && (
+        <Banner fullBleed tone="warning" message={t("viewer.notices.overprint")} />
+      )}
+    </>
+  );
+}
+
+function OldVersionNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { proof, navigation, pageNumber } = useReview();
+  const current = proof.asset.currentVersion;
+  return (
+    <Banner
+      fullBleed
+      tone="warning"
+      message={t("viewer.notices.oldVersion")}
+      action={
+        <Button
+          variant="link"
+          label={t("viewer.notices.openCurrent", { number: current.number })}
+          onPress={() => navigation.setTarget({ versionId: current.id, page: pageNumber })}
+        />
+      }
+    />
+  );
+}
+
+interface OpenFeedbackNoticeProps {
+  /** Newest first. */
+  olderVersions: Version[];
+  onDismiss: () => void;
+}
+
+/** Offers the feedback check for the newest of `olderVersions` that still has open marks. */
+function OpenFeedbackNotice({ olderVersions, onDismiss }: OpenFeedbackNoticeProps): ReactNode {
+  const [older, ...remaining] = olderVersions;
+  if (!older) return null;
+  const fallback = <OpenFeedbackNotice olderVersions={remaining} onDismiss={onDismiss} />;
+  return <OpenFeedbackBanner older={older} fallback={fallback} onDismiss={onDismiss} />;
+}
+
+interface OpenFeedbackBannerProps {
+  older: Version;
+  /** Rendered when `older` has no open marks. */
+  fallback: ReactNode;
+  onDismiss: () => void;
+}
+
+function OpenFeedbackBanner({ older, fallback, onDismiss }: OpenFeedbackBannerProps): ReactNode {
+  const { t } = useTranslation();
+  const { proof, navigation } = useReview();
+  const count = useAnnotations(older).query.data?.filter(isOpen).length;
+  if (count === undefined) return null;
+  if (count === 0) return fallback;
+  const target = { olderVersionId: older.id, newerVersionId: proof.version.id };
+  return (
+    <Banner
+      fullBleed
+      tone="info"
+      icon={ListChecks}
+      message={t("viewer.notices.openFeedback", { count, number: older.number })}
+      action={
+        <Button
+          variant="link"
+          label={t("viewer.notices.checkFeedback")}
+          onPress={() => navigation.openCompare(target)}
+        />
+      }
+      onDismiss={onDismiss}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+
+interface PanelProps {
+  label: string;
+  children: ReactNode;
+}
+
+/** The keyboard covers the home indicator, so nothing needs to stay clear of it then. */
+function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return useKeyboardState((keyboard) => keyboard.isVisible) ? 0 : bottom;
+}
+
+export function SidePanel({ label, children }: PanelProps): ReactNode {
+  const bottomInset = useBottomInset();
+  return (
+    <View role="region" aria-label={label} style={styles.side(bottomInset)}>
+      {children}
+    </View>
+  );
+}
+
+/** Takes the height of its content from the canvas above, so it never hides the mark in question. */
+export function BottomPanel({ label, children }: PanelProps): ReactNode {
+  const bottomInset = useBottomInset();
+  return (
+    <View role="region" aria-label={label} style={styles.bottom(bottomInset)}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  side: (paddingBottom: number) => ({
+    width: { xs: 320, lg: theme.sizes.panel },
+    paddingBottom,
+    borderLeftWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.background,
+  }),
+  bottom: (paddingBottom: number) => ({
+    flexShrink: 1,
+    paddingBottom,
+    borderTopWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.background,
+  }),
+}));
