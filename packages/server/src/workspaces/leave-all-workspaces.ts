@@ -19,7 +19,7 @@ async function closeWorkspace(write: Write, workspace: WorkspaceRow): Promise<vo
   await database("projects")
     .where({ workspaceId })
     .whereNot({ status: "archived" })
-    .update({ status: "archived", statusBeforeArchive: database.ref("status") });
+    .update({ status: "archived", statusBeforeArchive: database.raw("status") });
   write.recordEvent(
     { workspaceId, projectId: null },
     { type: "workspace.closed", payload: { name } },
