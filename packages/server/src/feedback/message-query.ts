@@ -3,7 +3,7 @@ import type { Knex } from "knex";
 import type { Caller } from "../access/callers.ts";
 import { getAvatarUrl } from "../accounts/profile.ts";
 import type { Services } from "../services.ts";
-import { getPersonIds } from "./person-ids.ts";
+import { getPersonIds, GUEST_PERSON_ID_SQL } from "./person-ids.ts";
 import type { MessageTables } from "./tables.ts";
 
 /** The columns that `selectMessages` adds to a stored row. */
@@ -22,11 +22,7 @@ const UNREAD_ROWS_SQL = `
 const STATE_COLUMNS_SQL = `
   users.avatar_id as author_avatar_id,
   guests.id is not null and guests.confirmed_at is null as is_author_unconfirmed,
-  array[
-    message.author_id,
-    message.guest_id,
-    case when guests.confirmed_at is not null then guests.reviewer_id end
-  ] && :personIds as is_own,
+  array[message.author_id, guests.id, ${GUEST_PERSON_ID_SQL}] && :personIds as is_own,
   (
     select count(*) from comments as reply
     where reply.thread_id = message.id and reply.thread_id <> reply.id and reply.deleted_at is null

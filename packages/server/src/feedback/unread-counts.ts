@@ -2,7 +2,7 @@ import { runPrepared } from "../database/rows.ts";
 import type { Services } from "../services.ts";
 
 /** A badge shows "99+" from here on, so counting further is wasted work. */
-const MAX_UNREAD_COUNT = 100;
+export const MAX_UNREAD_COUNT = 100;
 
 const COUNT_UNREAD_SQL = `
   select project.id, (

@@ -1,7 +1,8 @@
 import type { Knex } from "knex";
 import type { ApiRequest } from "../http/api-request.ts";
+import { markNotificationsRead } from "../notifications/mark-read.ts";
 import type { RecordedEvent, Write } from "../writes/write.ts";
-import { getPersonIds } from "./person-ids.ts";
+import { getPersonIds, GUEST_PERSON_ID_SQL } from "./person-ids.ts";
 import type { Thread, ThreadRequest } from "./threads.ts";
 
 // View-only guests are left out: a link posted in public could bring any number of them.
@@ -11,9 +12,8 @@ const INSERT_UNREAD_SQL = `
   from (
     select user_id as reader_id from memberships where workspace_id = :workspaceId
     union all
-    select id from reviewers where :isShared and project_id = :projectId and removed_at is null
-    union all
-    select guests.id from guests join share_links on share_links.id = share_link_id
+    select distinct ${GUEST_PERSON_ID_SQL}
+    from guests join share_links on share_links.id = share_link_id
     where :isShared and share_links.project_id = :projectId and permission = 'comment'
   ) as readers
   where reader_id <> all(:authorIds)`;
@@ -42,6 +42,8 @@ export async function markMessagesRead(
     .whereIn("readerId", getPersonIds(caller))
     .whereIn("messageId", body.messageIds)
     .delete();
+  // After the delete, which waits for any transaction that is notifying about these messages.
+  await markNotificationsRead(write, { caller, targetIds: body.messageIds });
   write.runAfterCommit(() =>
     write.broadcaster.sendToUser(caller.id, { type: "feedback.read", projectId }),
   );

@@ -1,0 +1,3 @@
+export function getUnsubscribePath(token: string): string {
+  return `/unsubscribe/${token}`;
+}
