@@ -115,6 +115,8 @@ export function suggestMentions(
   const start = [...body.slice(0, caretIndex).matchAll(MENTION_SIGN_PATTERN)].at(-1)?.index;
   if (start === undefined || caretIndex - start > MAX_NAME_LENGTH) return undefined;
   const query = ` ${foldText(body.slice(start + 1, caretIndex))}`;
+  // A space may have ended the mention, and Enter must then send instead of picking someone.
+  if (query.length > 1 && query.endsWith(" ")) return undefined;
   const ranked = candidates
     .map((person) => ({ person, index: ` ${foldText(person.name)}`.indexOf(query) }))
     .filter(({ index }) => index >= 0);

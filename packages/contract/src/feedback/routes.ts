@@ -10,6 +10,7 @@ import {
   commentSchema,
   mentionCandidateSchema,
   messageInputSchema,
+  unreadCountsSchema,
 } from "./schemas.ts";
 
 export const feedbackRoutes = {
@@ -118,6 +119,14 @@ export const feedbackRoutes = {
     params: idParamsSchema,
     query: listQuerySchema,
     response: createListSchema(mentionCandidateSchema),
+  }),
+  getUnreadCounts: defineRoute({
+    method: "GET",
+    path: "/projects/:id/unread-counts",
+    summary: "Count your unread messages in the Discussion and on each version",
+    access: { resource: "project", permission: "member.self" },
+    params: idParamsSchema,
+    response: unreadCountsSchema,
   }),
   markMessagesRead: defineRoute({
     method: "POST",

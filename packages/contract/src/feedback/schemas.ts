@@ -92,3 +92,12 @@ export const mentionCandidateSchema = z
   .meta({ id: "MentionCandidate" });
 
 export type MentionCandidate = z.infer<typeof mentionCandidateSchema>;
+
+export const unreadCountsSchema = z
+  .object({
+    discussionCount: z.int(),
+    versions: z.array(z.object({ versionId: idSchema, assetId: idSchema, count: z.int() })),
+  })
+  .meta({ id: "UnreadCounts" });
+
+export type UnreadCounts = z.infer<typeof unreadCountsSchema>;

@@ -6,6 +6,7 @@ import { createAnnotation, deleteAnnotation, updateAnnotation } from "./annotati
 import { getComment, listComments, listDiscussionThreads } from "./comment-queries.ts";
 import { createComment, deleteComment, updateComment } from "./comment-writes.ts";
 import { listMentionCandidates } from "./mentions.ts";
+import { getUnreadCounts } from "./unread-counts.ts";
 import { markHistoryUnread, markMessagesRead } from "./unread-messages.ts";
 
 export const feedbackFeature: Feature = {
@@ -22,6 +23,7 @@ export const feedbackFeature: Feature = {
     handleWrite("updateComment", updateComment),
     handleWrite("deleteComment", deleteComment),
     handleRead("listMentionCandidates", listMentionCandidates),
+    handleRead("getUnreadCounts", getUnreadCounts),
     handleWrite("markMessagesRead", markMessagesRead, { lockProject: false }),
   ],
   subscribers: [subscribeToEvents(["member.joined"], markHistoryUnread)],

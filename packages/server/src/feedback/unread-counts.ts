@@ -1,4 +1,6 @@
+import type { UnreadCounts } from "@cropmark/contract/feedback/schemas";
 import { runPrepared } from "../database/rows.ts";
+import type { ApiRequest } from "../http/api-request.ts";
 import type { Services } from "../services.ts";
 
 /** A badge shows "99+" from here on, so counting further is wasted work. */
@@ -23,4 +25,22 @@ export async function countUnreadMessages(
     database.raw(COUNT_UNREAD_SQL, lookup),
   );
   return new Map(rows.map(({ id, unreadCount }) => [id, unreadCount]));
+}
+
+type CountRow = UnreadCounts["versions"][number] | { versionId: null; count: number };
+
+export async function getUnreadCounts(
+  { database }: Services,
+  { caller, params }: ApiRequest<"getUnreadCounts">,
+): Promise<UnreadCounts> {
+  const rows = await database("unreadMessages")
+    .leftJoin("annotations", "annotations.id", "threadId")
+    .leftJoin("versions", "versions.id", "versionId")
+    .where({ "unreadMessages.projectId": params.id, readerId: caller.id })
+    .groupBy("versionId", "assetId")
+    .select<CountRow[]>("versionId", "assetId", database.raw("count(*)"));
+  return {
+    discussionCount: rows.find((row) => row.versionId === null)?.count ?? 0,
+    versions: rows.filter((row) => row.versionId !== null),
+  };
 }

@@ -1,7 +1,7 @@
 import { difference } from "es-toolkit";
 import type { Knex } from "knex";
 import { runPrepared } from "../database/rows.ts";
-import { type EventSubscriber, subscribeToEvents } from "../writes/subscribers.ts";
+import { subscribeToEvents } from "../writes/subscribers.ts";
 import type { RecordedEvent, Write } from "../writes/write.ts";
 import { addNotifications } from "./add-notifications.ts";
 import { followAndListPeople, type Person } from "./project-people.ts";
@@ -86,9 +86,9 @@ async function notifyOfDecision(
   await addNotifications(write, { event, recipients, targetId: event.payload.decisionId });
 }
 
-export const notificationSubscribers: EventSubscriber[] = [
-  subscribeToEvents(["annotation.created", "comment.created"], notifyOfMessage),
-  subscribeToEvents(["annotation.edited", "comment.edited"], notifyOfAddedMentions),
+export const notificationSubscribers = [
+  subscribeToEvents(["annotation.created", "comment.created"] as const, notifyOfMessage),
+  subscribeToEvents(["annotation.edited", "comment.edited"] as const, notifyOfAddedMentions),
   subscribeToEvents(["version.created"], notifyOfVersion),
   subscribeToEvents(["decision.created"], notifyOfDecision),
 ];

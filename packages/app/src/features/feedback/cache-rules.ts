@@ -34,4 +34,8 @@ export const feedbackCacheRules: CacheRule[] = [
             getRouteKey("getComment", commentId),
           ],
   },
+  {
+    types: ["annotation.created", "annotation.deleted", ...COMMENT_EVENT_TYPES, "feedback.read"],
+    getStaleKeys: ({ projectId }) => [getRouteKey("getUnreadCounts", projectId)],
+  },
 ];
