@@ -12,8 +12,11 @@ import {
   chooseVersionRecipients,
 } from "./recipients.ts";
 
-type CreationEvent = RecordedEvent<"annotation.created" | "comment.created">;
-type EditEvent = RecordedEvent<"annotation.edited" | "comment.edited">;
+const CREATION_EVENT_TYPES = ["annotation.created", "comment.created"] as const;
+const EDIT_EVENT_TYPES = ["annotation.edited", "comment.edited"] as const;
+
+type CreationEvent = RecordedEvent<(typeof CREATION_EVENT_TYPES)[number]>;
+type EditEvent = RecordedEvent<(typeof EDIT_EVENT_TYPES)[number]>;
 
 interface MessageTarget {
   targetId: string;
@@ -87,8 +90,8 @@ async function notifyOfDecision(
 }
 
 export const notificationSubscribers = [
-  subscribeToEvents(["annotation.created", "comment.created"] as const, notifyOfMessage),
-  subscribeToEvents(["annotation.edited", "comment.edited"] as const, notifyOfAddedMentions),
+  subscribeToEvents(CREATION_EVENT_TYPES, notifyOfMessage),
+  subscribeToEvents(EDIT_EVENT_TYPES, notifyOfAddedMentions),
   subscribeToEvents(["version.created"], notifyOfVersion),
   subscribeToEvents(["decision.created"], notifyOfDecision),
 ];
