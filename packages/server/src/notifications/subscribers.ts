@@ -12,11 +12,7 @@ import {
   chooseVersionRecipients,
 } from "./recipients.ts";
 
-const CREATION_EVENT_TYPES = ["annotation.created", "comment.created"] as const;
-const EDIT_EVENT_TYPES = ["annotation.edited", "comment.edited"] as const;
-
-type CreationEvent = RecordedEvent<(typeof CREATION_EVENT_TYPES)[number]>;
-type EditEvent = RecordedEvent<(typeof EDIT_EVENT_TYPES)[number]>;
+type MessagePayload = { annotationId: string } | { commentId: string; threadId: string };
 
 interface MessageTarget {
   targetId: string;
@@ -41,7 +37,7 @@ async function listParticipantIds(database: Knex, target: MessageTarget): Promis
   return rows.map(({ id }) => id);
 }
 
-function getMessageTarget({ payload }: CreationEvent | EditEvent): MessageTarget {
+function getMessageTarget(payload: MessagePayload): MessageTarget {
   return "commentId" in payload
     ? { targetId: payload.commentId, threadId: payload.threadId }
     : { targetId: payload.annotationId, threadId: payload.annotationId };
@@ -56,42 +52,42 @@ async function listPeople(
   return followAndListPeople(database, { projectId, involvedIds: [actorId, ...mentionIds] });
 }
 
-async function notifyOfMessage(write: Write, event: CreationEvent): Promise<void> {
-  const target = getMessageTarget(event);
-  const mentionIds = event.payload.mentions;
-  const recipients = chooseMessageRecipients(await listPeople(write, event, mentionIds), {
-    mentionIds,
-    participantIds: await listParticipantIds(write.database, target),
-    isShared: event.audience === "everyone",
-  });
-  await addNotifications(write, { ...target, event, recipients });
-}
+const notifyOfMessage = subscribeToEvents(
+  ["annotation.created", "comment.created"],
+  async (write, event) => {
+    const target = getMessageTarget(event.payload);
+    const mentionIds = event.payload.mentions;
+    const recipients = chooseMessageRecipients(await listPeople(write, event, mentionIds), {
+      mentionIds,
+      participantIds: await listParticipantIds(write.database, target),
+      isShared: event.audience === "everyone",
+    });
+    await addNotifications(write, { ...target, event, recipients });
+  },
+);
 
-async function notifyOfAddedMentions(write: Write, event: EditEvent): Promise<void> {
-  const addedIds = difference(event.payload.mentions, event.payload.previousMentions);
-  const recipients = chooseMentioned(await listPeople(write, event, addedIds), addedIds);
-  await addNotifications(write, { ...getMessageTarget(event), event, recipients });
-}
+const notifyOfAddedMentions = subscribeToEvents(
+  ["annotation.edited", "comment.edited"],
+  async (write, event) => {
+    const addedIds = difference(event.payload.mentions, event.payload.previousMentions);
+    const recipients = chooseMentioned(await listPeople(write, event, addedIds), addedIds);
+    await addNotifications(write, { ...getMessageTarget(event.payload), event, recipients });
+  },
+);
 
-async function notifyOfVersion(
-  write: Write,
-  event: RecordedEvent<"version.created">,
-): Promise<void> {
+const notifyOfVersion = subscribeToEvents(["version.created"], async (write, event) => {
   const recipients = chooseVersionRecipients(await listPeople(write, event));
   await addNotifications(write, { event, recipients, targetId: event.payload.versionId });
-}
+});
 
-async function notifyOfDecision(
-  write: Write,
-  event: RecordedEvent<"decision.created">,
-): Promise<void> {
+const notifyOfDecision = subscribeToEvents(["decision.created"], async (write, event) => {
   const recipients = chooseDecisionRecipients(await listPeople(write, event));
   await addNotifications(write, { event, recipients, targetId: event.payload.decisionId });
-}
+});
 
 export const notificationSubscribers = [
-  subscribeToEvents(CREATION_EVENT_TYPES, notifyOfMessage),
-  subscribeToEvents(EDIT_EVENT_TYPES, notifyOfAddedMentions),
-  subscribeToEvents(["version.created"], notifyOfVersion),
-  subscribeToEvents(["decision.created"], notifyOfDecision),
+  notifyOfMessage,
+  notifyOfAddedMentions,
+  notifyOfVersion,
+  notifyOfDecision,
 ];
