@@ -6,6 +6,7 @@ import Settings from "lucide-react-native/icons/settings";
 import SquareKanban from "lucide-react-native/icons/square-kanban";
 import { useTranslation } from "react-i18next";
 import type { TouchableProps } from "@/components/ui/touchable";
+import { useUnreadNotificationCount } from "@/features/notifications/use-unread-count";
 import { useCurrentWorkspace, useLastWorkspaceId } from "./use-current-workspace";
 
 const NOTIFICATIONS_PATH = "/notifications";
@@ -34,7 +35,7 @@ export function useDestinations(): Destination[] {
   const activeName = getActiveName(usePathname());
   const lastWorkspaceId = useLastWorkspaceId();
   const workspaceId = useCurrentWorkspace()?.id ?? lastWorkspaceId;
-  const unreadCount = 0;
+  const unreadCount = useUnreadNotificationCount();
   const definitions = [
     { name: "board", icon: SquareKanban, path: workspaceId && getBoardPath(workspaceId), count: 0 },
     { name: "notifications", icon: Bell, path: NOTIFICATIONS_PATH, count: unreadCount },

@@ -53,7 +53,6 @@ export type MailPreferences = z.infer<typeof mailPreferencesSchema>;
 export const guestMailOptInSchema = z
   .object({
     email: z.string(),
-    isRequired: z.boolean().describe("False once the address is confirmed"),
     isGiven: z.boolean(),
   })
   .meta({ id: "GuestMailOptIn" });

@@ -10,7 +10,7 @@ export async function getGuestMailOptIn(
   const optIn = await database("guestMailOptIns").where({ guestId: caller.id }).first();
   return {
     email: caller.email,
-    isRequired: caller.confirmedAt === null,
+
     isGiven: optIn !== undefined,
   };
 }

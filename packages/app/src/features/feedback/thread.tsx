@@ -3,11 +3,12 @@ import Check from "lucide-react-native/icons/check";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type LayoutChangeEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Chip } from "@/components/ui/status/chip";
 import { useWholeList } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
+import { GuestMailSwitch } from "@/features/notifications/guest-mail-switch";
 import { Composer } from "./composer/composer";
 import type { LocalAnnotation, LocalMessage } from "./data/pending-messages";
 import { useCanComment } from "./data/use-can-comment";
@@ -37,8 +38,14 @@ function AnnotationChips({ annotation }: { annotation: LocalAnnotation }): React
   );
 }
 
+interface ThreadViewProps extends ThreadProps {
+  /** The reply that a link points to. */
+  highlightedId?: string;
+  onHighlightLayout?: (event: LayoutChangeEvent) => void;
+}
+
 /** A thread's messages, which it marks as read. The caller scrolls it and pads its sides. */
-export function Thread({ root }: ThreadProps): ReactNode {
+export function Thread({ root, highlightedId, onHighlightLayout }: ThreadViewProps): ReactNode {
   const { id: threadId, projectId } = root;
   const threadKind = getThreadKind(root);
   const query = useWholeList("listComments", { params: { id: projectId }, query: { threadId } });
@@ -46,7 +53,8 @@ export function Thread({ root }: ThreadProps): ReactNode {
   const pending = usePendingComments(projectId, stored).filter(
     (comment) => comment.threadId === threadId && comment.id !== threadId,
   );
-  useMarkRead(projectId, [root, ...stored]);
+  const messages = [root, ...stored];
+  useMarkRead(projectId, messages);
 
   return (
     <View>
@@ -55,8 +63,17 @@ export function Thread({ root }: ThreadProps): ReactNode {
       </MessageView>
       {root.replyCount > 0 && <QueryState query={query}>{() => null}</QueryState>}
       {[...stored, ...pending].map((reply) => (
-        <MessageView key={reply.id} message={reply} threadKind={threadKind} />
+        <View
+          key={reply.id}
+          style={reply.id === highlightedId && styles.highlight}
+          onLayout={reply.id === highlightedId ? onHighlightLayout : undefined}
+        >
+          <MessageView message={reply} threadKind={threadKind} />
+        </View>
       ))}
+      {messages.some(({ isOwn, authorKind }) => isOwn && authorKind === "unconfirmed_guest") && (
+        <GuestMailSwitch />
+      )}
     </View>
   );
 }
@@ -64,10 +81,12 @@ export function Thread({ root }: ThreadProps): ReactNode {
 interface ReplyComposerProps extends ThreadProps {
   autoFocus?: boolean;
   onFocus?: () => void;
+  /** Called just before a reply is added to the thread. */
+  onReply?: () => void;
 }
 
 /** Renders nothing for someone who may not comment. */
-export function ReplyComposer({ root, ...inputProps }: ReplyComposerProps): ReactNode {
+export function ReplyComposer({ root, onReply, ...inputProps }: ReplyComposerProps): ReactNode {
   const { t } = useTranslation();
   const createComment = useCreateComment(root.projectId);
   const threadKind = getThreadKind(root);
@@ -81,12 +100,20 @@ export function ReplyComposer({ root, ...inputProps }: ReplyComposerProps): Reac
       draftKey={`reply:${root.id}`}
       label={t("feedback.reply.label")}
       placeholder={t(`feedback.reply.${threadKind}`)}
-      onSubmit={(input) => createComment({ ...input, ...target })}
+      onSubmit={(input) => {
+        onReply?.();
+        return createComment({ ...input, ...target });
+      }}
     />
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
+  highlight: {
+    marginHorizontal: -theme.spacing[4],
+    paddingHorizontal: theme.spacing[4],
+    backgroundColor: theme.colors.surfaceSunken,
+  },
   chips: {
     flexDirection: "row",
     flexWrap: "wrap",

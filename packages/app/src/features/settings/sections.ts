@@ -1,11 +1,13 @@
 import type { Workspace } from "@cropmark/contract/workspaces/schemas";
 import type { LucideIcon } from "lucide-react-native";
+import Bell from "lucide-react-native/icons/bell";
 import Building from "lucide-react-native/icons/building";
 import Columns3 from "lucide-react-native/icons/columns-3";
 import UserRound from "lucide-react-native/icons/user-round";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ComponentType } from "react";
 import { ProfileSection } from "@/features/accounts/profile/profile-section";
+import { NotificationsSection } from "@/features/notifications/notifications-section";
 import { MembersSection } from "@/features/workspaces/members/members-section";
 import { canManageWorkspace } from "@/features/workspaces/permissions";
 import { StagesSection } from "@/features/workspaces/stages/stages-section";
@@ -26,6 +28,7 @@ export interface SettingsSection {
 
 export const SECTIONS: SettingsSection[] = [
   { name: "profile", group: "account", icon: UserRound, Content: ProfileSection },
+  { name: "notifications", group: "account", icon: Bell, Content: NotificationsSection },
   { name: "workspace", group: "workspace", icon: Building, Content: WorkspaceSection },
   { name: "stages", group: "workspace", icon: Columns3, adminOnly: true, Content: StagesSection },
   { name: "members", group: "workspace", icon: UsersRound, Content: MembersSection },

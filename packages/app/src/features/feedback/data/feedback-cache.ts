@@ -2,7 +2,7 @@ import type { ApiClient } from "@cropmark/client/api-client";
 import type { Annotation, Comment, Message } from "@cropmark/contract/feedback/schemas";
 import type { List } from "@cropmark/contract/http/pagination";
 import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
-import { countBy } from "es-toolkit";
+import { countBy } from "es-toolkit/array";
 import { defineQuery, getListKey, getQueryKey } from "@/data/queries";
 import { getRouteKey } from "@/data/query-keys";
 

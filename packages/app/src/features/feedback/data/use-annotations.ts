@@ -4,9 +4,8 @@ import type { Annotation } from "@cropmark/contract/feedback/schemas";
 import type { Version } from "@cropmark/contract/files/schemas";
 import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { showToast } from "@/components/ui/overlays/toast";
 import { createId } from "@/data/create-id";
-import { getErrorMessage } from "@/data/error-messages";
+import { showErrorToast } from "@/data/error-messages";
 import { useWholeList } from "@/data/queries";
 import { useApiMutation } from "@/data/use-api-mutation";
 import { useOutbox, useOutboxItems } from "@/features/offline/use-outbox";
@@ -74,7 +73,7 @@ export function useResolveAnnotation(): ResolveAction {
   const queryClient = useQueryClient();
   const { mutate, isPending } = useApiMutation("updateAnnotation", {
     onSuccess: (annotation) => storeAnnotation(queryClient, annotation),
-    onError: (error) => showToast(getErrorMessage(error), { tone: "danger" }),
+    onError: showErrorToast,
   });
   return {
     toggleResolved: ({ id, resolved }) => mutate({ params: { id }, body: { resolved: !resolved } }),

@@ -1,7 +1,7 @@
 import type { Annotation, Comment } from "@cropmark/contract/feedback/schemas";
 import { MAX_LIST_LIMIT } from "@cropmark/contract/http/pagination";
 import { focusManager, useQueryClient } from "@tanstack/react-query";
-import { chunk } from "es-toolkit";
+import { chunk } from "es-toolkit/array";
 import { useIsFocused } from "expo-router";
 import { useEffect, useRef, useSyncExternalStore } from "react";
 import { useApi } from "@/data/data-context";

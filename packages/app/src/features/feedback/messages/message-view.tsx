@@ -9,8 +9,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Avatar } from "@/components/ui/avatar";
 import { confirm } from "@/components/ui/overlays/confirm";
 import { Menu } from "@/components/ui/overlays/menu";
-import { showToast } from "@/components/ui/overlays/toast";
-import { getErrorMessage } from "@/data/error-messages";
+import { showErrorToast } from "@/data/error-messages";
 import { OutboxItemStatus } from "@/features/offline/outbox-item-status";
 import { selectByDensity } from "@/styles/tokens";
 import { Composer } from "../composer/composer";
@@ -59,9 +58,7 @@ export function MessageView({
       destructive: true,
     });
     if (!isConfirmed) return;
-    await deleteMessage().catch((error: unknown) =>
-      showToast(getErrorMessage(error), { tone: "danger" }),
-    );
+    await deleteMessage().catch(showErrorToast);
   }
 
   const menuItems = [

@@ -1,6 +1,6 @@
 import { findMentions } from "@cropmark/contract/feedback/mentions";
 import type { Message } from "@cropmark/contract/feedback/schemas";
-import { zipWith } from "es-toolkit";
+import { zipWith } from "es-toolkit/array";
 
 /** Leaves out the punctuation that follows a URL in a sentence. */
 const URL_PATTERN = /\bhttps?:\/\/[^\s<>"]*[^\s<>".,;:!?')\]]/g;

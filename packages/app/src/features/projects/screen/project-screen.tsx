@@ -12,6 +12,7 @@ import { QueryState } from "@/data/query-state";
 import { useSubscription } from "@/data/use-subscription";
 import { ActivityTab } from "@/features/activity/activity-tab";
 import { ReviewersPanel } from "@/features/approvals/reviewers-panel";
+import { DiscussionTab } from "@/features/discussion/discussion-tab";
 import { FilesTab } from "@/features/files/files-tab";
 import { ShareSheet } from "@/features/sharing/share-sheet";
 import { EditProjectSheet } from "../forms/edit-project-sheet";
@@ -68,6 +69,13 @@ function ProjectView({
           <ReviewersPanel project={project} onInvite={inviteSheet.show} />
           <ProjectDetails project={project} onEdit={editSheet.show} />
         </FilesTab>
+      )}
+      {tab === "discussion" && (
+        <DiscussionTab
+          project={project}
+          commentId={commentId}
+          onCommentChange={(comment) => router.setParams({ comment })}
+        />
       )}
       {tab === "activity" && <ActivityTab projectId={project.id} />}
       <ShareSheet key={shareSheet.key} {...shareSheet.state} project={project} initialTab="link" />

@@ -1,0 +1,101 @@
+import type { Comment, MessageInput } from "@cropmark/contract/feedback/schemas";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import { type ReactNode, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner } from "@/components/ui/status/banner";
+import { EmptyState } from "@/components/ui/status/empty-state";
+import { NextPageStatus } from "@/data/next-page-status";
+import { QueryState } from "@/data/query-state";
+import { Composer } from "@/features/feedback/composer/composer";
+import type { LocalComment } from "@/features/feedback/data/pending-messages";
+import { useCanComment } from "@/features/feedback/data/use-can-comment";
+import { useCreateComment } from "@/features/feedback/data/use-comments";
+import { useMarkRead } from "@/features/feedback/data/use-mark-read";
+import { ComposerBar } from "./composer-bar";
+import { ThreadRow } from "./thread-row";
+
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+interface ThreadListPaneProps {
+  projectId: string;
+  query: UseInfiniteQueryResult<Comment[]>;
+  /** The first message of each loaded or pending thread, oldest first. */
+  threads: LocalComment[];
+  selectedId: string | undefined;
+  isCovered: boolean;
+  onOpenThread: (id: string) => void;
+}
+
+export function ThreadListPane(props: ThreadListPaneProps): ReactNode {
+  const { projectId, query, threads, selectedId, isCovered, onOpenThread } = props;
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<LocalComment>>(null);
+  const [visibleIds, setVisibleIds] = useState<string[]>([]);
+  const canComment = useCanComment(projectId);
+  const createComment = useCreateComment(projectId);
+  useMarkRead(projectId, isCovered ? [] : threads.filter(({ id }) => visibleIds.includes(id)));
+
+  function loadEarlierThreads(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  async function postMessage(input: MessageInput): Promise<void> {
+    await createComment(input);
+    listRef.current?.scrollToEnd();
+  }
+
+  const emptyState = (
+    <EmptyState
+      icon={MessagesSquare}
+      title={t("discussion.empty.title")}
+      message={t("discussion.empty.message")}
+    />
+  );
+
+  return (
+    <>
+      {threads.length === 0 ? (
+        <QueryState query={query}>{() => emptyState}</QueryState>
+      ) : (
+        <FlashList
+          ref={listRef}
+          data={threads}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <ThreadRow root={item} isSelected={item.id === selectedId} onOpen={onOpenThread} />
+          )}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          onStartReached={loadEarlierThreads}
+          onViewableItemsChanged={({ viewableItems }) =>
+            setVisibleIds(viewableItems.map(({ key }) => key))
+          }
+          ListHeaderComponent={
+            query.hasNextPage || !query.data ? (
+              <NextPageStatus
+                error={query.error}
+                onRetry={query.data ? loadEarlierThreads : () => query.refetch()}
+              />
+            ) : null
+          }
+        />
+      )}
+      <ComposerBar>
+        {canComment ? (
+          <Composer
+            projectId={projectId}
+            threadKind="discussion"
+            draftKey={`discussion:${projectId}`}
+            label={t("discussion.composer.label")}
+            placeholder={t("discussion.composer.placeholder")}
+            onSubmit={postMessage}
+          />
+        ) : (
+          <Banner message={t("discussion.archived")} />
+        )}
+      </ComposerBar>
+    </>
+  );
+}
