@@ -1,0 +1,64 @@
+import { toFramePoint } from "@cropmark/contract/geometry/frames";
+import type { Box, Point } from "@cropmark/contract/geometry/schemas";
+import { expect, type Page } from "@playwright/test";
+import { dragAlong, tapAt } from "./pointer.ts";
+
+/** Longer than the delay before the canvas renders a camera that has come to rest. */
+const SETTLE_INTERVAL_MS = 150;
+
+type ToolName = "Pin" | "Rectangle" | "Circle" | "Arrow" | "Freehand";
+
+/** Waits until the proof has stopped moving, and returns its box in the window. */
+export async function getProofFrame(page: Page, name: string | RegExp = /^Page \d+ of version/) {
+  const image = page.getByRole("img", { name });
+  await expect(image).toBeVisible();
+  let frame = await image.boundingBox();
+  await expect(async () => {
+    const previous = frame;
+    await page.waitForTimeout(SETTLE_INTERVAL_MS);
+    frame = await image.boundingBox();
+    expect(frame).toEqual(previous);
+  }).toPass({ intervals: [0] });
+  return frame as Box;
+}
+
+/** Chooses a tool and draws along `path`, which is in page coordinates. */
+export async function drawMark(page: Page, { tool, path }: { tool: ToolName; path: Point[] }) {
+  await page.getByRole("button", { name: tool, exact: true }).click();
+  const frame = await getProofFrame(page);
+  const points = path.map((point) => toFramePoint(point, frame));
+  if (tool === "Pin") await tapAt(page, points[0]);
+  else await dragAlong(page, points);
+}
+
+export function getCommentInput(page: Page) {
+  return page.getByRole("textbox", { name: "Comment", exact: true });
+}
+
+/** Writes and posts the comment of the mark that has just been drawn. */
+export async function postComment(page: Page, text: string) {
+  await getCommentInput(page).fill(text);
+  await page.getByRole("button", { name: "Post" }).click();
+  await expect(getCommentInput(page)).toBeHidden();
+}
+
+export async function addPin(page: Page, text: string) {
+  await drawMark(page, { tool: "Pin", path: [{ x: 0.5, y: 0.4 }] });
+  await postComment(page, text);
+}
+
+/** Opens the list of marks if it is collapsed, and returns it. */
+export async function openCommentList(page: Page) {
+  const toggle = page.getByRole("button", { name: /^Comments, \d+/ });
+  if ((await toggle.getAttribute("aria-expanded")) === "false") await toggle.click();
+  return page.getByRole("region", { name: "Comments" });
+}
+
+/** Locates a mark's number on the proof. */
+export function getMarkLabel(page: Page, label: string) {
+  return page
+    .getByTestId("mark-labels")
+    .getByText(label, { exact: true })
+    .locator("..")
+    .filter({ visible: true });
+}
