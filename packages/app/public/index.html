@@ -46,6 +46,24 @@
         outline: 2px solid var(--colors-accent-text);
         outline-offset: -2px;
       }
+      /* A review link's artwork, which the server adds so that it paints before the bundle runs. */
+      #first-paint {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        padding: 72px 16px 148px;
+        container-type: size;
+        background: light-dark(#d9d9d9, #2b2b2b);
+      }
+      #first-paint img {
+        width: min(100cqw, 100cqh * var(--aspect-ratio));
+        aspect-ratio: var(--aspect-ratio);
+        background: #ffffff;
+      }
+      #first-paint img.dark {
+        background: #141414;
+      }
     </style>
   </head>
   <body>

@@ -21,6 +21,7 @@ import { createSocketServer } from "./realtime/socket-server.ts";
 import { serveSubscriptions } from "./realtime/subscriptions.ts";
 import type { Services } from "./services.ts";
 import type { Settings } from "./settings.ts";
+import { createFirstPaintRouter } from "./sharing/first-paint.ts";
 import type { SmsSender } from "./sms/sms-sender.ts";
 import { createDiskStorage } from "./storage/disk-storage.ts";
 import type { Storage } from "./storage/storage.ts";
@@ -92,7 +93,14 @@ export function createServer(options: ServerOptions): Server {
     rateLimiter: createRateLimiter(pool),
     broadcaster: createBroadcaster(socketServer.io),
   };
-  const webApp = options.webApp ?? createWebAppRouter({ directory: settings.webDirectory });
+  const webApp =
+    options.webApp ??
+    express
+      .Router()
+      .use(
+        createFirstPaintRouter(services),
+        createWebAppRouter({ directory: settings.webDirectory }),
+      );
   const app = createExpressApp(services, webApp);
   serveSubscriptions(services, socketServer.io);
 

@@ -1,5 +1,6 @@
 import { getSettingsPath } from "@cropmark/contract/app-paths";
 import Keyboard from "lucide-react-native/icons/keyboard";
+import LogOut from "lucide-react-native/icons/log-out";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,6 +12,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useUser } from "@/data/session-store";
 import { hasFinePointer } from "@/device/pointer";
+import { useSignOut } from "@/features/accounts/use-sign-out";
 import { openShortcutHelp } from "@/keyboard/shortcut-help";
 import { openDestination } from "./destinations";
 import { useCurrentWorkspace } from "./use-current-workspace";
@@ -19,6 +21,7 @@ export function AccountMenu(): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
   const workspace = useCurrentWorkspace();
+  const signOut = useSignOut();
   if (!user) return null;
 
   const items: MenuItem[] = [];
@@ -29,6 +32,7 @@ export function AccountMenu(): ReactNode {
   if (hasFinePointer) {
     items.push({ label: t("shell.shortcuts.title"), icon: Keyboard, onSelect: openShortcutHelp });
   }
+  items.push({ label: t("shell.signOut"), icon: LogOut, startsGroup: true, onSelect: signOut });
 
   return (
     <Menu

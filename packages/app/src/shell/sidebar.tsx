@@ -1,9 +1,13 @@
+import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { Badge } from "@/components/ui/status/badge";
+import { hasFinePointer } from "@/device/pointer";
+import { openCommandPalette } from "@/features/command-palette/command-palette";
+import { KeyCap } from "@/keyboard/key-cap";
 import { AccountMenu } from "./account-menu";
 import { useDestinations } from "./destinations";
 import { SidebarItem } from "./sidebar-item";
@@ -19,6 +23,14 @@ export function Sidebar(): ReactNode {
         <WorkspaceSwitcher />
       </View>
       <View style={styles.items}>
+        <SidebarItem
+          label={t("common.search")}
+          aria-label={t("common.search")}
+          icon={Search}
+          onPress={() => openCommandPalette()}
+        >
+          {hasFinePointer && <KeyCap keys="mod+k" />}
+        </SidebarItem>
         {destinations.map(({ label, icon, badgeCount, isActive, linkProps }) => (
           <SidebarItem key={label} {...linkProps} label={label} icon={icon} isActive={isActive}>
             <Badge count={badgeCount} />

@@ -2,10 +2,11 @@ import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 import { useServerUrl } from "@/data/server-url";
 import { RequireSession } from "@/features/accounts/require-session";
+import { CommandPalette } from "@/features/command-palette/command-palette";
 import { OfflineFrame } from "@/features/offline/offline-frame";
 import { usePushNotifications } from "@/features/push/use-push-notifications";
 import { ThemedStack } from "./themed-stack";
-import { useTrackCurrentWorkspace } from "./use-current-workspace";
+import { useCurrentWorkspace, useTrackCurrentWorkspace } from "./use-current-workspace";
 
 export function SignedInLayout(): ReactNode {
   if (useServerUrl() === "") return <Redirect href="/server" />;
@@ -19,9 +20,11 @@ export function SignedInLayout(): ReactNode {
 function SignedInScreens(): ReactNode {
   useTrackCurrentWorkspace();
   usePushNotifications();
+  const workspace = useCurrentWorkspace();
   return (
     <OfflineFrame>
       <ThemedStack />
+      {workspace && <CommandPalette workspaceId={workspace.id} />}
     </OfflineFrame>
   );
 }

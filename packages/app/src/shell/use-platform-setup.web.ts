@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { registerServiceWorker } from "@/features/offline/register-service-worker";
+import { useFirstPaintRemoval } from "./use-first-paint";
 
 /** Safari covers the page with its keyboard instead of resizing it, so the page resizes itself. */
 function fitPageAboveKeyboard(): void {
@@ -11,6 +12,7 @@ function fitPageAboveKeyboard(): void {
 }
 
 export function usePlatformSetup(): void {
+  useFirstPaintRemoval();
   useEffect(() => {
     void registerServiceWorker();
     window.visualViewport?.addEventListener("resize", fitPageAboveKeyboard);

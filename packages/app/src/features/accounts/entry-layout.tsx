@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Screen, ScreenContent } from "@/components/ui/layout/screen";
 import { Logo } from "@/components/ui/logo";
 import { Text } from "@/components/ui/text";
+import { ServerAddressLink } from "@/features/server-address/server-address-link";
 import { useLayoutSize } from "@/styles/use-layout-size";
 import { ProofIllustration } from "./proof-illustration";
 
@@ -28,6 +29,7 @@ export function EntryLayout({ title, description, children }: EntryLayoutProps):
             {description ? <Text color="muted">{description}</Text> : null}
           </View>
           <View style={styles.content}>{children}</View>
+          <ServerAddressLink />
         </ScreenContent>
       </View>
       {isDesktop && <ProofIllustration />}

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, usePathname } from "expo-router";
 import Server from "lucide-react-native/icons/server";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,7 +9,8 @@ import { canChangeServer, useServerUrl } from "@/data/server-url";
 export function ServerAddressLink(): ReactNode {
   const { t } = useTranslation();
   const host = useServerUrl().replace("https://", "");
-  if (!canChangeServer) return null;
+  const isServerScreen = usePathname() === "/server";
+  if (!canChangeServer || isServerScreen) return null;
   return (
     <Button
       variant="ghost"

@@ -58,6 +58,16 @@ test("the least recently fetched query is dropped first", () => {
   ]);
 });
 
+test("the board outlasts newer queries", () => {
+  const queryClient = new QueryClient();
+  queryClient.setQueryData(["getBoard"], "a".repeat(1_000), { updatedAt: 1 });
+  queryClient.setQueryData(["newer"], "b".repeat(1_000), { updatedAt: 2 });
+
+  expect(listCachedData(restoreClient(serializeClient(queryClient, 2_000)))).toEqual([
+    "a".repeat(1_000),
+  ]);
+});
+
 test("data whose refetch lost the connection is restored without the error", async () => {
   const { queryClient } = createWatchedClient();
   await failQuery(queryClient, ["getProject"], new ConnectionError());

@@ -1,6 +1,7 @@
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
+import { isBoardQuery } from "./cached-routes";
 
-/** Serializes the most recently fetched queries whose JSON fits in `maxLength` UTF-16 code units. */
+/** Serializes the board, then the latest queries that fit in `maxLength` UTF-16 code units. */
 export function serializeCache(client: PersistedClient, maxLength: number): string {
   // A query whose last refetch failed still holds good data. Its Error would not survive JSON.
   const candidates = client.clientState.queries.map(({ queryKey, queryHash, state }) => ({
@@ -14,7 +15,11 @@ export function serializeCache(client: PersistedClient, maxLength: number): stri
       isInvalidated: true,
     },
   }));
-  candidates.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+  candidates.sort(
+    (first, second) =>
+      Number(isBoardQuery(second.queryKey)) - Number(isBoardQuery(first.queryKey)) ||
+      second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
 
   const queries: typeof candidates = [];
   const stored = { ...client, clientState: { mutations: [], queries } };

@@ -8,7 +8,7 @@ import { type Identity, useIdentity } from "@/data/data-context";
 import { getSession } from "@/data/session-store";
 import { CACHE_KEY_PREFIX } from "../storage-keys";
 import { watchAccessLoss } from "./access-loss";
-import { CACHED_ROUTES } from "./cached-routes";
+import { CACHED_ROUTES, shouldPersistQuery } from "./cached-routes";
 import { clearCachedMedia } from "./clear-media";
 import { serializeCache } from "./serialize-cache";
 
@@ -46,7 +46,7 @@ function persistCache(
     maxAge: MAX_AGE_MS,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>
-        state.data !== undefined && CACHED_ROUTES.some((route) => route === queryKey[0]),
+        state.data !== undefined && shouldPersistQuery(queryKey),
     },
     persister: createAsyncStoragePersister({
       key,
