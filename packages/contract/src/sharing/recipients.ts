@@ -70,7 +70,7 @@ export function splitRecipientList(text: string): string[] {
       endEntry();
       continue;
     }
-    const isRepeatedAsName = followingTokens[0] === `<${removeQuotes(removeQuotes(token))}>`;
+    const isRepeatedAsName = parseRecipient(`${token} ${followingTokens[0] ?? ""}`) !== null;
     words.push(token);
     if (token.startsWith("<") || (token.includes("@") && !isRepeatedAsName)) endEntry();
   }

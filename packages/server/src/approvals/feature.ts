@@ -56,7 +56,9 @@ export const approvalsFeature: Feature = {
     handleWrite("updateReviewer", updateReviewer),
     handleWrite("remindReviewer", remindReviewer),
     handleWrite("resendInvitation", resendInvitation),
-    handleWrite("removeReviewer", removeReviewer),
+    handleWrite("removeReviewer", (write, { grant, params, body }) =>
+      removeReviewer(write, { ...grant, ...body, reviewerId: params.id }),
+    ),
   ],
   jobs: [
     handleJob(sendInvitationsJob, createMailJobHandler(sendDueInvitations)),

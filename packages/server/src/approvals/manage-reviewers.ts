@@ -81,9 +81,17 @@ export async function resendInvitation(write: Write, request: ReviewerTarget): P
   return loadReviewer(write, request);
 }
 
+interface Removal {
+  workspaceId: string;
+  projectId: string;
+  reviewerId: string;
+  reason: string;
+}
+
+/** Hold the project's row lock. */
 export async function removeReviewer(
   write: Write,
-  { grant, params: { id: reviewerId }, body: { reason } }: ApiRequest<"removeReviewer">,
+  { workspaceId, projectId, reviewerId, reason }: Removal,
 ): Promise<void> {
   const { database } = write;
   const removedAt = new Date().toISOString();
@@ -94,9 +102,12 @@ export async function removeReviewer(
   );
   await database("shareLinks").where({ reviewerId }).update({ revoked: true });
   await database("guests").where({ reviewerId }).update({ removedAt });
-  write.recordEvent(grant, {
-    type: "reviewer.removed",
-    payload: { reviewerId, reviewerName: reviewer.name, reason },
-  });
-  await refreshProjectStatus(write, grant.projectId);
+  write.recordEvent(
+    { workspaceId, projectId },
+    {
+      type: "reviewer.removed",
+      payload: { reviewerId, reviewerName: reviewer.name, reason },
+    },
+  );
+  await refreshProjectStatus(write, projectId);
 }

@@ -52,7 +52,7 @@ function recordApproval(write: Write, { review, outcome }: Evaluation): void {
   });
 }
 
-interface RefreshOptions {
+export interface RefreshOptions {
   /** Leaves the card where it is when approval is lost, because a person has just moved it. */
   keepStage?: boolean;
 }

@@ -1,5 +1,6 @@
 import type { Feature } from "../feature.ts";
 import { handleExchange, handleRead, handleWrite } from "../http/handlers.ts";
+import { INVITATIONS_PER_WORKSPACE } from "../workspaces/invitation-limit.ts";
 import { enterAsGuest } from "./enter-as-guest.ts";
 import { confirmGuest, renameGuest, requestGuestCode, toGuest } from "./guest-identity.ts";
 import { inviteReviewers, sendHeldInvitations } from "./invite-reviewers.ts";
@@ -13,10 +14,10 @@ export const sharingFeature: Feature = {
     handleWrite("createShareLink", createShareLink),
     handleRead("listShareLinks", listShareLinks),
     handleWrite("revokeShareLink", revokeShareLink),
-    handleWrite("inviteReviewers", async (write, { grant: { projectId }, body }) => ({
-      items: await inviteReviewers(write, { ...body, projectId }),
-      nextCursor: null,
-    })),
+    handleWrite("inviteReviewers", async (write, { grant: { workspaceId, projectId }, body }) => {
+      await write.rateLimiter.consume(INVITATIONS_PER_WORKSPACE, workspaceId, body.emails.length);
+      return { items: await inviteReviewers(write, { ...body, projectId }), nextCursor: null };
+    }),
     handleWrite("sendHeldInvitations", (write, { grant }) =>
       sendHeldInvitations(write, grant.projectId),
     ),

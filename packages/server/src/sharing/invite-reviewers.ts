@@ -15,7 +15,6 @@ import {
 } from "../approvals/reviewer-rows.ts";
 import { requireRow } from "../database/rows.ts";
 import { loadProject } from "../projects/project-rows.ts";
-import { INVITATIONS_PER_WORKSPACE } from "../workspaces/invitation-limit.ts";
 import type { Write } from "../writes/write.ts";
 import { ensurePersonalLink } from "./personal-links.ts";
 import type { ReviewerRow } from "./tables.ts";
@@ -81,11 +80,8 @@ export async function inviteReviewers(
   { projectId, emails, ...options }: InvitationInput & { projectId: string },
 ): Promise<Reviewer[]> {
   const { workspaceId } = await loadProject(write.database, projectId);
-  const recipients = uniqBy(emails, (recipient) => recipient.email);
-  await write.rateLimiter.consume(INVITATIONS_PER_WORKSPACE, workspaceId, recipients.length);
-
   const reviewerIds: string[] = [];
-  for (const recipient of recipients) {
+  for (const recipient of uniqBy(emails, ({ email }) => email)) {
     const invitation = { ...options, ...recipient, workspaceId, projectId };
     reviewerIds.push(await inviteReviewer(write, invitation));
   }

@@ -1,21 +1,17 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, describe, expect, test } from "vitest";
 import { createNodeClient } from "../../../../dev/scenario/client.ts";
-import { createProject } from "../../../../dev/scenario/proofs.ts";
+import { createProject, createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
-import { createTeam, type Team } from "../../../../dev/scenario/team.ts";
+import { createTeam, generateEmail } from "../../../../dev/scenario/team.ts";
 import { listEvents } from "../../../../test/support/projects.ts";
-import { startTestServer, type TestServer } from "../../../../test/support/test-server.ts";
+import { inviteByMail, listReviewers } from "../../../../test/support/reviews.ts";
+import { startTestServer } from "../../../../test/support/test-server.ts";
 
 const GUEST = { name: "Gail Guest", email: "gail@example.com" };
 const INACTIVE = { status: 410, message: "This link is no longer active" };
 
-let server: TestServer;
-let team: Team;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  team = await createTeam(server);
-});
+const server = await startTestServer();
+const team = await createTeam(server);
 afterAll(() => server.stop());
 
 async function createLink(options: { expiresAt?: string } = {}) {
@@ -120,4 +116,57 @@ test("the team never sees a personal link", async () => {
     await listEvents(api, project.id),
   ];
   expect(JSON.stringify(responses)).not.toContain(reviewer.reviewPath.replace("/review/", ""));
+});
+
+test("describing a link changes nothing", async () => {
+  const { project } = await createProof(team);
+  const token = await inviteByMail(team, project.id, generateEmail());
+  await server.waitForJobs();
+  const eventsBefore = await listEvents(team.owner.api, project.id);
+
+  await describeLink(token);
+
+  expect(await listEvents(team.owner.api, project.id)).toEqual(eventsBefore);
+  expect(await listReviewers(team, project.id)).toMatchObject([{ openedAt: null }]);
+});
+
+test("a personal link's preview has the URL that its guest gets later", async () => {
+  const { project, version } = await createProof(team);
+  const token = await inviteByMail(team, project.id, generateEmail());
+  const link = await describeLink(token);
+
+  const guestApi = createNodeClient(server.url, (await enterLink(token, {})).token);
+  const { previewUrl } = await guestApi.call("getPage", { params: { id: version.id, page: 1 } });
+  expect(link).toMatchObject({ kind: "personal", preview: { previewUrl } });
+});
+
+async function createLinkWithPreview() {
+  const link = await createLink();
+  const version = await uploadVersion(team.owner, { projectId: link.projectId });
+  return { link, version, previewUrl: (await describeLink(link.token)).preview.previewUrl };
+}
+
+describe("a shared link's preview", () => {
+  test("loads before anyone has entered", async () => {
+    const { previewUrl } = await createLinkWithPreview();
+    expect((await fetch(previewUrl)).headers.get("Content-Type")).toMatch(/^image\//);
+  });
+
+  test("ends with the link", async () => {
+    const { link, previewUrl } = await createLinkWithPreview();
+    await team.owner.api.call("revokeShareLink", { params: { id: link.id } });
+    expect((await fetch(previewUrl)).status).toBe(410);
+  });
+
+  test("ends when its file is withdrawn", async () => {
+    const { version, previewUrl } = await createLinkWithPreview();
+    await team.owner.api.call("withdrawAsset", { params: { id: version.assetId } });
+    expect((await fetch(previewUrl)).status).toBe(404);
+  });
+
+  test("covers no other project's versions", async () => {
+    const { version, previewUrl } = await createLinkWithPreview();
+    const other = await createProof(team);
+    expect((await fetch(previewUrl.replace(version.id, other.version.id))).status).toBe(404);
+  });
 });
