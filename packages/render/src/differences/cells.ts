@@ -1,4 +1,4 @@
-import { CHANNEL_COUNT, type Overlap, toLuma } from "./pixels.ts";
+import { CHANNEL_COUNT, type ImageView, type Overlap, toLuma } from "./pixels.ts";
 
 /** The side of a cell, in pixels. */
 export const CELL_SIZE = 4;
@@ -18,42 +18,63 @@ export interface CellDifferences {
 const NEGLIGIBLE_LUMA_PEAK = 12;
 const NEGLIGIBLE_CHANNEL_SUM = 4 * CELL_SIZE * CELL_SIZE;
 
-function isRowIdentical({ older, newer, width }: Overlap, y: number): boolean {
-  const olderStart = older.origin + y * older.rowBytes;
-  const newerStart = newer.origin + y * newer.rowBytes;
-  const byteCount = width * CHANNEL_COUNT;
-  const olderRow = older.data.subarray(olderStart, olderStart + byteCount);
-  return Buffer.compare(olderRow, newer.data.subarray(newerStart, newerStart + byteCount)) === 0;
+const CELL_ROW_BYTES = CELL_SIZE * CHANNEL_COUNT;
+
+function getRow({ data, origin, rowBytes }: ImageView, y: number, width: number): DataView {
+  return new DataView(data.buffer, data.byteOffset + origin + y * rowBytes, width * CHANNEL_COUNT);
 }
 
-function accumulateRow({ older, newer, width }: Overlap, cells: CellDifferences, y: number): void {
-  const { channelSums, lumaPeaks, columnCount } = cells;
-  const olderData = older.data;
-  const newerData = newer.data;
-  let olderIndex = older.origin + y * older.rowBytes;
-  let newerIndex = newer.origin + y * newer.rowBytes;
-  const rowEnd = newerIndex + width * CHANNEL_COUNT;
+function areRowsIdentical(older: DataView, newer: DataView): boolean {
+  const olderBytes = Buffer.from(older.buffer, older.byteOffset, older.byteLength);
+  return olderBytes.equals(Buffer.from(newer.buffer, newer.byteOffset, newer.byteLength));
+}
 
-  for (let cellIndex = Math.floor(y / CELL_SIZE) * columnCount; newerIndex < rowEnd; cellIndex++) {
-    const cellEnd = Math.min(newerIndex + CELL_SIZE * CHANNEL_COUNT, rowEnd);
+/**
+ * True when each of four bytes differs by -3 to 4. Alternate bytes are spread into 16-bit lanes,
+ * where 0x103 plus such a difference falls in 0x100 to 0x107.
+ */
+function areBytesClose(older: DataView, newer: DataView, offset: number): boolean {
+  const olderWord = older.getInt32(offset, true);
+  const newerWord = newer.getInt32(offset, true);
+  const evenLanes = (newerWord & 0xff_00ff) + 0x103_0103 - (olderWord & 0xff_00ff);
+  const oddLanes = ((newerWord >> 8) & 0xff_00ff) + 0x103_0103 - ((olderWord >> 8) & 0xff_00ff);
+  return (evenLanes & 0x3f8_03f8) === 0x100_0100 && (oddLanes & 0x3f8_03f8) === 0x100_0100;
+}
+
+/** Adds one row of pixels to the cells that start at `firstCellIndex`. */
+function accumulateRow(
+  cells: CellDifferences,
+  { older, newer, firstCellIndex }: { older: DataView; newer: DataView; firstCellIndex: number },
+): void {
+  const { channelSums, lumaPeaks } = cells;
+  const byteCount = newer.byteLength;
+
+  for (
+    let start = 0, cellIndex = firstCellIndex;
+    start < byteCount;
+    start += CELL_ROW_BYTES, cellIndex++
+  ) {
+    const end = Math.min(start + CELL_ROW_BYTES, byteCount);
+    const isNegligible =
+      end - start === CELL_ROW_BYTES &&
+      areBytesClose(older, newer, start) &&
+      areBytesClose(older, newer, start + 4) &&
+      areBytesClose(older, newer, start + 8);
+    if (isNegligible) continue;
+
     const sumIndex = cellIndex * CHANNEL_COUNT;
-    let redSum = channelSums[sumIndex] ?? 0;
-    let greenSum = channelSums[sumIndex + 1] ?? 0;
-    let blueSum = channelSums[sumIndex + 2] ?? 0;
-    let peak = lumaPeaks[cellIndex] ?? 0;
-    while (newerIndex < cellEnd) {
-      const red = (newerData[newerIndex++] ?? 0) - (olderData[olderIndex++] ?? 0);
-      const green = (newerData[newerIndex++] ?? 0) - (olderData[olderIndex++] ?? 0);
-      const blue = (newerData[newerIndex++] ?? 0) - (olderData[olderIndex++] ?? 0);
-      redSum += red;
-      greenSum += green;
-      blueSum += blue;
-      peak = Math.max(peak, Math.abs(toLuma(red, green, blue)));
+    for (let offset = start; offset < end; offset += CHANNEL_COUNT) {
+      const red = newer.getUint8(offset) - older.getUint8(offset);
+      const green = newer.getUint8(offset + 1) - older.getUint8(offset + 1);
+      const blue = newer.getUint8(offset + 2) - older.getUint8(offset + 2);
+      channelSums[sumIndex] = (channelSums[sumIndex] ?? 0) + red;
+      channelSums[sumIndex + 1] = (channelSums[sumIndex + 1] ?? 0) + green;
+      channelSums[sumIndex + 2] = (channelSums[sumIndex + 2] ?? 0) + blue;
+      lumaPeaks[cellIndex] = Math.max(
+        lumaPeaks[cellIndex] ?? 0,
+        Math.abs(toLuma(red, green, blue)),
+      );
     }
-    channelSums[sumIndex] = redSum;
-    channelSums[sumIndex + 1] = greenSum;
-    channelSums[sumIndex + 2] = blueSum;
-    lumaPeaks[cellIndex] = peak;
   }
 }
 
@@ -86,8 +107,10 @@ export function measureCells(overlap: Overlap): CellDifferences {
   for (let row = 0; row < rowCount; row++) {
     let hasDifferences = false;
     for (let y = row * CELL_SIZE; y < Math.min((row + 1) * CELL_SIZE, overlap.height); y++) {
-      if (isRowIdentical(overlap, y)) continue;
-      accumulateRow(overlap, cells, y);
+      const older = getRow(overlap.older, y, overlap.width);
+      const newer = getRow(overlap.newer, y, overlap.width);
+      if (areRowsIdentical(older, newer)) continue;
+      accumulateRow(cells, { older, newer, firstCellIndex: row * columnCount });
       hasDifferences = true;
     }
     if (hasDifferences) collectCandidates(cells, row);

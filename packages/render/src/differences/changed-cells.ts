@@ -4,6 +4,8 @@ import { sampleEdges } from "./edges.ts";
 import type { Overlap, Point } from "./pixels.ts";
 import { measureShapeDifference } from "./shape-difference.ts";
 
+const MIN_VISIBLE_LUMA_PEAK = 16;
+
 interface Tolerances {
   shape: number;
   tint: number;
@@ -12,17 +14,18 @@ interface Tolerances {
 
 /**
  * Compression and resampling disturb every edge of a page, whereas an edit disturbs a few. So the
- * median edge gives the noise level, and clean exports are held to a stricter standard.
+ * upper quartile of edges gives the noise level, and clean exports are held to a stricter standard.
+ * Each tolerance is capped, because on a redesigned page most edges are edits.
  */
 function estimateTolerances(overlap: Overlap): Tolerances {
   const errors = sampleEdges(overlap.newer, overlap)
     .map(({ x, y }) => measureShapeDifference(overlap, { x: x - 1, y: y - 1 }, 0))
     .toSorted((first, second) => first - second);
-  const noise = errors[Math.floor(errors.length / 2)] ?? 0;
+  const noise = errors[Math.floor(errors.length * 0.75)] ?? 0;
   return {
-    shape: Math.min(18 + 2.5 * noise, 56),
-    tint: Math.min(5 + 4 * noise, 16),
-    chroma: Math.min(14 + 5 * noise, 32),
+    shape: Math.min(0.14 + 3 * noise, 0.28),
+    tint: Math.min(5 + 400 * noise, 16),
+    chroma: Math.min(14 + 500 * noise, 32),
   };
 }
 
@@ -37,7 +40,7 @@ export function findChangedCells(overlap: Overlap): Point[] {
   const tolerances = estimateTolerances(overlap);
 
   function hasShapeChanged(index: number): boolean {
-    if ((cells.lumaPeaks[index] ?? 0) <= tolerances.shape) return false;
+    if ((cells.lumaPeaks[index] ?? 0) <= MIN_VISIBLE_LUMA_PEAK) return false;
     return (
       measureShapeDifference(overlap, getCellCorner(cells, index), tolerances.shape) >
       tolerances.shape

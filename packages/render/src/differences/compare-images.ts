@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { findOffset, MAX_PAGE_SHIFT_PIXELS } from "./alignment.ts";
 import { findChangedCells } from "./changed-cells.ts";
 import { type Box, createView, type Point, type RgbImage } from "./pixels.ts";
@@ -25,6 +26,14 @@ export function intersectBoxes(box: Box, bounds: Box): Box {
   return { ...start, width: end.x - start.x, height: end.y - start.y };
 }
 
+/** A page's outermost pixels are partly blank, so they are comparable only if the edges coincide. */
+function findSharedArea(olderFrame: Box, newerFrame: Box): Box {
+  if (isDeepStrictEqual(olderFrame, newerFrame)) return olderFrame;
+  const { x, y, width, height } = intersectBoxes(newerFrame, olderFrame);
+  const inset = Math.min(width, height) > 2 ? 1 : 0;
+  return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
+}
+
 /** The strips of `frame` around `shared`: canvas that was added or cut off. */
 function listUnsharedStrips(frame: Box, shared: Box): Box[] {
   const right = shared.x + shared.width;
@@ -42,7 +51,7 @@ function listUnsharedStrips(frame: Box, shared: Box): Box[] {
 export function compareImages(older: RgbImage, newer: RgbImage): ImageComparison {
   const olderFrame = { x: 0, y: 0, width: older.width, height: older.height };
   const newerFrame = { ...findOffset(older, newer), width: newer.width, height: newer.height };
-  const shared = intersectBoxes(newerFrame, olderFrame);
+  const shared = findSharedArea(olderFrame, newerFrame);
 
   const changedCells = findChangedCells({
     older: createView(older, shared),

@@ -10,7 +10,9 @@ export function sampleEdges(
 ): Point[] {
   const cellWidth = (width - 2) / GRID_SIZE;
   const cellHeight = (height - 2) / GRID_SIZE;
-  const stepCount = Math.min(width, height) > 2 ? Math.ceil(Math.max(cellWidth, cellHeight)) : 0;
+  // Contrast is measured across two pixels, so steps of two miss no edge.
+  const stepCount =
+    Math.min(width, height) > 2 ? Math.ceil(Math.max(cellWidth, cellHeight) / 2) : 0;
 
   function findStrongestEdge(column: number, row: number): Point | undefined {
     let strongestEdge: Point | undefined;

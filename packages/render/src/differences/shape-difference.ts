@@ -4,6 +4,9 @@ import { type ImageView, type Overlap, type Point, readLuma } from "./pixels.ts"
 /** A cell with a one-pixel margin to shift into. */
 const PATCH_SIZE = CELL_SIZE + 2;
 
+/** Keeps faint noise on a flat area from counting as a large fraction of its contrast. */
+const CONTRAST_OFFSET = 64;
+
 /** Rasterisers snap each glyph to the pixel grid, so a cell may match up to a pixel away. */
 const AXIS_SHIFTS = [0, -0.5, 0.5, -1, 1];
 
@@ -69,18 +72,29 @@ function measureShiftedError(
   return largestError;
 }
 
+function measureContrast(): number {
+  let lowest = 255;
+  let highest = 0;
+  for (let index = 0; index < olderPatch.length; index++) {
+    lowest = Math.min(lowest, olderPatch[index] ?? 0, newerPatch[index] ?? 0);
+    highest = Math.max(highest, olderPatch[index] ?? 0, newerPatch[index] ?? 0);
+  }
+  return highest - lowest;
+}
+
 /**
- * The luma difference, from 0 to 255, that no small shift explains in the cell whose top left
- * pixel is `corner`. The search ends early once the difference is within `tolerance`.
+ * The luma difference that no small shift explains in the cell whose top left pixel is `corner`,
+ * as a fraction of the cell's contrast. The search ends early once it is within `tolerance`.
  */
 export function measureShapeDifference(overlap: Overlap, corner: Point, tolerance: number): number {
   const area = { x: corner.x, y: corner.y, width: overlap.width, height: overlap.height };
   readPatch(olderPatch, overlap.older, area);
   readPatch(newerPatch, overlap.newer, area);
+  const contrast = measureContrast() + CONTRAST_OFFSET;
   let lowestError = 255;
   for (const shift of SHIFTS) {
     lowestError = Math.min(lowestError, measureShiftedError(shift, lowestError));
-    if (lowestError <= tolerance) break;
+    if (lowestError <= tolerance * contrast) break;
   }
-  return lowestError;
+  return lowestError / contrast;
 }
