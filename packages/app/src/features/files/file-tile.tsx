@@ -15,6 +15,8 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { PickedFile } from "@/device/file-picker";
 import { useDroppedFiles } from "@/device/file-transfer";
+import { UnreadBadge } from "@/features/projects/indicators/unread-badge";
+import { useUnreadCounts } from "@/features/projects/use-unread-counts";
 import { formatFileSize } from "@/i18n/format";
 import { FileMenu } from "./file-menu";
 import { Thumbnail } from "./thumbnail";
@@ -35,6 +37,7 @@ function describeVersion({ number, renderState, pageCount, sizeBytes }: Version)
 export function FileTile({ asset, isReadOnly }: { asset: Asset; isReadOnly: boolean }): ReactNode {
   const { projectId, title, currentVersion: version } = asset;
   const startUploads = useStartUploads(projectId, asset.id);
+  const unreadCount = useUnreadCounts(projectId).countForFile(asset.id);
   const tileRef = useRef<View>(null);
 
   function uploadDroppedVersion(files: PickedFile[]): void {
@@ -55,9 +58,12 @@ export function FileTile({ asset, isReadOnly }: { asset: Asset; isReadOnly: bool
           <Thumbnail url={version.thumbnailUrl} placeholder={placeholder} />
         </View>
         <View style={styles.text}>
-          <Text weight="medium" numberOfLines={2}>
-            {title}
-          </Text>
+          <View style={styles.heading}>
+            <Text weight="medium" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <UnreadBadge count={unreadCount} />
+          </View>
           <Text variant="small" color="muted">
             {describeVersion(version)}
           </Text>
@@ -102,6 +108,8 @@ const styles = StyleSheet.create((theme) => ({
   link: { flexGrow: 1 },
   preview: { height: { xs: 190, md: 240 } },
   text: { gap: theme.spacing[0.5], padding: theme.spacing[3] },
+  heading: { flexDirection: "row", alignItems: "center", gap: theme.spacing[2] },
+  title: { flex: 1 },
   footer: {
     flexDirection: "row",
     flexWrap: "wrap",

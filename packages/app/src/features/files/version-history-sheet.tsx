@@ -12,6 +12,8 @@ import { Row } from "@/components/ui/layout/row";
 import { Sheet } from "@/components/ui/overlays/sheet";
 import { useWholeList } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
+import { UnreadBadge } from "@/features/projects/indicators/unread-badge";
+import { useUnreadCounts } from "@/features/projects/use-unread-counts";
 import { formatDate, formatFileSize } from "@/i18n/format";
 import { downloadVersion } from "./download-version";
 import { Thumbnail } from "./thumbnail";
@@ -47,6 +49,7 @@ function VersionRow({
 }): ReactNode {
   const { t } = useTranslation();
   const { id, projectId, number } = version;
+  const unreadCount = useUnreadCounts(projectId).countForVersion(id);
   const isCurrent = id === currentVersionId;
   const comparePath = getComparePath(projectId, {
     olderVersionId: id,
@@ -78,6 +81,7 @@ function VersionRow({
         uploader: version.uploaderName,
         date: formatDate(version.createdAt),
       })}
+      trailing={<UnreadBadge count={unreadCount} />}
       actions={actions}
       onPress={() => router.push(getViewerPath(projectId, { versionId: id }))}
     />

@@ -1,5 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { getRouteKey } from "@/data/query-keys";
+import { getReviewKeys } from "@/features/approvals/review-keys";
 
 /** Refetches the views of a project after the user's own change, without relying on the socket. */
 export async function invalidateProject(
@@ -8,9 +9,7 @@ export async function invalidateProject(
 ): Promise<void> {
   const queryKeys = [
     getRouteKey("getBoard"),
-    getRouteKey("getProject", projectId),
-    getRouteKey("listAssets", projectId),
-    getRouteKey("listReviewers", projectId),
+    ...getReviewKeys(projectId),
     getRouteKey("listActivity", projectId),
   ];
   await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));

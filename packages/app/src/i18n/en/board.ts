@@ -31,6 +31,5 @@ export const board = {
     restore: "Restore {{name}}",
     moveUp: "Move up",
     moveDown: "Move down",
-    unread: "{{count}} unread",
   },
 } as const;

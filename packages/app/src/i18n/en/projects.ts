@@ -31,6 +31,7 @@ export const projects = {
     short: "{{approved}}/{{required}}",
     long: "{{approved}} of {{required}} approved",
   },
+  unread: "{{count}} unread",
   notApproved: "Not approved",
   move: {
     title: "Move stage",

@@ -1,14 +1,13 @@
 import type { Card } from "@cropmark/contract/projects/board";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View, type ViewProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Badge } from "@/components/ui/status/badge";
 import { Text } from "@/components/ui/text";
 import { Thumbnail } from "@/features/files/thumbnail";
 import { ApprovalProgress } from "@/features/projects/indicators/approval-progress";
 import { DueDate } from "@/features/projects/indicators/due-date";
 import { ProjectStatusChip } from "@/features/projects/indicators/project-status-chip";
+import { UnreadBadge } from "@/features/projects/indicators/unread-badge";
 import { selectByDensity } from "@/styles/tokens";
 
 export interface CardContentProps {
@@ -21,7 +20,6 @@ export function CardSurface({ style, children }: ViewProps): ReactNode {
 }
 
 export function CardContent({ card, isInFinalStage }: CardContentProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View style={styles.content}>
       <View style={styles.summary}>
@@ -42,10 +40,7 @@ export function CardContent({ card, isInFinalStage }: CardContentProps): ReactNo
         <ProjectStatusChip status={card.status} isInFinalStage={isInFinalStage} />
         <View style={styles.counts}>
           <ApprovalProgress project={card} />
-          <Badge
-            count={card.unreadCount}
-            label={t("board.card.unread", { count: card.unreadCount })}
-          />
+          <UnreadBadge count={card.unreadCount} />
         </View>
       </View>
     </View>

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Tabs } from "@/components/ui/tabs";
+import { useUnreadCounts } from "../use-unread-counts";
 import { StatusSummary } from "./status-summary";
 
 const TABS: ProjectTab[] = ["files", "discussion", "activity"];
@@ -17,6 +18,8 @@ export function parseProjectTab(value: string | undefined): ProjectTab {
 /** The tabs with the project's status beside them, or above them on a phone. */
 export function ProjectTabs({ project, tab }: { project: Project; tab: ProjectTab }): ReactNode {
   const { t } = useTranslation();
+  const { filesCount, discussionCount } = useUnreadCounts(project.id);
+  const badgeCounts = { files: filesCount, discussion: discussionCount, activity: 0 };
   return (
     <View style={styles.bar}>
       <View style={styles.summary}>
@@ -24,7 +27,11 @@ export function ProjectTabs({ project, tab }: { project: Project; tab: ProjectTa
       </View>
       <Tabs
         label={t("projects.tabs.label")}
-        options={TABS.map((value) => ({ value, label: t(`projects.tabs.${value}`) }))}
+        options={TABS.map((value) => ({
+          value,
+          label: t(`projects.tabs.${value}`),
+          badgeCount: badgeCounts[value],
+        }))}
         value={tab}
         onChange={(value) => router.setParams({ tab: value, comment: undefined })}
       />
