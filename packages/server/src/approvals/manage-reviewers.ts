@@ -8,7 +8,7 @@ import { INVITATIONS_PER_WORKSPACE } from "../workspaces/invitation-limit.ts";
 import type { Write } from "../writes/write.ts";
 import { loadReviewers } from "./list-reviewers.ts";
 import { loadReview } from "./load-review.ts";
-import { notifyReviewer, type ReviewRequest } from "./mail/send-due-mail.ts";
+import { notifyReviewer, type ReviewRequest } from "./mail/notify-reviewer.ts";
 import { refreshProjectStatus } from "./refresh-status.ts";
 
 type ReviewerTarget = Pick<ApiRequest<"remindReviewer">, "grant" | "params">;
@@ -59,8 +59,9 @@ async function notifyOnRequest(write: Write, request: ReviewRequest): Promise<vo
     throw createConflictError("This person is mailed once the earlier steps have approved");
   }
   await write.rateLimiter.consume(INVITATIONS_PER_WORKSPACE, request.review.scope.workspaceId);
-  const isQueued = await notifyReviewer(write, request);
-  if (!isQueued) {
+  const result = await notifyReviewer(write, request);
+  if (result === "unsubscribed") throw createConflictError("This person has turned reminders off");
+  if (result === "link_inactive") {
     throw createConflictError("This person’s link is no longer active. Invite them by e-mail.");
   }
 }

@@ -17,10 +17,6 @@ export const guest = {
     askSender: "Ask {{sender}} for a new one.",
     askUnknown: "Check that you have the whole link, or ask the person who sent it for a new one.",
   },
-  noFile: {
-    title: "The proof isn’t here yet",
-    message: "It appears on this page as soon as the team uploads it. Your link keeps working.",
-  },
   rename: { title: "Change your name", hint: "It appears beside your comments and decisions." },
   leave: {
     label: "Not {{name}}?",

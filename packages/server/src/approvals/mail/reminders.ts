@@ -4,8 +4,8 @@ import type { Knex } from "knex";
 import type { Write } from "../../writes/write.ts";
 import { loadReview } from "../load-review.ts";
 import { sendRemindersJob } from "./jobs.ts";
+import { notifyReviewer } from "./notify-reviewer.ts";
 import { getNextReminderTime, MAX_REMINDER_COUNT, MIN_SILENCE_MS } from "./reminder-schedule.ts";
-import { notifyReviewer } from "./send-due-mail.ts";
 
 interface SilentReviewer {
   id: string;
@@ -52,6 +52,12 @@ export async function sendDueReminders(
   const overdueReviewers = await findOverdueReviewers(write.database, { projectId });
   const overdueIds = new Set(overdueReviewers.map(({ id }) => id));
   const review = await loadReview(write.database, projectId);
+  // A skipped reminder counts too, or its reviewer would be found again every hour.
+  await write
+    .database("reviewers")
+    .whereIn("id", [...overdueIds])
+    .update({ silentSince: new Date().toISOString() })
+    .increment("reminderCount");
   for (const reviewer of evaluateReview(review).reviewers) {
     if (overdueIds.has(reviewer.id) && reviewer.isStepOpen && reviewer.state === "undecided") {
       await notifyReviewer(write, { review, reviewer, purpose: "reminder" });

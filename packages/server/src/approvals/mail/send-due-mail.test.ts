@@ -1,4 +1,5 @@
 import { afterAll, describe, expect, test } from "vitest";
+import { waitForMail } from "../../../../../dev/scenario/mail.ts";
 import { createProof, uploadVersion } from "../../../../../dev/scenario/proofs.ts";
 import { inviteReviewer } from "../../../../../dev/scenario/reviewers.ts";
 import { createTeam, generateEmail } from "../../../../../dev/scenario/team.ts";
@@ -142,6 +143,15 @@ describe("reminders", () => {
     });
     await advanceDays(params, 10);
     expect(await countMail(reviewer, /^Reminder/)).toBe(0);
+  });
+
+  test("stop when their recipient unsubscribes", async () => {
+    const { params, reviewer } = await createReview();
+    await advanceDays(params, 3);
+    const reminder = await waitForMail(server, { to: reviewer.email, matching: /^Reminder/ });
+    await fetch(reminder.unsubscribeUrl!, { method: "POST" });
+    await advanceDays(params, 3);
+    expect(await countMail(reviewer, /^Reminder/)).toBe(1);
   });
 
   test("can be sent by hand", async () => {

@@ -1,0 +1,1 @@
+export { GuestViewer as default } from "@/features/guest/guest-viewer";
