@@ -1,15 +1,18 @@
 import { z } from "zod";
 import { appPathSchema } from "../accounts/schemas.ts";
+import { idSchema } from "../http/fields.ts";
 import { defineRoute } from "../http/route.ts";
 
 export const ANDROID_CHANNEL_ID = "activity";
 
-export const pushPlatformSchema = z.enum(["ios", "android"]);
+const pushPlatformSchema = z.enum(["ios", "android"]);
 
 export type PushPlatform = z.infer<typeof pushPlatformSchema>;
 
 /** The payload that the app receives with a push notification. */
-export const pushDataSchema = z.object({ path: appPathSchema });
+export const pushDataSchema = z.object({ notificationId: idSchema, path: appPathSchema });
+
+export type PushData = z.infer<typeof pushDataSchema>;
 
 export const pushRoutes = {
   getPushSupport: defineRoute({

@@ -1,6 +1,7 @@
 import { eventSubjectSchema } from "@cropmark/contract/realtime";
 import { compact } from "es-toolkit";
 import { runPrepared } from "../database/rows.ts";
+import { queuePushMessages } from "../push/push-messages.ts";
 import type { RecordedEvent, Write } from "../writes/write.ts";
 import { scheduleDigest } from "./mail/send-digest.ts";
 import { filterReachable, type Recipient } from "./recipients.ts";
@@ -62,6 +63,10 @@ export async function addNotifications(
   });
   const rows = await runPrepared<InsertedRow>("insertNotifications", query);
 
+  await queuePushMessages(
+    write,
+    rows.map((row) => row.id),
+  );
   // Sorted, so that concurrent transactions lock the digest jobs in the same order.
   for (const email of compact(rows.map((row) => row.mailTo)).toSorted())
     scheduleDigest(write, email);

@@ -36,7 +36,7 @@ export function createApnsSender({
   }
 
   return {
-    async send(deviceToken, { title, body, path }) {
+    async send(deviceToken, { title, body, data }) {
       const requestHeaders = {
         ":method": "POST",
         ":path": `/3/device/${deviceToken}`,
@@ -49,9 +49,7 @@ export function createApnsSender({
       // A timeout can mean that the connection is dead, so the retry gets a new one.
       const stream = session.request(requestHeaders, { signal }).on("error", () => session.close());
       // expo-notifications passes only the top-level `body` object to the app.
-      stream.end(
-        JSON.stringify({ aps: { alert: { title, body }, sound: "default" }, body: { path } }),
-      );
+      stream.end(JSON.stringify({ aps: { alert: { title, body }, sound: "default" }, body: data }));
 
       const [{ ":status": status }] = await once(stream, "response", { signal });
       const responseText = await text(stream);

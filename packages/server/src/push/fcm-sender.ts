@@ -36,13 +36,13 @@ export function createFcmSender({ url, serviceAccount }: FcmSettings): PushSende
   const sendUrl = new URL(`/v1/projects/${serviceAccount.project_id}/messages:send`, url);
   const getAccessToken = cacheToken(() => fetchAccessToken(serviceAccount));
   return {
-    async send(deviceToken, { title, body, path }) {
+    async send(deviceToken, { title, body, data: appData }) {
       // expo-notifications shows `message`, and parses `body` as the app's data.
       const data = {
         title,
         message: body,
         channelId: ANDROID_CHANNEL_ID,
-        body: JSON.stringify({ path }),
+        body: JSON.stringify(appData),
       };
       const response = await fetch(sendUrl, {
         method: "POST",

@@ -1,10 +1,11 @@
+import type { PushData } from "@cropmark/contract/push/routes";
+
 export const PUSH_TIMEOUT_MS = 15_000;
 
 export interface PushMessage {
   title: string;
   body: string;
-  /** The app path that a tap opens. */
-  path: string;
+  data: PushData;
 }
 
 export interface PushSender {

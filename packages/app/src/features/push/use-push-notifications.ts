@@ -3,13 +3,9 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { useApi } from "@/data/data-context";
+import { useApiMutation } from "@/data/use-api-mutation";
 import { getPushToken, pushPlatform, watchNotificationTaps } from "@/device/push-notifications";
 import { usePushPermission } from "./use-push-permission";
-
-function openNotificationTarget(data: unknown): void {
-  const payload = pushDataSchema.safeParse(data);
-  if (payload.success) router.push(payload.data.path);
-}
 
 /** Registers this device for the signed-in session, and opens the target of a tapped notification. */
 export function usePushNotifications(): void {
@@ -26,5 +22,14 @@ export function usePushNotifications(): void {
       return deviceToken;
     },
   });
-  useEffect(() => watchNotificationTaps(openNotificationTarget), []);
+
+  const { mutate: markRead } = useApiMutation("markNotificationsRead");
+  useEffect(() => {
+    return watchNotificationTaps((payload) => {
+      const { data } = pushDataSchema.safeParse(payload);
+      if (!data) return;
+      markRead({ body: { ids: [data.notificationId] } });
+      router.push(data.path);
+    });
+  }, [markRead]);
 }

@@ -48,11 +48,11 @@ export function Header({
   const handleBack = onBack ?? (backHref ? () => navigateBack(backHref) : undefined);
   return (
     <View style={styles.header(insets.top)}>
-      <View style={styles.bar}>
+      <View style={[styles.bar, !handleBack && styles.withoutBack]}>
         {handleBack && (
           <IconButton icon={ArrowLeft} label={t("common.back")} onPress={handleBack} />
         )}
-        <View style={[styles.summary, !handleBack && styles.indented]}>
+        <View style={styles.summary}>
           {leading}
           <View style={styles.titles}>
             {titleContent ?? <Titles title={title} subtitle={subtitle} />}
@@ -92,10 +92,11 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     gap: theme.spacing[1],
     minHeight: theme.sizes.header,
-    paddingHorizontal: theme.spacing[2],
+    paddingLeft: theme.spacing[2],
+    paddingRight: { xs: theme.spacing[2], md: theme.spacing[4] },
   },
   summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: theme.spacing[2] },
-  indented: { paddingLeft: theme.spacing[2] },
+  withoutBack: { paddingLeft: theme.spacing[4], paddingRight: { xs: theme.spacing[4] } },
   titles: { flexShrink: 1 },
   actions: {
     flexDirection: "row",
