@@ -34,8 +34,9 @@ function findSharedArea(olderFrame: Box, newerFrame: Box): Box {
   return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
 }
 
-/** The strips of `frame` around `shared`: canvas that was added or cut off. */
-function listUnsharedStrips(frame: Box, shared: Box): Box[] {
+/** The strips of `frame` outside `otherFrame`: canvas that was added or cut off. */
+function listUnsharedStrips(frame: Box, otherFrame: Box): Box[] {
+  const shared = intersectBoxes(otherFrame, frame);
   const right = shared.x + shared.width;
   const bottom = shared.y + shared.height;
   const strips = [
@@ -69,8 +70,8 @@ export function compareImages(older: RgbImage, newer: RgbImage): ImageComparison
       x: box.x + shared.x,
       y: box.y + shared.y,
     })),
-    ...listUnsharedStrips(olderFrame, shared),
-    ...listUnsharedStrips(newerFrame, shared),
+    ...listUnsharedStrips(olderFrame, newerFrame),
+    ...listUnsharedStrips(newerFrame, olderFrame),
   ];
   return {
     newerFrame,
