@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "@/data/configure-zod";
 import "@/styles/unistyles";
 import "@/i18n/i18n";
 import { createSocketRealtime } from "@cropmark/client/socket-realtime";
