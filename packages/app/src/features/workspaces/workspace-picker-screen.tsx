@@ -4,7 +4,7 @@ import {
   type Workspace,
   workspaceInputSchema,
 } from "@cropmark/contract/workspaces/schemas";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import Plus from "lucide-react-native/icons/plus";
 import SquareKanban from "lucide-react-native/icons/square-kanban";
@@ -38,6 +38,7 @@ function openBoard({ id }: Workspace): void {
 export function WorkspacePickerScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
+  const canGoBack = useNavigation().canGoBack();
   const workspacesQuery = useWholeList("listWorkspaces", {});
   const accountItems = [
     { label: t("accounts.signOut"), description: user?.email, onSelect: useSignOut() },
@@ -53,7 +54,8 @@ export function WorkspacePickerScreen(): ReactNode {
     <Screen>
       <Header
         title={t("workspaces.picker.title")}
-        leading={<Logo size={22} />}
+        onBack={canGoBack ? router.back : undefined}
+        leading={!canGoBack && <Logo size={22} />}
         actions={<Menu label={t("shell.account")} icon={CircleUserRound} items={accountItems} />}
       />
       <QueryState query={workspacesQuery}>
@@ -68,6 +70,7 @@ function WorkspaceChoices({ workspaces }: { workspaces: Workspace[] }): ReactNod
   const { data: invitations = [] } = useWholeList("listOwnInvitations", {});
   const createWorkspace = useApiMutation("createWorkspace", { invalidates: WORKSPACE_KEYS });
   const createSheet = useSheet();
+  const isEmpty = workspaces.length + invitations.length === 0;
 
   return (
     <ScreenContent maxWidth={520}>
@@ -95,7 +98,7 @@ function WorkspaceChoices({ workspaces }: { workspaces: Workspace[] }): ReactNod
           </Card>
         </Section>
       )}
-      {workspaces.length + invitations.length === 0 && (
+      {isEmpty && (
         <EmptyState
           icon={SquareKanban}
           title={t("workspaces.picker.emptyTitle")}
@@ -105,7 +108,7 @@ function WorkspaceChoices({ workspaces }: { workspaces: Workspace[] }): ReactNod
       <Button
         label={t("workspaces.create")}
         icon={Plus}
-        variant={invitations.length > 0 ? "secondary" : "primary"}
+        variant={isEmpty ? "primary" : "secondary"}
         size="large"
         onPress={createSheet.show}
       />

@@ -36,7 +36,7 @@ export const accounts = {
     title: { email: "Check your e-mail", sms: "Check your phone" },
     description: {
       email:
-        "Enter the {{length}}-digit code we sent to {{email}}, or open the link in that e-mail. Both work for {{minutes}} minutes.",
+        "Enter the {{length}}-digit code we sent to {{email}}, or open the link in that message. Both work for {{minutes}} minutes.",
       sms: "If {{email}} has a confirmed phone number, we texted it a code. If not, the code is in your e-mail.",
       link: "Continue as {{email}}.",
     },

@@ -5,7 +5,6 @@ import { Avatar } from "@/components/ui/avatar";
 import { Row } from "@/components/ui/layout/row";
 import { confirm } from "@/components/ui/overlays/confirm";
 import { Menu, type MenuItem } from "@/components/ui/overlays/menu";
-import { Chip } from "@/components/ui/status/chip";
 import { useIdentity } from "@/data/data-context";
 import { showErrorToast } from "@/data/error-messages";
 import { useApiMutation } from "@/data/use-api-mutation";
@@ -25,9 +24,8 @@ export function MemberRow({ member, workspace }: MemberRowProps): ReactNode {
   return (
     <Row
       title={isSelf ? t("workspaces.members.you", { name }) : name}
-      description={member.email}
+      description={`${t(`workspaces.roles.${role}`)} · ${member.email}`}
       leading={<Avatar name={name} imageUrl={member.avatarUrl} size={32} />}
-      trailing={role !== "member" && <Chip label={t(`workspaces.roles.${role}`)} />}
       actions={isEditable && <MemberMenu member={member} workspace={workspace} />}
     />
   );
