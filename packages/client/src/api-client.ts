@@ -15,6 +15,7 @@ import type {
 import { buildRouteUrl } from "./route-url.ts";
 import { sendWithTimeout, type TimeoutOptions } from "./timeout.ts";
 import type {
+  FileSource,
   HttpRequest,
   HttpResponse,
   Transport,
@@ -31,13 +32,13 @@ interface UploadOptions extends CallOptions {
   onProgress?: (progress: UploadProgress) => void;
 }
 
-interface UploadParts {
-  file: UploadFile;
+interface UploadParts<Source> {
+  file: UploadFile<Source>;
   fields?: Record<string, string>;
 }
 
 /** Every method rejects with an ApiError, TimeoutError, ConnectionError or CancelledError. */
-export interface ApiClient {
+export interface ApiClient<Source = FileSource> {
   call: <Name extends RouteName>(
     name: Name,
     input: RouteInput<Name>,
@@ -45,7 +46,7 @@ export interface ApiClient {
   ) => Promise<RouteOutput<Name>>;
   upload: <Name extends UploadRouteName>(
     name: Name,
-    input: RouteInput<Name> & UploadParts,
+    input: RouteInput<Name> & UploadParts<Source>,
     options?: UploadOptions,
   ) => Promise<RouteOutput<Name>>;
   listPage: <Name extends ListRouteName>(
@@ -61,22 +62,24 @@ export interface ApiClient {
   ) => Promise<ListItem<Name>[]>;
 }
 
-interface ApiClientOptions {
+interface ApiClientOptions<Source> {
   /** The server's address without a trailing slash, such as `https://proofs.example.com`. */
   serverUrl: string;
-  transport: Transport;
+  transport: Transport<Source>;
   createId: () => string;
   credentials?: Credentials;
   /** Observes each refusal before it is thrown to the caller. */
   onRefusal?: (error: ApiError) => void;
 }
 
-export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
+export function createApiClient<Source>(
+  clientOptions: ApiClientOptions<Source>,
+): ApiClient<Source> {
   const { serverUrl, transport, createId, credentials, onRefusal } = clientOptions;
 
   function sendOnce(
     request: Omit<HttpRequest, "signal">,
-    { body, file, fields }: RequestParts & Partial<UploadParts>,
+    { body, file, fields }: RequestParts & Partial<UploadParts<Source>>,
     options: UploadOptions,
   ): Promise<HttpResponse> {
     return sendWithTimeout((signal, restartTimer) => {
@@ -110,7 +113,7 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
 
   async function callRoute<Output>(
     name: RouteName,
-    input: RequestParts & Partial<UploadParts>,
+    input: RequestParts & Partial<UploadParts<Source>>,
     options: UploadOptions = {},
   ): Promise<Output> {
     const route: Route = routes[name];

@@ -10,11 +10,13 @@ export interface HttpResponse {
   body: string;
 }
 
-export interface UploadFile {
+/** The bytes in a browser, or the file's `file://` URI on a phone. */
+export type FileSource = Blob | string;
+
+export interface UploadFile<Source = FileSource> {
   name: string;
   mimeType?: string | null;
-  /** The bytes in a browser, or the file's `file://` URI on a phone. */
-  source: Blob | string;
+  source: Source;
 }
 
 export interface UploadProgress {
@@ -22,17 +24,17 @@ export interface UploadProgress {
   totalBytes: number;
 }
 
-export interface UploadRequest extends HttpRequest {
+export interface UploadRequest<Source = FileSource> extends HttpRequest {
   /** Multipart fields, sent before the `file` part. */
   fields: Record<string, string>;
-  file: UploadFile;
+  file: UploadFile<Source>;
   onProgress: (progress: UploadProgress) => void;
 }
 
 /** Both methods resolve for any HTTP status, and reject when no response arrives. */
-export interface Transport {
+export interface Transport<Source = FileSource> {
   send: (request: HttpRequest & { body?: string }) => Promise<HttpResponse>;
-  upload: (request: UploadRequest) => Promise<HttpResponse>;
+  upload: (request: UploadRequest<Source>) => Promise<HttpResponse>;
 }
 
 export async function sendWithFetch({
