@@ -16,6 +16,16 @@ export const SERVICE_NAMES = {
   woocommerce: "WooCommerce",
 };
 
+/** The config fields that are never given back, except masked. */
+export const SECRET_FIELDS = new Set([
+  "url",
+  "secret",
+  "headerValue",
+  "clientId",
+  "clientSecret",
+  "accessToken",
+]);
+
 const URL_MESSAGE = "Enter a full address that starts with https://";
 const EVENTS_MESSAGE = "Choose at least one event";
 const HEADER_NAME_PATTERN =

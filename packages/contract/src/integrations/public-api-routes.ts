@@ -8,6 +8,8 @@ import { automationFieldsSchema, eventTypeSchema, httpUrlSchema } from "./config
 import { integrationSchema, urlUploadInputSchema, urlUploadSchema } from "./schemas.ts";
 import { webhookEventSchema } from "./webhook-event.ts";
 
+export const API_REFERENCE_PATH = "/api/docs";
+
 /** The routes that exist for API callers and that the app itself has no use for. */
 export const publicApiRoutes = {
   getOpenApiDocument: defineRoute({

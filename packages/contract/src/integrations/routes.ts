@@ -15,6 +15,8 @@ const workspaceAccess = { resource: "workspace", permission: "workspace.manage" 
 
 const integrationAccess = { resource: "integration", permission: "workspace.manage" } as const;
 
+const acknowledgementSchema = z.object({ received: z.literal(true) });
+
 export const integrationRoutes = {
   createIntegration: defineRoute({
     method: "POST",
@@ -97,7 +99,7 @@ export const integrationRoutes = {
     access: "public",
     params: idParamsSchema,
     rawBodyType: "application/json",
-    response: z.object({ received: z.literal(true) }),
+    response: acknowledgementSchema,
   }),
   receiveImport: defineRoute({
     method: "POST",
@@ -106,7 +108,7 @@ export const integrationRoutes = {
     access: "public",
     params: z.object({ token: z.string() }),
     body: z.unknown(),
-    response: z.object({ deliveryId: idSchema }),
+    response: acknowledgementSchema,
     status: 202,
   }),
   ...publicApiRoutes,

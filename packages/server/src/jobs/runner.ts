@@ -28,8 +28,15 @@ interface JobRunnerOptions {
   tasks: JobTask[];
 }
 
-const CONCURRENCY: Record<JobPool, number> = { default: 8, render: 8, delivery: 10 };
-const PINO_LEVELS = { error: "error", warning: "warn", info: "debug", debug: "trace" } as const;
+const POOL_OPTIONS: Record<JobPool, GraphileConfig.WorkerOptions> = {
+  default: { concurrentJobs: 8 },
+  render: { concurrentJobs: 8 },
+  // Deliveries mostly wait on other servers. A local queue polls once for all the idle workers.
+  delivery: { concurrentJobs: 100, localQueue: { size: 1 }, pollInterval: 500 },
+};
+
+// Its warnings are tuning advice for workers that, unlike these, each hold a connection.
+const PINO_LEVELS = { error: "error", warning: "debug", info: "debug", debug: "trace" } as const;
 
 export async function migrateJobSchema(pool: pg.Pool): Promise<void> {
   await runMigrations({ pgPool: pool, logger: new WorkerLogger(() => () => undefined) });
@@ -69,7 +76,7 @@ export async function startJobRunner(
       pgPool: pool,
       logger: createWorkerLogger(logger.child({ jobPool })),
       events,
-      concurrency: CONCURRENCY[jobPool],
+      preset: { worker: POOL_OPTIONS[jobPool] },
       noHandleSignals: true,
       parsedCronItems: parseCronItems(cronItems),
       taskList: Object.fromEntries(

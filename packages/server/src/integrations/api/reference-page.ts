@@ -1,0 +1,44 @@
+import { createRequire } from "node:module";
+import { API_BASE_PATH } from "@cropmark/contract/http/route";
+import {
+  API_REFERENCE_PATH,
+  publicApiRoutes,
+} from "@cropmark/contract/integrations/public-api-routes";
+import { Router } from "express";
+
+const SWAGGER_FILE_NAMES = ["swagger-ui.css", "swagger-ui-bundle.js"];
+
+const SWAGGER_OPTIONS = {
+  url: API_BASE_PATH + publicApiRoutes.getOpenApiDocument.path,
+  dom_id: "#reference",
+  deepLinking: true,
+  // The default validator is a hosted service.
+  validatorUrl: null,
+};
+
+const PAGE = `<!doctype html>
+<html lang="en">
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <title>Cropmark API</title>
+  <link rel="stylesheet" href="${API_REFERENCE_PATH}/swagger-ui.css">
+  <main id="reference"></main>
+  <script src="${API_REFERENCE_PATH}/swagger-ui-bundle.js"></script>
+  <script src="${API_REFERENCE_PATH}/start.js"></script>
+</html>`;
+
+export function createReferenceRouter(): Router {
+  const router = Router();
+  router.get(API_REFERENCE_PATH, (_request, response) => void response.send(PAGE));
+  // The content security policy forbids inline scripts.
+  router.get(`${API_REFERENCE_PATH}/start.js`, (_request, response) => {
+    response.type("js").send(`SwaggerUIBundle(${JSON.stringify(SWAGGER_OPTIONS)});`);
+  });
+  for (const fileName of SWAGGER_FILE_NAMES) {
+    const filePath = createRequire(import.meta.url).resolve(`swagger-ui-dist/${fileName}`);
+    router.get(`${API_REFERENCE_PATH}/${fileName}`, (_request, response) => {
+      response.sendFile(filePath, { dotfiles: "allow" });
+    });
+  }
+  return router;
+}

@@ -1,0 +1,35 @@
+import { isWriteConflict } from "../../database/errors.ts";
+import { toApiError } from "../../http/error-handler.ts";
+import { OutboundError } from "../../outbound/errors.ts";
+import { classifyStatus } from "../../outbound/send-request.ts";
+import type { Services } from "../../services.ts";
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const MAX_JITTER = 0.1;
+
+/** The schedule that Standard Webhooks suggests. */
+const RETRY_DELAYS_MS = [
+  5000,
+  5 * MINUTE_MS,
+  30 * MINUTE_MS,
+  ...[2, 5, 10, 14, 20, 24].map((hours) => hours * HOUR_MS),
+];
+
+export type Failure = Pick<OutboundError, "kind" | "message" | "retryAfterMs">;
+
+/** Reduces any error to a message for the admin, and whether a retry could help. */
+export function toFailure({ logger }: Services, error: unknown): Failure {
+  if (error instanceof OutboundError) return error;
+  const { status, message, retryAfterSeconds } = toApiError(error);
+  if (status >= 500) logger.error({ err: error }, "integration failed");
+  const kind = isWriteConflict(error) ? "temporary" : classifyStatus(status);
+  return { kind, message, retryAfterMs: retryAfterSeconds && retryAfterSeconds * 1000 };
+}
+
+/** Gives undefined when the delivery is not to be attempted again. */
+export function getRetryDelayMs(failure: Failure, attemptCount: number): number | undefined {
+  const delayMs = RETRY_DELAYS_MS[attemptCount - 1];
+  if (failure.kind !== "temporary" || delayMs === undefined) return undefined;
+  return failure.retryAfterMs ?? delayMs * (1 + Math.random() * MAX_JITTER);
+}
