@@ -54,6 +54,8 @@ export const apiKeyConfigSchema = z.object({
   access: z.enum(["read", "read_write"]).default("read_write"),
 });
 
+export type ApiKeyConfig = z.output<typeof apiKeyConfigSchema>;
+
 export const chatConfigSchema = z.object({
   name: nameSchema,
   service: z.enum(["slack", "mattermost", "discord", "teams"]),

@@ -3,10 +3,12 @@ import type { LucideIcon } from "lucide-react-native";
 import Bell from "lucide-react-native/icons/bell";
 import Building from "lucide-react-native/icons/building";
 import Columns3 from "lucide-react-native/icons/columns-3";
+import Plug from "lucide-react-native/icons/plug";
 import UserRound from "lucide-react-native/icons/user-round";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ComponentType } from "react";
 import { ProfileSection } from "@/features/accounts/profile/profile-section";
+import { IntegrationsSection } from "@/features/integrations/integrations-section";
 import { NotificationsSection } from "@/features/notifications/notifications-section";
 import { MembersSection } from "@/features/workspaces/members/members-section";
 import { canManageWorkspace } from "@/features/workspaces/permissions";
@@ -32,6 +34,13 @@ export const SECTIONS: SettingsSection[] = [
   { name: "workspace", group: "workspace", icon: Building, Content: WorkspaceSection },
   { name: "stages", group: "workspace", icon: Columns3, adminOnly: true, Content: StagesSection },
   { name: "members", group: "workspace", icon: UsersRound, Content: MembersSection },
+  {
+    name: "integrations",
+    group: "workspace",
+    icon: Plug,
+    adminOnly: true,
+    Content: IntegrationsSection,
+  },
 ];
 
 export function canOpenSection({ adminOnly }: SettingsSection, workspace: Workspace): boolean {

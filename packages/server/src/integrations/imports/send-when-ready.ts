@@ -11,7 +11,9 @@ async function areFilesReady(database: Knex, projectId: string): Promise<boolean
   if (unfinishedImport) return false;
   const versions = await database("assets")
     .join("versions", "versions.id", "assets.currentVersionId")
-    .where("assets.projectId", projectId).whereNull("withdrawnAt").select("renderState");
+    .where("assets.projectId", projectId)
+    .whereNull("withdrawnAt")
+    .select("renderState");
   return versions.length > 0 && versions.every(({ renderState }) => renderState === "ready");
 }
 
