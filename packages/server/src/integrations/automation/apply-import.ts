@@ -7,6 +7,7 @@ import type { ProjectRow } from "../../projects/tables.ts";
 import { updateProjectDetails } from "../../projects/update-details.ts";
 import type { Services } from "../../services.ts";
 import { inviteReviewers } from "../../sharing/invite-reviewers.ts";
+import { INVITATIONS_PER_WORKSPACE } from "../../workspaces/invitation-limit.ts";
 import { runJobWrite } from "../../writes/run-write.ts";
 import type { Write } from "../../writes/write.ts";
 import { toCaller } from "../connections/connection.ts";
@@ -67,7 +68,7 @@ async function upsertProject(
 
 async function importProject(write: Write, attempt: ImportAttempt): Promise<DeliveryResult> {
   const { files, reviewers } = attempt.input;
-  const { id: projectId, name } = await upsertProject(write, attempt);
+  const { id: projectId, workspaceId, name } = await upsertProject(write, attempt);
   await queueFileImports(write, { projectId, attempt, sources: files.map(toFileSource) });
 
   const mailedReviewers = await write
@@ -77,6 +78,7 @@ async function importProject(write: Write, attempt: ImportAttempt): Promise<Deli
     .select("email");
   const emails = differenceBy(reviewers, mailedReviewers, ({ email }) => email);
   if (emails.length > 0) {
+    await write.rateLimiter.consume(INVITATIONS_PER_WORKSPACE, workspaceId, emails.length);
     const hold = files.length > 0;
     await inviteReviewers(write, { projectId, emails, hold });
     if (hold) await sendProofWhenReady(write, projectId);

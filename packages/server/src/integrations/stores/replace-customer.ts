@@ -25,8 +25,9 @@ export async function replaceCustomer(
     : undefined;
   if (!replaced) return;
   await removeReviewer(write, {
-    grant: { workspaceId, projectId },
-    params: { id: replaced.id },
-    body: { reason: "The order's e-mail address changed" },
+    workspaceId,
+    projectId,
+    reviewerId: replaced.id,
+    reason: "The order's e-mail address changed",
   });
 }
