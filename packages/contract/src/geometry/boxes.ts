@@ -9,6 +9,13 @@ export function getBoundingBox(points: readonly Point[]): Box {
   return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }
 
+/** Returns the smallest box that contains `boxes`, which must not be empty. */
+export function getUnionBox(boxes: readonly Box[]): Box {
+  return getBoundingBox(
+    boxes.flatMap((box) => [box, { x: box.x + box.width, y: box.y + box.height }]),
+  );
+}
+
 export function getBoxCenter(box: Box): Point {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
@@ -34,4 +41,8 @@ export function doBoxesOverlap(first: Box, second: Box): boolean {
 
 export function containsPoint(box: Box, point: Point): boolean {
   return doBoxesOverlap(box, { ...point, width: 0, height: 0 });
+}
+
+export function hasArea(box: Box): boolean {
+  return box.width > 0 && box.height > 0;
 }

@@ -34,7 +34,20 @@ export function BottomPanel({ label, children }: PanelProps): ReactNode {
   );
 }
 
+/** The controls that do not fit into a phone's header. */
+export function HeaderRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.headerRow}>{children}</View>;
+}
+
 const styles = StyleSheet.create((theme) => ({
+  headerRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    paddingHorizontal: theme.spacing[2],
+    borderBottomWidth: 1,
+    borderColor: theme.colors.border,
+  },
   side: (paddingBottom: number) => ({
     width: { xs: 320, lg: theme.sizes.panel },
     paddingBottom,

@@ -1,1 +1,57 @@
-export const compare = { title: "Compare" } as const;
+export const compare = {
+  title: "Compare",
+  olderVersion: "Older version",
+  newerVersion: "Newer version",
+  versionAndPage: "v{{number}} · Page {{page}}",
+  divider: "Divider between the versions",
+  findings: "Changes and feedback",
+  oneVersion: {
+    title: "Only one version so far",
+    message: "Once there is a new version, you can see here what changed.",
+  },
+  mode: {
+    title: "Layout",
+    sideBySide: "Side by side",
+    slider: "Slider",
+    switch: "Switch between side by side and slider",
+  },
+  changes: {
+    finding: "Finding changes…",
+    failed: "Couldn’t check for changes",
+    count_zero: "No changes found",
+    count_one: "{{count}} change",
+    count_other: "{{count}} changes",
+    position: "Change {{number}} of {{total}}",
+    name: "Change {{number}}",
+    onlyIn: "Page only in v{{number}}",
+    next: "Next change",
+    nextPage: "Go to next page",
+    previous: "Previous change",
+  },
+  sections: {
+    feedback: "Feedback on v{{number}}",
+    unrequested: "Changes on this page that no comment asked for",
+    text: "Words added and removed on this page",
+  },
+  evidence: {
+    changed: "Area changed",
+    unchanged: "No change found here",
+    unpaired: "No matching page",
+    checking: "Checking…",
+    unknown: "Not checked",
+  },
+  text: { added: "Added: {{text}}", removed: "Removed: {{text}}" },
+  identical: {
+    title: "These pages look the same",
+    message: "Differences in compression, resolution or position alone don’t count.",
+  },
+  unpaired: {
+    title: "No matching page",
+    message: "This page was added or removed. If it only moved, pair the pages yourself.",
+  },
+  pairing: {
+    title: "Pair pages",
+    message: "Choose two pages that belong together. The pages after them follow in order.",
+    confirm: "Compare these pages",
+  },
+} as const;

@@ -20,7 +20,7 @@ interface CameraOptions {
   viewport: Size;
   insets: Insets;
   content: CanvasContent;
-  /** A new key, like a new content size, fits the content again. */
+  /** A new key fits the content again. */
   contentKey: string;
   /** Stays in view when it, the viewport or the insets change. */
   target: RevealTarget | null;
@@ -59,8 +59,7 @@ export function useCamera(options: CameraOptions): CameraController {
     // Compared by value, so that a refetch does not move a camera that the user has positioned.
     if (isEqual(previous, applied.current)) return;
 
-    const isSameContent =
-      previous?.contentKey === contentKey && isEqual(previous.layout.content, layout.content);
+    const isSameContent = previous?.contentKey === contentKey;
     const adapted = isSameContent
       ? adaptCamera(live.get(), { previous: previous.layout, next: layout, isCovered })
       : getFitCamera(layout);

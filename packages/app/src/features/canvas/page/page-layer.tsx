@@ -2,6 +2,7 @@ import type { Page } from "@cropmark/contract/files/schemas";
 import type { Box } from "@cropmark/contract/geometry/schemas";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { toViewportBox } from "../camera/camera";
 import { CameraLayer } from "../camera/camera-layer";
 import type { CameraController } from "../camera/use-camera";
@@ -14,8 +15,7 @@ interface PageLayerProps {
   page: Page;
   /** The page's box in content units. */
   bounds: Box;
-  /** The image's accessible name. */
-  label: string;
+  versionNumber: number;
   /** Overrides the backdrop that the server chose for transparent artwork. */
   backdrop: Backdrop | null;
   previewLoad: PreviewLoad;
@@ -23,7 +23,8 @@ interface PageLayerProps {
 
 /** A page's preview, under the tiles that sharpen its visible part. */
 export function PageLayer(props: PageLayerProps): ReactNode {
-  const { camera, page, bounds, label, backdrop, previewLoad } = props;
+  const { camera, page, bounds, versionNumber, backdrop, previewLoad } = props;
+  const { t } = useTranslation();
   if (!camera.rendered) return null;
   const frame = toViewportBox(camera.rendered, bounds);
   const backdropColor = BACKDROP_COLORS[(page.backdrop && (backdrop ?? page.backdrop)) ?? "light"];
@@ -34,7 +35,7 @@ export function PageLayer(props: PageLayerProps): ReactNode {
         key={previewLoad.attempt}
         source={page.previewUrl}
         accessible
-        alt={label}
+        accessibilityLabel={t("canvas.pageLabel", { page: page.number, version: versionNumber })}
         contentFit="fill"
         priority="high"
         loading="eager"

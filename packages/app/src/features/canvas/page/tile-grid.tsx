@@ -73,7 +73,7 @@ function TileImage({ url, backdropColor, registerLoaded, ...box }: TileImageProp
   return (
     <Image
       source={url}
-      alt=""
+      accessibilityLabel=""
       contentFit="fill"
       loading="eager"
       allowDownscaling={false}

@@ -1,8 +1,6 @@
 import MessageSquare from "lucide-react-native/icons/message-square";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
 import { Header } from "@/components/ui/layout/header";
 import { Logo } from "@/components/ui/logo";
@@ -11,6 +9,7 @@ import { DecisionButton } from "@/features/approvals/decision-button";
 import { isDrawn } from "@/features/canvas/marks/canvas-mark";
 import { useLayoutSize } from "@/styles/use-layout-size";
 import { PageControls } from "../pages/page-controls";
+import { HeaderRow } from "../panels";
 import { useReview } from "../review/review-context";
 import { useHasSidePanel } from "../use-has-side-panel";
 import { FileSwitcher } from "./file-switcher";
@@ -48,10 +47,10 @@ export function ViewerHeader({ menuItems }: { menuItems?: readonly MenuItem[] })
         actions={actions}
       />
       {!hasSidePanel && (
-        <View style={styles.secondRow}>
+        <HeaderRow>
           <VersionControls isCompact={false} />
           <PageControls />
-        </View>
+        </HeaderRow>
       )}
     </>
   );
@@ -79,14 +78,3 @@ function PanelToggle(): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  secondRow: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    paddingHorizontal: theme.spacing[2],
-    borderBottomWidth: 1,
-    borderColor: theme.colors.border,
-  },
-}));

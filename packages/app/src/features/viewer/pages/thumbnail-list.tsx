@@ -81,7 +81,7 @@ function Thumbnail({ page, markCount, isCurrent, onPress }: ThumbnailProps): Rea
         <Image
           source={page.thumbnailUrl}
           recyclingKey={page.thumbnailUrl}
-          alt=""
+          accessibilityLabel=""
           contentFit="contain"
           draggable={false}
           style={imageStyle}

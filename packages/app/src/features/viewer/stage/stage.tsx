@@ -3,7 +3,6 @@ import { toFrameBox } from "@cropmark/contract/geometry/frames";
 import { getMarkBounds } from "@cropmark/contract/geometry/marks";
 import type { Shape, Size } from "@cropmark/contract/geometry/schemas";
 import { type ReactNode, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useCamera } from "@/features/canvas/camera/use-camera";
 import { Canvas } from "@/features/canvas/canvas";
 import { BackdropMenu } from "@/features/canvas/controls/backdrop-menu";
@@ -53,7 +52,6 @@ interface PageStageProps extends StageProps {
 }
 
 function PageStage({ page, viewport, bottomOffset, showsToolbar }: PageStageProps): ReactNode {
-  const { t } = useTranslation();
   const { proof, canComment, selected, color, placeMark, openPage } = useReview();
   const { marks, focusedMark, handleTap } = useStageMarks();
   const [activeShape, setActiveShape] = useState<Shape | null>(null);
@@ -110,7 +108,7 @@ function PageStage({ page, viewport, bottomOffset, showsToolbar }: PageStageProp
           camera={camera}
           page={page}
           bounds={bounds}
-          label={t("canvas.pageLabel", { page: page.number, version: proof.version.number })}
+          versionNumber={proof.version.number}
           backdrop={backdrop}
           previewLoad={previewLoad}
         />

@@ -1,0 +1,1 @@
+export { MemberCompare as default } from "@/features/compare/member-compare";
