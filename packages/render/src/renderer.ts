@@ -2,7 +2,7 @@ import { availableParallelism, constants } from "node:os";
 import { PROCESS_MEMORY_LIMIT_BYTES, TASK_TIMEOUT_MS } from "./limits.ts";
 import { createProcessPool, type PoolTask } from "./pool/process-pool.ts";
 import type { TaskName, TaskOutput } from "./pool/tasks.ts";
-import { isGhostscriptAvailable } from "./readers/pdf/ghostscript.ts";
+import { isGhostscriptAvailable } from "./readers/pdf/press/ghostscript.ts";
 
 /** A person is waiting for an `interactive` task. A `background` task never delays one. */
 export type RenderPriority = "interactive" | "background";

@@ -19,6 +19,18 @@ const COLORANTS_BY_CODE_POINT = new Map([
 const LINEAR_TRANSFER = 8;
 const HDR_TRANSFERS = new Set([16, 18]);
 
+const D50_WHITE = [0.9642, 1, 0.8249];
+const XYZ_TO_CONES = [
+  [0.8951, 0.2664, -0.1614],
+  [-0.7502, 1.7135, 0.0367],
+  [0.0389, -0.0685, 1.0296],
+];
+const CONES_TO_XYZ = [
+  [0.98699, -0.14705, 0.15996],
+  [0.43231, 0.51836, 0.04929],
+  [-0.00853, 0.04004, 0.96849],
+];
+
 const HEADER_BYTES = 128;
 const TAG_ENTRY_BYTES = 12;
 
@@ -54,6 +66,32 @@ function encodeProfile(colorants: number[], curve: number[]): Buffer {
 /** sRGB primaries with a plain power curve. A `gamma` of 1 is linear light. */
 export function createGammaProfile(gamma: number): Buffer {
   return encodeProfile(COLORANTS.srgb, [0, gamma]);
+}
+
+function transformColor(matrix: number[][], [x = 0, y = 0, z = 0]: number[]): number[] {
+  return matrix.map(([a = 0, b = 0, c = 0]) => a * x + b * y + c * z);
+}
+
+/** The Bradford chromatic adaptation of an XYZ colour from `whitePoint` to D50. */
+function adaptToD50(color: number[], whitePoint: number[]): number[] {
+  const sourceWhite = transformColor(XYZ_TO_CONES, whitePoint);
+  const targetWhite = transformColor(XYZ_TO_CONES, D50_WHITE);
+  const cones = transformColor(XYZ_TO_CONES, color).map(
+    (response, index) => (response * (targetWhite[index] ?? 1)) / (sourceWhite[index] ?? 1),
+  );
+  return transformColor(CONES_TO_XYZ, cones);
+}
+
+/** `colorants` holds the XYZ values of red, green and blue under `whitePoint`. */
+export function createCalibratedProfile(space: {
+  colorants: number[];
+  whitePoint: number[];
+  gamma: number;
+}): Buffer {
+  const colorants = [0, 3, 6].flatMap((start) =>
+    adaptToD50(space.colorants.slice(start, start + 3), space.whitePoint),
+  );
+  return encodeProfile(colorants, [0, space.gamma]);
 }
 
 /** Gives undefined for code points that are displayed as sRGB. */

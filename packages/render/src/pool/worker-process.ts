@@ -1,5 +1,6 @@
 import { fork, type ChildProcess } from "node:child_process";
-import { getPriority, setPriority } from "node:os";
+import { mkdtempSync, rmSync } from "node:fs";
+import { getPriority, setPriority, tmpdir } from "node:os";
 import path from "node:path";
 import pidusage from "pidusage";
 import { RenderError } from "../render-error.ts";
@@ -26,15 +27,21 @@ const HAS_PROCESS_GROUPS = process.platform !== "win32";
 
 function forkWorker({ ghostscriptPath, niceness }: WorkerOptions): ChildProcess {
   const extension = path.extname(import.meta.filename);
+  const scratchDirectory = mkdtempSync(path.join(tmpdir(), "cropmark-render-"));
   const child = fork(path.join(import.meta.dirname, `render-worker${extension}`), {
     execArgv: extension === ".ts" ? ["--import", "tsx"] : [],
     // The process parses untrusted files, so it inherits none of the server's secrets.
-    env: { PATH: process.env.PATH, GHOSTSCRIPT_PATH: ghostscriptPath },
+    env: {
+      PATH: process.env.PATH,
+      GHOSTSCRIPT_PATH: ghostscriptPath,
+      SCRATCH_DIRECTORY: scratchDirectory,
+    },
     serialization: "advanced",
     stdio: ["ignore", "ignore", "inherit", "ipc"],
     // Its own process group lets one signal end Ghostscript too.
     detached: HAS_PROCESS_GROUPS,
   });
+  child.once("exit", () => rmSync(scratchDirectory, { recursive: true, force: true }));
   if (child.pid !== undefined && niceness !== undefined) {
     setPriority(child.pid, Math.max(niceness, getPriority()));
   }

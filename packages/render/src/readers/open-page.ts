@@ -31,6 +31,8 @@ async function openReader(filePath: string): Promise<DocumentReader> {
   switch (await detectMimeType(head)) {
     case "application/pdf":
       return (await import("./pdf/pdf-reader.ts")).openPdf(filePath);
+    case "image/svg+xml":
+      return (await import("./svg/svg-reader.ts")).openSvg(filePath);
     case "image/vnd.adobe.photoshop":
       return (await import("./psd/psd-reader.ts")).openPsd(filePath);
     case "image/tiff":
@@ -39,7 +41,6 @@ async function openReader(filePath: string): Promise<DocumentReader> {
       return (await import("./raster/heic-reader.ts")).openHeic(filePath, head);
     case "application/illustrator":
       throw new RenderError("not_pdf_compatible", "The Illustrator file is PostScript");
-    case "image/svg+xml":
     case null:
       throw new RenderError("damaged", "The file's type is not supported");
     default:

@@ -1,21 +1,22 @@
 import { readFileSync } from "node:fs";
-import { createColorConverter, type ColorConverter } from "../../color/color-converter.ts";
+import { getGhostscriptPath } from "../../pool/worker-settings.ts";
 import { RenderError } from "../../render-error.ts";
 import { getPhysicalSize, getVectorFullSize } from "../page-geometry.ts";
 import type { DocumentReader, PageInfo, PageReader } from "../reader.ts";
-import { isGhostscriptAvailable } from "./ghostscript.ts";
+import { convertCalibratedImages } from "./calibrated-images.ts";
 import { openPdfStructure, type PageStructure } from "./pdf-structure.ts";
-import { openPdfiumDocument } from "./pdfium-document.ts";
-import { openPdfiumPage, type PdfiumPage } from "./pdfium-page.ts";
-import { renderPressView } from "./press-view.ts";
+import { openPdfiumDocument } from "./pdfium/pdfium-document.ts";
+import { openPdfiumPage, type PdfiumPage } from "./pdfium/pdfium-page.ts";
+import { isGhostscriptAvailable } from "./press/ghostscript.ts";
+import { createConditionLookup } from "./press/press-condition.ts";
+import { renderPressView } from "./press/press-view.ts";
 
 const POINTS_PER_INCH = 72;
 const MAX_DPI = 2400;
 const MAX_PRESS_VIEW_DPI = 1200;
 const PRESS_VIEW_BLOCK_SIZE = 1024;
 
-const ghostscriptPath = process.env.GHOSTSCRIPT_PATH ?? "gs";
-const hasGhostscript = isGhostscriptAvailable(ghostscriptPath);
+const hasGhostscript = isGhostscriptAvailable(getGhostscriptPath());
 
 /**
  * Without "Create PDF Compatible File", Illustrator fills the page with copies of a notice. The
@@ -36,12 +37,29 @@ async function getPageInfo(page: PdfiumPage, structure: PageStructure): Promise<
   const { userUnit } = structure;
   const size = { width: page.size.width * userUnit, height: page.size.height * userUnit };
   const pressView = await getPressView(structure);
-  const maxDpi = pressView === "shown" ? MAX_PRESS_VIEW_DPI : MAX_DPI;
+  const inchesPerUnit = userUnit / POINTS_PER_INCH;
+  const maxScale =
+    pressView === "shown"
+      ? MAX_PRESS_VIEW_DPI * inchesPerUnit
+      : page.limitScale(MAX_DPI * inchesPerUnit);
   return {
     ...size,
     physicalSize: getPhysicalSize(size, POINTS_PER_INCH),
-    fullSize: getVectorFullSize(size, maxDpi / POINTS_PER_INCH),
+    fullSize: getVectorFullSize(page.size, maxScale),
     pressView,
+  };
+}
+
+/** The page owns a corrected copy of the document. */
+async function openCalibratedPage(bytes: Buffer, pageNumber: number): Promise<PdfiumPage> {
+  const document = openPdfiumDocument(await convertCalibratedImages(bytes, pageNumber));
+  const page = openPdfiumPage(document, pageNumber);
+  return {
+    ...page,
+    close: () => {
+      page.close();
+      document.close();
+    },
   };
 }
 
@@ -53,11 +71,12 @@ export async function openPdf(filePath: string): Promise<DocumentReader> {
     document.close();
     throw error;
   });
-  let pressConverter: ColorConverter | undefined;
 
   async function openPage(pageNumber: number): Promise<PageReader> {
     const pageStructure = structure.readPage(pageNumber);
-    const page = openPdfiumPage(document, pageNumber);
+    const page = pageStructure.hasCalibratedImages
+      ? await openCalibratedPage(bytes, pageNumber)
+      : openPdfiumPage(document, pageNumber);
     if (pageStructure.isFromIllustrator && isIllustratorPlaceholder(page)) {
       page.close();
       throw new RenderError("not_pdf_compatible", "The page is Illustrator's placeholder");
@@ -65,28 +84,15 @@ export async function openPdf(filePath: string): Promise<DocumentReader> {
     const info = await getPageInfo(page, pageStructure);
     if (info.pressView !== "shown") return { ...page, info };
 
-    pressConverter ??= createColorConverter({
-      model: "cmyk",
-      profile: structure.readPressProfile(),
-      bytesPerSample: 1,
-      hasAlpha: false,
-    });
-    const { size } = page;
-    const pressPage = { ghostscriptPath, filePath, pageNumber, size, converter: pressConverter };
+    const getCondition = createConditionLookup(structure.readPressProfile());
+    const pressPage = { filePath, pageNumber, size: page.size };
     return {
       ...page,
       info,
       blockSize: PRESS_VIEW_BLOCK_SIZE,
-      renderRegion: (region) => renderPressView(pressPage, region),
+      renderRegion: (region) => renderPressView({ ...pressPage, ...getCondition() }, region),
     };
   }
 
-  return {
-    pageCount: document.pageCount,
-    openPage,
-    close: () => {
-      pressConverter?.close();
-      document.close();
-    },
-  };
+  return { pageCount: document.pageCount, openPage, close: document.close };
 }

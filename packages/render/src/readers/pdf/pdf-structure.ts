@@ -1,43 +1,30 @@
 // Reads the parts of a PDF's object graph that PDFium's API does not expose.
+import { PDF, PdfArray, PdfName, PdfStream, type PdfDict, type PdfObject } from "@libpdf/core";
+import { listCalibratedSpaces } from "./calibrated-images.ts";
 import {
-  PDF,
-  PdfArray,
-  PdfDict,
-  PdfName,
-  PdfStream,
-  type PdfObject,
-  type PdfRef,
-} from "@libpdf/core";
-import { RenderError } from "../../render-error.ts";
+  collectPageContent,
+  listDictionaries,
+  type PageContent,
+  type Resolver,
+} from "./pdf-objects.ts";
 
 export interface PageStructure {
   /** Points per user space unit. */
   userUnit: number;
   isFromIllustrator: boolean;
+  hasCalibratedImages: boolean;
   /** The page uses overprint, a press output intent or CMYK blending. */
   needsPressView: boolean;
 }
 
-export interface PdfStructure {
+interface PdfStructure {
   /** The CMYK profile of the output intent. */
   readPressProfile(): Uint8Array | undefined;
   readPage(pageNumber: number): PageStructure;
 }
 
-type Resolver = (reference: PdfRef) => PdfObject | null;
-
 const CMYK_COMPONENT_COUNT = 4;
 const OPAQUE_BLEND_MODES = new Set(["Normal", "Compatible"]);
-
-function listDictionaries(container: PdfObject | undefined, resolve: Resolver): PdfDict[] {
-  let values: (PdfObject | undefined)[] = [];
-  if (container instanceof PdfDict) {
-    values = Array.from(container.keys(), (key) => container.get(key, resolve));
-  } else if (container instanceof PdfArray) {
-    values = Array.from(container, (_, index) => container.at(index, resolve));
-  }
-  return values.filter((value) => value instanceof PdfDict);
-}
 
 function isCmykProfile(profile: PdfObject | undefined, resolve: Resolver): profile is PdfStream {
   return (
@@ -71,32 +58,11 @@ function usesTransparency(state: PdfDict, resolve: Resolver): boolean {
   );
 }
 
-/** The page with every form, image and pattern that it can reach, and their graphics states. */
-function collectContent(page: PdfDict, resolve: Resolver): Record<"objects" | "states", PdfDict[]> {
-  const objects = new Set([page]);
-  const states = new Set<PdfDict>();
-  const visitedResources = new Set<PdfDict>();
-  // A Set's iterator also visits the entries that are added during the loop.
-  for (const object of objects) {
-    const resources = object.getDict("Resources", resolve);
-    const parent = object.getDict("Parent", resolve);
-    if (!resources && parent) objects.add(parent);
-    if (!resources || visitedResources.has(resources)) continue;
-    visitedResources.add(resources);
-    const listResources = (kind: string): PdfDict[] =>
-      listDictionaries(resources.get(kind, resolve), resolve);
-    for (const state of listResources("ExtGState")) states.add(state);
-    for (const child of ["XObject", "Pattern"].flatMap(listResources)) objects.add(child);
-  }
-  return { objects: [...objects], states: [...states] };
-}
-
-function usesPressFeatures(page: PdfDict, resolve: Resolver): boolean {
-  const { objects, states } = collectContent(page, resolve);
-  if (states.some((state) => usesOverprint(state, resolve))) return true;
+function usesPressFeatures({ objects, graphicsStates, resolve }: PageContent): boolean {
+  if (graphicsStates.some((state) => usesOverprint(state, resolve))) return true;
   return (
     objects.some((object) => hasCmykGroup(object, resolve)) &&
-    states.some((state) => usesTransparency(state, resolve))
+    graphicsStates.some((state) => usesTransparency(state, resolve))
   );
 }
 
@@ -113,12 +79,13 @@ export async function openPdfStructure(bytes: Buffer): Promise<PdfStructure> {
       return isCmykProfile(profile, resolve) ? profile.getDecodedData() : undefined;
     },
     readPage: (pageNumber) => {
-      const page = document.getPage(pageNumber - 1)?.dict;
-      if (!page) throw new RenderError("damaged", `The page tree has no page ${pageNumber}`);
+      const content = collectPageContent(document, pageNumber);
+      const { page } = content;
       return {
         userUnit: page.getNumber("UserUnit", resolve)?.value || 1,
         isFromIllustrator: page.getDict("PieceInfo", resolve)?.has("Illustrator") ?? false,
-        needsPressView: pressIntent !== undefined || usesPressFeatures(page, resolve),
+        hasCalibratedImages: listCalibratedSpaces(content).length > 0,
+        needsPressView: pressIntent !== undefined || usesPressFeatures(content),
       };
     },
   };

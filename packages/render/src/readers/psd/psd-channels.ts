@@ -1,6 +1,6 @@
 import type { Samples } from "../../color/color-converter.ts";
 import { RenderError } from "../../render-error.ts";
-import { quantizePlane } from "../raster/planes.ts";
+import { quantizeSamples } from "../raster/planes.ts";
 import type { PsdHeader, PsdSections } from "./psd-sections.ts";
 
 const UNCOMPRESSED = 0;
@@ -52,7 +52,7 @@ function toSamples(bytes: Buffer, header: PsdHeader): Samples {
     case 16:
       return new Uint16Array(bytes.swap16().buffer);
     case 32:
-      return quantizePlane(new Float32Array(bytes.swap32().buffer));
+      return quantizeSamples(new Float32Array(bytes.swap32().buffer));
     default:
       return bytes;
   }

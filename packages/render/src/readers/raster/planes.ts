@@ -17,18 +17,33 @@ function getMaxSample(plane: Samples): number {
   return plane instanceof Uint16Array ? 0xffff : 0xff;
 }
 
+/** Allocates `length` samples with the bit depth of `template`. */
+function allocateSamples(length: number, template: Samples | undefined): Samples {
+  return template instanceof Uint16Array ? new Uint16Array(length) : Buffer.alloc(length);
+}
+
 export function invertPlane(plane: Samples): void {
   const maxSample = getMaxSample(plane);
   for (let index = 0; index < plane.length; index++) plane[index] = maxSample - (plane[index] ?? 0);
 }
 
 /** Maps 0–1 to 16 bits and clips brighter values. */
-export function quantizePlane(plane: ArrayLike<number>): Uint16Array {
-  const samples = new Uint16Array(plane.length);
-  for (let index = 0; index < plane.length; index++) {
-    samples[index] = Math.min(Math.max(plane[index] ?? 0, 0), 1) * 0xffff + 0.5;
+export function quantizeSamples(values: Float32Array): Uint16Array {
+  const samples = new Uint16Array(values.length);
+  for (let index = 0; index < values.length; index++) {
+    samples[index] = Math.min(Math.max(values[index] ?? 0, 0), 1) * 0xffff + 0.5;
   }
   return samples;
+}
+
+export function separatePlanes(samples: Samples, channelCount: number): Samples[] {
+  return Array.from({ length: channelCount }, (_, channel) => {
+    const plane = allocateSamples(samples.length / channelCount, samples);
+    for (let index = 0; index < plane.length; index++) {
+      plane[index] = samples[index * channelCount + channel] ?? 0;
+    }
+    return plane;
+  });
 }
 
 function removeMatte(plane: Samples, blend: { alphaPlane: Samples; matte: number }): void {
@@ -44,8 +59,7 @@ function removeMatte(plane: Samples, blend: { alphaPlane: Samples; matte: number
 
 function interleavePlanes(planes: Samples[], pixelCount: number): Samples {
   const channelCount = planes.length;
-  const length = pixelCount * channelCount;
-  const samples = planes[0] instanceof Uint16Array ? new Uint16Array(length) : Buffer.alloc(length);
+  const samples = allocateSamples(pixelCount * channelCount, planes[0]);
   for (const [channel, plane] of planes.entries()) {
     for (let index = 0; index < pixelCount; index++) {
       samples[index * channelCount + channel] = plane[index] ?? 0;

@@ -29,9 +29,12 @@ function keepColorModel(image: Sharp, format: SampleFormat): Sharp {
 }
 
 /** Without `pageIndex` it opens the first frame of an animation or the primary image of an AVIF. */
+export function openSharpImage(filePath: string, pageIndex?: number): Sharp {
+  return sharp(filePath, { ...INPUT_OPTIONS, page: pageIndex });
+}
+
 export async function openSharpSource(filePath: string, pageIndex?: number): Promise<RasterSource> {
-  const options = { ...INPUT_OPTIONS, page: pageIndex };
-  const metadata = await sharp(filePath, options).metadata();
+  const metadata = await openSharpImage(filePath, pageIndex).metadata();
   const size = { width: metadata.width, height: metadata.height };
   if (STREAMED_FORMATS.has(metadata.format) && !metadata.isProgressive) checkStreamedSize(size);
   else checkDecodedSize(size);
@@ -49,7 +52,7 @@ export async function openSharpSource(filePath: string, pageIndex?: number): Pro
     pixelsPerInch: metadata.density === DEFAULT_PIXELS_PER_INCH ? undefined : metadata.density,
     isSequential: true,
     readSamples: (region) =>
-      resampleRegion(keepColorModel(sharp(filePath, options), format), {
+      resampleRegion(keepColorModel(openSharpImage(filePath, pageIndex), format), {
         region,
         bytesPerSample: format.bytesPerSample,
       }),

@@ -2,8 +2,8 @@ import { fromFile, type GeoTIFF, type GeoTIFFImage } from "geotiff";
 import { checkPageCount } from "../../limits.ts";
 import type { DocumentReader } from "../reader.ts";
 import { createRasterPage } from "./raster-page.ts";
-import { openSharpSource } from "./sharp-source.ts";
-import { isMisreadBySharp, openPlanarTiffSource } from "./tiff-planar-source.ts";
+import { openSharpImage, openSharpSource } from "./sharp-source.ts";
+import { isMisreadBySharp, openDecodedTiffSource } from "./tiff-decoded-source.ts";
 
 /** The NewSubfileType bits of a reduced-resolution copy and of a transparency mask. */
 const AUXILIARY_IMAGE_FLAGS = 0b101;
@@ -33,7 +33,7 @@ export async function openTiff(filePath: string): Promise<DocumentReader> {
       const pageIndex = pageIndexes[pageNumber - 1];
       const image = await tiff.getImage(pageIndex);
       const source = (await isMisreadBySharp(image))
-        ? await openPlanarTiffSource(image)
+        ? await openDecodedTiffSource(image, openSharpImage(filePath, pageIndex))
         : await openSharpSource(filePath, pageIndex);
       return createRasterPage(source);
     },

@@ -1,13 +1,15 @@
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
-import { PROCESS_MEMORY_LIMIT_BYTES, TASK_TIMEOUT_MS } from "../../limits.ts";
-import { RenderError } from "../../render-error.ts";
-import { getFontPath } from "../fonts.ts";
-import type { PageAddress, Region, Size } from "../reader.ts";
+import { PROCESS_MEMORY_LIMIT_BYTES, TASK_TIMEOUT_MS } from "../../../limits.ts";
+import { getGhostscriptPath } from "../../../pool/worker-settings.ts";
+import { RenderError } from "../../../render-error.ts";
+import { getFontPath } from "../../fonts.ts";
+import type { PageAddress, Region, Size } from "../../reader.ts";
 
 export interface GhostscriptPage extends PageAddress {
-  ghostscriptPath: string;
+  /** The output intent, into which colours that are not yet CMYK are separated. */
+  profilePath: string | undefined;
   /** The CropBox after rotation, in user space units. */
   size: Size;
 }
@@ -27,6 +29,13 @@ export function isGhostscriptAvailable(ghostscriptPath: string): Promise<boolean
   });
 }
 
+/** Source and output share the profile, so that CMYK values pass through and can overprint. */
+function buildProfileArguments(profilePath: string | undefined): string[] {
+  if (profilePath === undefined) return [];
+  const options = ["-sOutputICCProfile", "-sDefaultCMYKProfile", "--permit-file-read"];
+  return options.map((option) => `${option}=${profilePath}`);
+}
+
 function buildArguments(page: GhostscriptPage, region: Region): string[] {
   const scaleX = region.pageWidth / page.size.width;
   const scaleY = region.pageHeight / page.size.height;
@@ -36,7 +45,7 @@ function buildArguments(page: GhostscriptPage, region: Region): string[] {
   return [
     ["-q", "-dSAFER", "-dBATCH", "-dNOPAUSE", `-K${PROCESS_MEMORY_LIMIT_BYTES / 1024 - 1}`],
     ["-sDEVICE=pamcmyk32", "-sOutputFile=-", "-sstdout=%stderr"],
-    ["-dOverprint=/simulate", "-dUsePDFX3Profile"],
+    ["-dOverprint=/simulate", ...buildProfileArguments(page.profilePath)],
     ["-dUseCropBox", "-dNoUserUnit", "-dPrinted=false"],
     [`-dFirstPage=${page.pageNumber}`, `-dLastPage=${page.pageNumber}`],
     [`-r${scaleX * POINTS_PER_INCH}x${scaleY * POINTS_PER_INCH}`],
@@ -55,7 +64,7 @@ export async function* streamSeparations(
   page: GhostscriptPage,
   region: Region,
 ): AsyncGenerator<Buffer> {
-  const child = spawn(page.ghostscriptPath, buildArguments(page, region), {
+  const child = spawn(getGhostscriptPath(), buildArguments(page, region), {
     stdio: ["ignore", "pipe", "ignore"],
     timeout: TASK_TIMEOUT_MS,
     killSignal: "SIGKILL",

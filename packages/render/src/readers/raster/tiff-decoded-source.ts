@@ -1,24 +1,21 @@
 // The slower, whole-image decoder for the forms of TIFF that sharp refuses or gets wrong.
-import type { GeoTIFFImage, TypedArray } from "geotiff";
-import type { SampleFormat, Samples } from "../../color/color-converter.ts";
+import type { GeoTIFFImage } from "geotiff";
+import type { Sharp } from "sharp";
+import type { SampleFormat } from "../../color/color-converter.ts";
 import { createGammaProfile } from "../../color/rgb-profile.ts";
 import { checkDecodedSize } from "../../limits.ts";
 import { RenderError } from "../../render-error.ts";
-import { invertPlane, quantizePlane, readPlanarSamples } from "./planes.ts";
+import { readPlanarSamples } from "./planes.ts";
 import type { RasterSource } from "./raster-page.ts";
-
-const WHITE_IS_ZERO = 0;
-const SIGNED_LAB = 8;
+import { decodePlanesWithSharp, decodeTiledPlanes } from "./tiff-planes.ts";
 
 const MODELS_BY_PHOTOMETRIC: Record<number, SampleFormat["model"]> = {
-  [WHITE_IS_ZERO]: "gray",
+  0: "gray",
   1: "gray",
   2: "rgb",
   5: "cmyk",
-  [SIGNED_LAB]: "lab",
-  9: "lab",
+  8: "lab",
 };
-const PLANE_COUNTS = { gray: 1, rgb: 3, cmyk: 4, lab: 3 };
 
 // Values of ExtraSamples. An unspecified channel is a saved selection or a spot ink.
 const UNSPECIFIED_CHANNEL = 0;
@@ -51,42 +48,50 @@ export async function isMisreadBySharp(image: GeoTIFFImage): Promise<boolean> {
     extraSamples.includes(UNSPECIFIED_CHANNEL) ||
     MODELS_BY_PHOTOMETRIC[await readPhotometric(image)] === "lab" ||
     image.getSampleFormat() === FLOAT_SAMPLE_FORMAT ||
-    (image.isTiled && image.planarConfiguration === SEPARATE_PLANES)
+    image.getBitsPerSample() > 16 ||
+    hasTiledPlanes(image)
   );
 }
 
-function toSamples(raster: TypedArray): Samples {
-  if (raster instanceof Uint8Array || raster instanceof Uint16Array) return raster;
-  if (raster instanceof Float32Array || raster instanceof Float64Array)
-    return quantizePlane(raster);
-  throw new RenderError("unsupported_color", `TIFF samples of type ${raster.constructor.name}`);
+function hasTiledPlanes(image: GeoTIFFImage): boolean {
+  return (
+    image.isTiled && image.planarConfiguration === SEPARATE_PLANES && image.getSamplesPerPixel() > 1
+  );
 }
 
-/** ICC's encoding of a* and b* puts neutral in the middle of the unsigned range. */
-function flipSignBits(plane: Samples): void {
-  const signBit = plane instanceof Uint16Array ? 0x8000 : 0x80;
-  for (let index = 0; index < plane.length; index++) plane[index] = (plane[index] ?? 0) ^ signBit;
+async function canDecode(image: GeoTIFFImage, model: SampleFormat["model"]): Promise<boolean> {
+  const bitDepth = image.getBitsPerSample();
+  const isFloat = image.getSampleFormat() === FLOAT_SAMPLE_FORMAT;
+  if (bitDepth !== 8 && bitDepth !== 16 && !isFloat) return false;
+  if (!hasTiledPlanes(image)) return true;
+  // geotiff undoes a predictor in little-endian byte order only.
+  const hasPredictor = Number(await image.fileDirectory.loadValue("Predictor")) > 1;
+  return model !== "lab" && (bitDepth === 8 || image.littleEndian || !hasPredictor);
 }
 
-export async function openPlanarTiffSource(image: GeoTIFFImage): Promise<RasterSource> {
+export async function openDecodedTiffSource(
+  image: GeoTIFFImage,
+  sharpImage: Sharp,
+): Promise<RasterSource> {
   const size = { width: image.getWidth(), height: image.getHeight() };
   checkDecodedSize(size);
   const photometric = await readPhotometric(image);
   const model = MODELS_BY_PHOTOMETRIC[photometric];
   const bitDepth = image.getBitsPerSample();
-  if (!model || bitDepth % 8 !== 0) {
+  if (!model || !(await canDecode(image, model))) {
     throw new RenderError("unsupported_color", `TIFF photometric ${photometric}, ${bitDepth} bits`);
   }
 
-  const extraPlanes = (await image.readRasters()).map(toSamples);
-  const colorPlanes = extraPlanes.splice(0, PLANE_COUNTS[model]);
-  if (photometric === WHITE_IS_ZERO) colorPlanes.forEach(invertPlane);
-  if (photometric === SIGNED_LAB) colorPlanes.slice(1).forEach(flipSignBits);
-
+  const planes = await (hasTiledPlanes(image)
+    ? decodeTiledPlanes(image)
+    : decodePlanesWithSharp(sharpImage));
   const extraSamples = await readExtraSamples(image);
+  const colorPlanes = planes.splice(0, planes.length - extraSamples.length);
   const alphaIndex = extraSamples.findIndex((meaning) => meaning !== UNSPECIFIED_CHANNEL);
-  const alphaPlane = extraPlanes[alphaIndex];
-  const matte = extraSamples[alphaIndex] === PREMULTIPLIED_ALPHA ? [0, 0, 0, 0] : undefined;
+  const alphaPlane = planes[alphaIndex];
+  // sharp has already divided by a premultiplied alpha.
+  const isPremultiplied = hasTiledPlanes(image) && extraSamples[alphaIndex] === PREMULTIPLIED_ALPHA;
+  const matte = isPremultiplied ? [0, 0, 0, 0] : undefined;
   const isLinear = image.getSampleFormat() === FLOAT_SAMPLE_FORMAT;
   const profile: unknown = await image.fileDirectory.loadValue(ICC_PROFILE_TAG);
   const defaultProfile = isLinear ? createGammaProfile(1) : undefined;
@@ -96,7 +101,7 @@ export async function openPlanarTiffSource(image: GeoTIFFImage): Promise<RasterS
     format: {
       model,
       profile: profile instanceof Uint8Array ? profile : defaultProfile,
-      bytesPerSample: bitDepth === 8 ? 1 : 2,
+      bytesPerSample: colorPlanes[0] instanceof Uint16Array ? 2 : 1,
       hasAlpha: alphaPlane !== undefined,
     },
     exifOrientation: await image.fileDirectory.loadValue("Orientation"),

@@ -1,4 +1,4 @@
-import type { Word } from "../reader.ts";
+import type { Word } from "../../reader.ts";
 import { allocateMemory, freeMemory, pdfium, runtime } from "./pdfium.ts";
 
 /** In PDF user space, where y grows upwards. */

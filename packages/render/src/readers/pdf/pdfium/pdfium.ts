@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { init } from "@embedpdf/pdfium";
-import { resolvePackageFile } from "../../package-files.ts";
-import { RenderError } from "../../render-error.ts";
+import { resolvePackageFile } from "../../../package-files.ts";
+import { RenderError } from "../../../render-error.ts";
 
 const wasmFile = await readFile(resolvePackageFile("@embedpdf/pdfium/pdfium.wasm"));
 

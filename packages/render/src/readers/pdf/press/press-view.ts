@@ -1,7 +1,7 @@
-import type { ColorConverter } from "../../color/color-converter.ts";
-import { RenderError } from "../../render-error.ts";
-import type { Pixels, Region } from "../reader.ts";
+import { RenderError } from "../../../render-error.ts";
+import type { Pixels, Region } from "../../reader.ts";
 import { streamSeparations, type GhostscriptPage } from "./ghostscript.ts";
+import type { PressCondition } from "./press-condition.ts";
 
 const PAM_HEADER_END = "ENDHDR\n";
 const CMYK_PIXEL_BYTES = 4;
@@ -75,7 +75,7 @@ function doubleRegion(region: Region): Region {
  * the page is drawn at twice the size and averaged.
  */
 export async function renderPressView(
-  page: GhostscriptPage & { converter: ColorConverter },
+  page: GhostscriptPage & PressCondition,
   region: Region,
 ): Promise<Pixels> {
   const { width, height } = region;

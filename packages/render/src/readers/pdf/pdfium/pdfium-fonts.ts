@@ -1,5 +1,5 @@
 import { readFileSync, statSync } from "node:fs";
-import { getFontPath, type FontFamily } from "../fonts.ts";
+import { getFontPath, type FontFamily } from "../../fonts.ts";
 import { allocateStruct, pdfium, runtime } from "./pdfium.ts";
 
 // Constants of fpdf_sysfontinfo.h.
@@ -49,6 +49,14 @@ function getFontData(...parameters: number[]): number {
   return statSync(fontPath).size;
 }
 
+/** FPDF_SYSFONTINFO.GetFaceName. PDFium caches faces under this name across documents. */
+function getFaceName(...parameters: number[]): number {
+  const [, fontHandle = 0, bufferPointer = 0, bufferSize = 0] = parameters;
+  const faceName = `Substitute${fontHandle}`;
+  runtime.stringToUTF8(faceName, bufferPointer, bufferSize);
+  return faceName.length + 1;
+}
+
 /** Without these fonts PDFium silently omits non-embedded text outside the Latin alphabet. */
 export function registerSubstituteFonts(): void {
   const fontInfo = {
@@ -58,7 +66,7 @@ export function registerSubstituteFonts(): void {
     MapFont: runtime.addFunction(mapFont, "iiiiiiii"),
     GetFont: 0,
     GetFontData: runtime.addFunction(getFontData, "iiiiii"),
-    GetFaceName: 0,
+    GetFaceName: runtime.addFunction(getFaceName, "iiiii"),
     GetFontCharset: 0,
     DeleteFont: 0,
   };

@@ -1,4 +1,4 @@
-import { RenderError } from "../../render-error.ts";
+import { RenderError } from "../../../render-error.ts";
 import { registerSubstituteFonts } from "./pdfium-fonts.ts";
 import { allocateStruct, freeMemory, pdfium, runtime } from "./pdfium.ts";
 

@@ -1,6 +1,7 @@
-import { RenderError } from "../../render-error.ts";
-import type { Pixels, Region, Size, Word } from "../reader.ts";
+import { RenderError } from "../../../render-error.ts";
+import type { Pixels, Region, Size, Word } from "../../reader.ts";
 import type { PdfiumDocument } from "./pdfium-document.ts";
+import { limitPageScale } from "./pdfium-max-scale.ts";
 import { readPageWords } from "./pdfium-words.ts";
 import { allocateMemory, freeMemory, pdfium, runtime } from "./pdfium.ts";
 
@@ -8,6 +9,7 @@ export interface PdfiumPage {
   /** The CropBox after rotation, in user space units. */
   size: Size;
   renderRegion(region: Region): Promise<Pixels>;
+  limitScale(scale: number): number;
   readWords(): Word[];
   close(): void;
 }
@@ -44,6 +46,7 @@ export function openPdfiumPage(document: PdfiumDocument, pageNumber: number): Pd
   return {
     size: { width: pdfium.FPDF_GetPageWidthF(handle), height: pdfium.FPDF_GetPageHeightF(handle) },
     renderRegion,
+    limitScale: (scale) => limitPageScale(handle, scale),
     readWords: () => readPageWords(handle),
     close: () => {
       pdfium.FORM_OnBeforeClosePage(handle, document.formHandle);

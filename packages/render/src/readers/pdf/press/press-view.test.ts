@@ -1,0 +1,101 @@
+import { describe, expect, test } from "vitest";
+import {
+  buildPdf,
+  createWhiteOverprintPage,
+  PdfStreamSource,
+  shouldTestPressView,
+} from "../../../../../../test/support/render/pdf-files.ts";
+import { expectColor, PROCESS_CYAN, WHITE } from "../../../../../../test/support/render/picture.ts";
+import {
+  buildPsd,
+  PSD_MODES,
+  readBuiltInProfile,
+} from "../../../../../../test/support/render/raster-files.ts";
+import { setUpRenderer } from "../../../../../../test/support/render/test-renderer.ts";
+
+const { renderPreview } = setUpRenderer();
+
+function createIntentCatalog(profile, componentCount) {
+  const DestOutputProfile = new PdfStreamSource(profile, { N: componentCount });
+  return { OutputIntents: [{ S: "GTS_PDFX", DestOutputProfile }] };
+}
+
+describe.runIf(shouldTestPressView)("press view", () => {
+  test("makes overprinting white vanish, at every zoom", async () => {
+    const { info, picture, renderTile } = await renderPreview(
+      await buildPdf({ pages: [createWhiteOverprintPage()] }),
+    );
+
+    expect(info.pressView).toBe("shown");
+    expectColor(picture.getColor(), PROCESS_CYAN);
+    expectColor((await renderTile({ left: 2048, top: 2048 })).getColor(), PROCESS_CYAN);
+  });
+
+  test("finds overprint inside placed artwork", async () => {
+    const { content, Resources } = createWhiteOverprintPage();
+    const Logo = new PdfStreamSource(content, {
+      Subtype: "Form",
+      BBox: [0, 0, 100, 100],
+      Resources,
+    });
+    const page = { content: "/Logo Do", Resources: { XObject: { Logo } } };
+
+    const { picture } = await renderPreview(await buildPdf({ pages: [{}, page] }), 2);
+
+    expectColor(picture.getColor(), PROCESS_CYAN);
+  });
+
+  test("blends in CMYK", async () => {
+    const page = {
+      content: "1 0 0 0 k 0 0 100 100 re f /Lighten gs 0 1 0 0 k 0 0 100 100 re f",
+      Group: { S: "Transparency", CS: "DeviceCMYK" },
+      Resources: { ExtGState: { Lighten: { BM: "Lighten" } } },
+    };
+
+    expectColor((await renderPreview(await buildPdf({ pages: [page] }))).picture.getColor(), WHITE);
+  });
+
+  test("converts through the output intent as a tagged image is", async () => {
+    const profile = await readBuiltInProfile("cmyk");
+    const pages = [{ content: "0 1 0 0 k 0 0 100 100 re f" }];
+    const image = {
+      mode: PSD_MODES.cmyk,
+      samples: [255, 0, 255, 255],
+      resources: { 1039: profile },
+    };
+
+    const { picture } = await renderPreview(
+      await buildPdf({ pages, catalog: createIntentCatalog(profile, 4) }),
+    );
+
+    const expected = await renderPreview(buildPsd(image));
+    expect(picture.getColor()).toEqual(expected.picture.getColor());
+  });
+
+  test("has tiles up to 1,200 dpi", async () => {
+    const page = { ...createWhiteOverprintPage(), MediaBox: [0, 0, 720, 360] };
+
+    const { info } = await renderPreview(await buildPdf({ pages: [page] }));
+
+    expect(info.fullSize).toEqual({ width: 12_000, height: 6000 });
+  });
+});
+
+describe("press view is not used for", () => {
+  test("a page that knocks out, beside one that overprints", async () => {
+    const pages = [createWhiteOverprintPage({ isOverprinted: false }), createWhiteOverprintPage()];
+
+    const { info, picture } = await renderPreview(await buildPdf({ pages }));
+
+    expect(info.pressView).toBe("not_needed");
+    expectColor(picture.getColor(), WHITE);
+  });
+
+  test("an RGB output intent", async () => {
+    const catalog = createIntentCatalog(await readBuiltInProfile("p3"), 3);
+
+    const { info } = await renderPreview(await buildPdf({ pages: [{}], catalog }));
+
+    expect(info.pressView).toBe("not_needed");
+  });
+});

@@ -1,0 +1,42 @@
+import { randomUUID } from "node:crypto";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import type { Region } from "@cropmark/render/readers/reader";
+import { createRenderer } from "@cropmark/render/renderer";
+import { afterAll } from "vitest";
+import { decodePicture } from "./picture.ts";
+
+/** A renderer that takes file contents instead of paths, and closes after the test file. */
+export function setUpRenderer(options?: Parameters<typeof createRenderer>[0]) {
+  const directory = mkdtempSync(path.join(tmpdir(), "cropmark-test-"));
+  const renderer = createRenderer(options);
+  afterAll(async () => {
+    await renderer.close();
+    rmSync(directory, { recursive: true });
+  });
+
+  function saveFile(content: Uint8Array | string) {
+    const filePath = path.join(directory, randomUUID());
+    writeFileSync(filePath, content);
+    return filePath;
+  }
+
+  async function renderPreview(content: Uint8Array | string, pageNumber = 1) {
+    const input = { filePath: saveFile(content), pageNumber };
+    const output = await renderer.runTask({ name: "renderPreview", input });
+    const { fullSize } = output.info;
+
+    /** Renders part of the page, by default at its full size. */
+    async function renderTile(area: Partial<Region> & { left: number; top: number }) {
+      const pageSize = { pageWidth: fullSize.width, pageHeight: fullSize.height };
+      const region = { ...pageSize, width: 512, height: 512, ...area };
+      const { image } = await renderer.runTask({ name: "renderTile", input: { ...input, region } });
+      return decodePicture(image);
+    }
+
+    return { ...output, picture: await decodePicture(output.preview), renderTile };
+  }
+
+  return { renderPreview };
+}
