@@ -29,7 +29,11 @@ const externalDependencies: Plugin = {
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await build({
-  entryPoints: ["packages/server/src/main.ts", "packages/render/src/pool/render-worker.ts"],
+  entryPoints: [
+    "packages/server/src/main.ts",
+    "packages/server/src/**/*-worker.ts",
+    "packages/render/src/pool/render-worker.ts",
+  ],
   entryNames: "[name]",
   outdir: OUTPUT_DIRECTORY,
   bundle: true,

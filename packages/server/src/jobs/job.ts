@@ -1,7 +1,7 @@
 import type { z } from "zod";
 
 /** Each pool has its own workers, so slow renders or slow receivers never delay mail. */
-export type JobPool = "default" | "render" | "delivery";
+export type JobPool = "default" | "render" | "report" | "delivery";
 
 export interface JobDefinition<Payload> {
   /** Letters, digits, `_`, `-` and `:`. */

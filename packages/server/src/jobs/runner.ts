@@ -31,6 +31,7 @@ interface JobRunnerOptions {
 const POOL_OPTIONS: Record<JobPool, GraphileConfig.WorkerOptions> = {
   default: { concurrentJobs: 8 },
   render: { concurrentJobs: 8 },
+  report: { concurrentJobs: 2 },
   // Deliveries mostly wait on other servers. A local queue polls once for all the idle workers.
   delivery: { concurrentJobs: 100, localQueue: { size: 1 }, pollInterval: 500 },
 };

@@ -85,9 +85,9 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
     description: describeAccess(route.access),
     security: describeSecurity(route.access),
     requestParams: {
-      path: route.params,
-      query: route.query,
-      header: route.method === "GET" ? undefined : writeHeadersSchema,
+      ...(route.params && { path: route.params }),
+      ...(route.query && { query: route.query }),
+      ...(route.method !== "GET" && { header: writeHeadersSchema }),
     },
     requestBody: requestContent && { required: true, content: requestContent },
     responses: {
