@@ -1,7 +1,11 @@
+import { getViewerPath } from "@cropmark/contract/app-paths";
+import type { Version } from "@cropmark/contract/files/schemas";
 import { toFramePoint } from "@cropmark/contract/geometry/frames";
 import type { Box, Point } from "@cropmark/contract/geometry/schemas";
 import { expect, type Page } from "@playwright/test";
+import type { Account } from "../../../dev/scenario/team.ts";
 import { dragAlong, tapAt } from "./pointer.ts";
+import { signIn } from "./sign-in.ts";
 
 /** Longer than the delay before the canvas renders a camera that has come to rest. */
 const SETTLE_INTERVAL_MS = 150;
@@ -61,4 +65,34 @@ export function getMarkLabel(page: Page, label: string) {
     .getByText(label, { exact: true })
     .locator("..")
     .filter({ visible: true });
+}
+
+/** Returns the point of a pin, which is the bottom left corner of its label. */
+export async function getPinTip(page: Page, label: string) {
+  const { x, y, height } = (await getMarkLabel(page, label).boundingBox())!;
+  return { x, y: y + height };
+}
+
+export function expectWithinOnePixel(actual: Point, expected: Point) {
+  expect(Math.abs(actual.x - expected.x), "horizontal error").toBeLessThanOrEqual(1);
+  expect(Math.abs(actual.y - expected.y), "vertical error").toBeLessThanOrEqual(1);
+}
+
+/** Signs in as `account`, opens `version` and returns the proof's box in the window. */
+export async function openViewer(
+  page: Page,
+  { account, version }: { account: Account; version: Version },
+) {
+  await signIn(page, account);
+  await page.goto(getViewerPath(version.projectId, { versionId: version.id }));
+  return getProofFrame(page);
+}
+
+/** Adds a mark through the API: by default, a red pin at the centre of page 1. */
+export function createMark({ api }: Pick<Account, "api">, version: Version, details = {}) {
+  const geometry = { x: 0.5, y: 0.5 };
+  return api.call("createAnnotation", {
+    params: { id: version.id },
+    body: { page: 1, shape: "pin", geometry, color: "#dc2626", body: "Please check", ...details },
+  });
 }

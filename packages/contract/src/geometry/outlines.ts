@@ -17,7 +17,7 @@ function formatPolyline(points: readonly Point[]): string {
   return `M${points.map(formatPoint).join("L")}`;
 }
 
-function formatRectangle({ x, y, width, height }: Box): string {
+export function getRectanglePath({ x, y, width, height }: Box): string {
   const corners = [
     { x, y },
     { x: x + width, y },
@@ -58,7 +58,7 @@ export function getOutlinePath(mark: Mark, { frame, arrowHeadLength }: OutlineOp
     case "pin":
       return "";
     case "rect":
-      return formatRectangle(toFrameBox(mark.geometry, frame));
+      return getRectanglePath(toFrameBox(mark.geometry, frame));
     case "circle":
       return formatEllipse(toFrameBox(mark.geometry, frame));
     case "arrow": {

@@ -3,6 +3,11 @@ import type { View } from "react-native";
 import type { CameraController } from "./camera/use-camera";
 import { createWheelListener } from "./camera/wheel-listener";
 
+/** The click that follows a tap would land on the composer that the tap has just opened. */
+function suppressClick(event: TouchEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
+
 export function useBrowserEvents(surface: RefObject<View | null>, camera: CameraController): void {
   const { live, layout } = camera;
   useEffect(() => {
@@ -12,8 +17,7 @@ export function useBrowserEvents(surface: RefObject<View | null>, camera: Camera
     // React's listeners are passive, so they cannot prevent the browser's default action.
     const options = { passive: false, signal: controller.signal };
     element.addEventListener("wheel", createWheelListener(live, layout), options);
-    // The click that follows a tap would land on the composer that the tap has just opened.
-    element.addEventListener("touchend", (event) => event.preventDefault(), options);
+    element.addEventListener("touchend", suppressClick, options);
     return () => controller.abort();
   }, [surface, live, layout]);
 }

@@ -21,7 +21,9 @@ export function useSeenPages(versionId: string): readonly number[] {
   return useSeenPagesStore((state) => state.pagesByVersionId[versionId] ?? NO_PAGES);
 }
 
-export function recordSeenPage(versionId: string, pageNumber: number): void {
+export async function recordSeenPage(versionId: string, pageNumber: number): Promise<void> {
+  // Hydration replaces the state, and would discard an earlier write.
+  if (!useSeenPagesStore.persist.hasHydrated()) await useSeenPagesStore.persist.rehydrate();
   const { [versionId]: pages = NO_PAGES, ...others } =
     useSeenPagesStore.getState().pagesByVersionId;
   if (pages.includes(pageNumber)) return;

@@ -28,11 +28,18 @@ interface TouchState {
   lastMoveTime: SharedValue<number>;
 }
 
-export function useCameraGesture(options: CameraGestureOptions): PanGesture {
+export interface CameraGesture {
+  gesture: PanGesture;
+  /** Whether the current or latest touch sequence has had a second finger. */
+  hasPinched: SharedValue<boolean>;
+}
+
+export function useCameraGesture(options: CameraGestureOptions): CameraGesture {
   const baseline = useSharedValue<TouchBaseline | null>(null);
   const hasPinched = useSharedValue(false);
   const lastMoveTime = useSharedValue(0);
-  return createCameraGesture(options, { baseline, hasPinched, lastMoveTime });
+  const gesture = createCameraGesture(options, { baseline, hasPinched, lastMoveTime });
+  return { gesture, hasPinched };
 }
 
 /**
@@ -45,13 +52,11 @@ function createCameraGesture(
 ): PanGesture {
   return Gesture.Pan()
     .minPointers(minTouchCount)
-    .onTouchesDown(({ allTouches }, manager) => {
+    .onTouchesDown(({ allTouches }) => {
       "worklet";
       cancelAnimation(live);
       baseline.set({ camera: live.get(), touches: allTouches });
       hasPinched.set(allTouches.length > 1);
-      // A symmetric pinch has no translation to activate the pan, and would end as a tap.
-      if (allTouches.length > 1) manager.activate();
     })
     .onTouchesMove(({ allTouches }) => {
       "worklet";

@@ -12,7 +12,7 @@ const HIT_TOLERANCE = hasFinePointer ? 4 : 10;
 export type CanvasMark = Mark & {
   id: string;
   color: string;
-  /** The mark's number. A mark without a label is only an outline. */
+  /** The mark's number. Null makes it a highlight, which is outlined around its bounds. */
   label: string | null;
   emphasis: "dimmed" | "normal" | "selected";
 };

@@ -1,10 +1,12 @@
 import { doBoxesOverlap, expandBox } from "@cropmark/contract/geometry/boxes";
 import { toFrameBox } from "@cropmark/contract/geometry/frames";
 import { getMarkBounds } from "@cropmark/contract/geometry/marks";
-import { getOutlinePath } from "@cropmark/contract/geometry/outlines";
+import { getOutlinePath, getRectanglePath } from "@cropmark/contract/geometry/outlines";
 import type { Box } from "@cropmark/contract/geometry/schemas";
 import { ARROW_HEAD_LENGTH, type CanvasMark } from "./canvas-mark";
 
+/** Keeps a highlight's stroke off the detail that it surrounds. */
+const HIGHLIGHT_PADDING = 5;
 const PAINT_ORDER = { dimmed: 0, normal: 1, selected: 2 };
 
 interface OutlineGroup extends Pick<CanvasMark, "color" | "emphasis"> {
@@ -21,11 +23,15 @@ export function groupOutlines(
   const groups = new Map<string, OutlineGroup>();
   for (const mark of marks) {
     if (mark.shape === "pin") continue;
-    if (!doBoxesOverlap(toFrameBox(getMarkBounds(mark), frame), cullingBox)) continue;
+    const bounds = toFrameBox(getMarkBounds(mark), frame);
+    if (!doBoxesOverlap(bounds, cullingBox)) continue;
     const { color, emphasis } = mark;
     const key = emphasis + color;
     const group = groups.get(key) ?? { key, color, emphasis, path: "" };
-    group.path += getOutlinePath(mark, { frame, arrowHeadLength: ARROW_HEAD_LENGTH });
+    group.path +=
+      mark.label === null
+        ? getRectanglePath(expandBox(bounds, HIGHLIGHT_PADDING))
+        : getOutlinePath(mark, { frame, arrowHeadLength: ARROW_HEAD_LENGTH });
     groups.set(key, group);
   }
   const sortedGroups = [...groups.values()];

@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/text";
 import { QueryState } from "@/data/query-state";
 import { usePageQuery } from "@/features/canvas/page/use-page";
 import { MarkRow } from "@/features/viewer/marks/mark-row";
+import { useReadReceipts } from "@/features/viewer/marks/use-read-receipts";
 import { useScrollToIndex } from "@/features/viewer/use-scroll-to-index";
 import { type CompareSelection, useCompare } from "../state/compare-context";
 import { RegionRow, TextChangeRow } from "./change-rows";
@@ -36,6 +37,7 @@ export function FindingList(): ReactNode {
   const scrollProps = useScrollToIndex<Finding>(
     findings.findIndex((finding) => getKey(finding) === selectedKey),
   );
+  const handleViewableItems = useReadReceipts(versions.older.projectId, annotations);
   if (findings.length === 0) {
     return (
       <ScrollView>
@@ -49,6 +51,8 @@ export function FindingList(): ReactNode {
       data={findings}
       keyExtractor={getKey}
       getItemType={(finding) => finding.kind}
+      onViewableItemsChanged={handleViewableItems}
+      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={renderFinding}
     />
   );

@@ -2,6 +2,7 @@ import type { ChangedRegion, Comparison, TextChange } from "@cropmark/contract/c
 import { hasArea } from "@cropmark/contract/geometry/boxes";
 import { overlapsRegion } from "@cropmark/contract/geometry/overlap";
 import type { Mark, Size } from "@cropmark/contract/geometry/schemas";
+import { partition } from "es-toolkit/array";
 import type { LocalAnnotation } from "@/features/feedback/data/pending-messages";
 
 type SectionName = "feedback" | "unrequested" | "text";
@@ -42,9 +43,10 @@ function createSection(section: SectionName, findings: Finding[]): Finding[] {
   return findings.length > 0 ? [{ kind: "heading", section }, ...findings] : [];
 }
 
-/** Lists the feedback, then the changes that no mark asked for, then the changed words. */
+/** Lists the open and the resolved marks, the changes that no mark asked for, and the changed words. */
 export function listFindings(sources: FindingSources): Finding[] {
-  const feedback = sources.annotations.map((annotation): Finding => ({
+  const [resolved, open] = partition(sources.annotations, (annotation) => annotation.resolved);
+  const feedback = [...open, ...resolved].map((annotation): Finding => ({
     kind: "annotation",
     id: annotation.id,
     annotation,

@@ -69,7 +69,7 @@ function PairStage({ mode, bottomOffset, size, pages: sidedPages }: PairStagePro
   const viewport = split?.pane ?? size;
   const camera = useCamera({
     viewport,
-    insets: getCanvasInsets({ viewport, bottomOffset, hasToolbar: false }),
+    insets: getCanvasInsets({ viewport, bottomOffset, hasToolbar: !split?.isStacked }),
     content,
     contentKey: `${pair.older}:${pair.newer}`,
     target: useSelectionTarget(pages),

@@ -16,12 +16,13 @@ import { FileSwitcher } from "./file-switcher";
 import { VersionControls } from "./version-controls";
 import { ViewerMenu } from "./viewer-menu";
 
-/** One row beside a side panel. On a phone, a second row holds the version and page controls. */
+/** One row, and on a phone a second one when there are pages to turn or versions to compare. */
 export function ViewerHeader({ menuItems }: { menuItems?: readonly MenuItem[] }): ReactNode {
   const { proof, navigation } = useReview();
   const { project, assets, asset, version } = proof;
   const hasSidePanel = useHasSidePanel();
   const isDesktop = useLayoutSize() === "desktop";
+  const hasSecondRow = !hasSidePanel && (version.pageCount > 1 || asset.currentVersion.number > 1);
   const actions = (
     <>
       {hasSidePanel && <PageControls />}
@@ -43,10 +44,10 @@ export function ViewerHeader({ menuItems }: { menuItems?: readonly MenuItem[] })
         titleContent={assets.length > 1 ? <FileSwitcher /> : undefined}
         onBack={navigation.goBack}
         leading={!navigation.goBack && <Logo size={24} />}
-        accessory={hasSidePanel && <VersionControls isCompact={!isDesktop} />}
+        accessory={!hasSecondRow && <VersionControls isCompact={!isDesktop} />}
         actions={actions}
       />
-      {!hasSidePanel && (
+      {hasSecondRow && (
         <HeaderRow>
           <VersionControls isCompact={false} />
           <PageControls />

@@ -1,16 +1,16 @@
 import { FlashList } from "@shopify/flash-list";
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/status/empty-state";
 import { QueryState } from "@/data/query-state";
 import type { LocalAnnotation } from "@/features/feedback/data/pending-messages";
-import { useMarkRead } from "@/features/feedback/data/use-mark-read";
 import { useReview } from "../review/review-context";
 import { useScrollToIndex } from "../use-scroll-to-index";
 import { MarkRow } from "./mark-row";
 import { InlineThread } from "./mark-thread";
+import { useReadReceipts } from "./use-read-receipts";
 
 export function MarkList(): ReactNode {
   const { listed, annotationsQuery } = useReview();
@@ -24,11 +24,7 @@ function MarkRows(): ReactNode {
   const scrollProps = useScrollToIndex<LocalAnnotation>(
     listed.findIndex(({ id }) => id === recentId),
   );
-  const [visibleIds, setVisibleIds] = useState<string[]>([]);
-  useMarkRead(
-    projectId,
-    listed.filter(({ id }) => visibleIds.includes(id)),
-  );
+  const handleViewableItems = useReadReceipts(projectId, listed);
 
   return (
     <FlashList
@@ -36,9 +32,7 @@ function MarkRows(): ReactNode {
       data={listed}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
-      onViewableItemsChanged={({ viewableItems }) =>
-        setVisibleIds(viewableItems.map(({ key }) => key))
-      }
+      onViewableItemsChanged={handleViewableItems}
       renderItem={({ item: annotation }) =>
         annotation.id === selected?.id ? (
           <InlineThread key={annotation.id} annotation={annotation} />

@@ -74,7 +74,7 @@ function PageStage({ page, viewport, bottomOffset, showsToolbar }: PageStageProp
 
   const versionId = proof.version.id;
   useEffect(() => {
-    if (previewLoad.status === "loaded") recordSeenPage(versionId, page.number);
+    if (previewLoad.status === "loaded") void recordSeenPage(versionId, page.number);
   }, [previewLoad.status, versionId, page.number]);
 
   const hasTools = canComment && showsToolbar;
