@@ -1,6 +1,6 @@
+import { logoPaths } from "@cropmark/contract/logo-paths";
 // Redraws the committed app icons, splash images and favicon from the logo's paths.
 import sharp from "sharp";
-import { logoPaths } from "../packages/app/src/styles/logo-paths.ts";
 
 const ACCENT = "#a3218e";
 const WHITE = "#ffffff";

@@ -1,9 +1,9 @@
+import { logoPaths } from "@cropmark/contract/logo-paths";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { StyleSheet, withUnistyles } from "react-native-unistyles";
-import { logoPaths } from "@/styles/logo-paths";
 import { Text } from "./text";
 
 interface MarkProps {

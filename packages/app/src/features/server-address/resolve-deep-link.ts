@@ -1,4 +1,4 @@
-import { parseServerAddress } from "./parse-server-address";
+import { parseServerAddress } from "@cropmark/client/server-address";
 
 const APP_SCHEME_PATTERN = /^cropmark(-dev)?:\/*/;
 const RELATIVE_URL_BASE = "https://app.invalid/";

@@ -1,4 +1,5 @@
 import { createApiClient } from "@cropmark/client/api-client";
+import { parseServerAddress } from "@cropmark/client/server-address";
 import { appPathSchema } from "@cropmark/contract/accounts/schemas";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
@@ -15,7 +16,6 @@ import { getSession, useUser } from "@/data/session-store";
 import { useFormSubmit } from "@/data/use-form-submit";
 import { EntryLayout } from "@/features/accounts/entry-layout";
 import { useSignOut } from "@/features/accounts/use-sign-out";
-import { parseServerAddress } from "./parse-server-address";
 
 /** The phone app's first screen, and the confirmation for a link that belongs to another server. */
 export function ServerAddressScreen(): ReactNode {

@@ -70,6 +70,9 @@ function SlidingSheet({
             animationConfigs={ANIMATION}
             snapPoints={[fullHeight ? "100%" : Math.ceil(height)]}
             enableDynamicSizing={false}
+            // An attached sheet hides its overflow, which a browser scrolls to reach a focused input.
+            detached
+            enableOverDrag={false}
             enablePanDownToClose={swipeToClose}
             // With a mouse, dragging over the content selects text.
             enableContentPanningGesture={!hasFinePointer}

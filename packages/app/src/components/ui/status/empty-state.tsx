@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         ))}
         <Icon icon={icon} size={24} strokeWidth={1.6} />
       </View>
-      <Text variant="heading" align="center" style={styles.text}>
+      <Text variant="heading" headingLevel={2} align="center" style={styles.text}>
         {title}
       </Text>
       {message ? (
