@@ -1,4 +1,3 @@
-import { CODE_LENGTH } from "@cropmark/contract/accounts/schemas";
 import type { DecisionKind } from "@cropmark/contract/approvals/schemas";
 import { guestCodeSchema } from "@cropmark/contract/sharing/schemas";
 import { zodResolver } from "@hookform/resolvers/zod";
@@ -59,10 +58,7 @@ export function ConfirmAddressSheet({
         <Banner tone="danger" message={getErrorMessage(error)} />
       ) : (
         <Text color="muted">
-          {t("guest.confirmAddress.description", {
-            length: CODE_LENGTH,
-            email: session.guest.email,
-          })}
+          {t("guest.confirmAddress.description", { email: session.guest.email })}
         </Text>
       )}
       <CodeField

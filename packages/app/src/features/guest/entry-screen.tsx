@@ -108,10 +108,14 @@ export function EntryScreen(props: OpenedLink): ReactNode {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   screen: { flexDirection: "row" },
   pane: { flex: 1 },
-  inlineArtwork: { height: 184, overflow: "hidden", borderRadius: theme.radius.lg },
+  inlineArtwork: {
+    height: Math.round(runtime.screen.height * 0.28),
+    overflow: "hidden",
+    borderRadius: theme.radius.lg,
+  },
   titles: { gap: theme.spacing[1] },
   form: { gap: theme.spacing[4] },
 }));

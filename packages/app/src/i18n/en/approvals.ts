@@ -2,7 +2,7 @@ export const approvals = {
   button: { undecided: "Decide", approved: "You approved", changes_requested: "Changes sent" },
   sheet: {
     title: "Your decision",
-    subtitle: "Recorded as {{name}}",
+    subtitle: "Deciding as {{name}}",
     allFiles: "All {{count}} files",
     version: "Version {{number}}",
     ownDecision: {
@@ -20,7 +20,6 @@ export const approvals = {
     unseenPages: "You haven’t seen {{count}} of its {{pageCount}} pages",
     stillRendering: "Its preview is still being prepared",
     noPreview: "It has no preview. Download it to check it",
-    view: "View",
     viewFile: "View {{title}}",
     note: "Note",
     replacesDecision: "This replaces your earlier decision. Both stay on the record.",
@@ -43,7 +42,7 @@ export const approvals = {
       changes_requested_one: "You requested changes",
       changes_requested_other: "You requested changes to {{count}} files",
     },
-    byline: "{{name}} · {{time}}",
+    byline: "{{time}} · {{name}}",
     version: "Version {{number}} · SHA-256 {{digest}}…",
     projectApproved: "Everyone has approved. The project is signed off.",
     othersAwaited: "The project is approved once the other reviewers agree.",

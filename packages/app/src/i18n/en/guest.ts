@@ -26,8 +26,7 @@ export const guest = {
   },
   confirmAddress: {
     title: "Confirm your address",
-    description:
-      "So that the record shows it was you, enter the {{length}}-digit code that we sent to {{email}}.",
+    description: "So that the record shows it was you, enter the code that we sent to {{email}}.",
     submit: { approved: "Confirm and approve", changes_requested: "Confirm and request changes" },
   },
 } as const;

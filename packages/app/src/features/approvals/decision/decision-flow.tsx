@@ -60,7 +60,7 @@ export function DecisionFlow(props: DecisionFlowProps): ReactNode {
 
   function openVersion(versionId: string): void {
     onClose();
-    props.onOpenVersion(versionId);
+    if (versionId !== shownVersion.id) props.onOpenVersion(versionId);
   }
 
   const isInFront = open && !codeSheet.state.open;
@@ -80,7 +80,6 @@ export function DecisionFlow(props: DecisionFlowProps): ReactNode {
         <FileList
           assets={assets}
           summary={summary}
-          shownVersionId={shownVersion.id}
           selection={selection}
           onSelectionChange={setSelection}
           onOpenVersion={openVersion}

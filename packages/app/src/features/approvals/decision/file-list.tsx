@@ -11,14 +11,13 @@ import { listDecidableVersions, type Selection } from "./file-selection";
 interface FileListProps {
   assets: Asset[];
   summary: DecisionSummary;
-  shownVersionId: string;
   selection: Selection;
   onSelectionChange: (selection: Selection) => void;
   onOpenVersion: (versionId: string) => void;
 }
 
 export function FileList(props: FileListProps): ReactNode {
-  const { assets, summary, shownVersionId, selection, onSelectionChange, onOpenVersion } = props;
+  const { assets, summary, selection, onSelectionChange, onOpenVersion } = props;
   const { t } = useTranslation();
   const selectedIds = new Set(selection.map((version) => version.id));
   const decidableVersions = listDecidableVersions(assets);
@@ -37,7 +36,7 @@ export function FileList(props: FileListProps): ReactNode {
         asset={asset}
         summary={summary}
         checkbox={assets.length > 1 || !checkbox.value ? checkbox : undefined}
-        onView={version.id === shownVersionId ? undefined : () => onOpenVersion(version.id)}
+        onView={() => onOpenVersion(version.id)}
       />
     );
   }

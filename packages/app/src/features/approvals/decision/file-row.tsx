@@ -6,10 +6,11 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Button } from "@/components/ui/button";
 import { Checkbox } from "@/components/ui/forms/checkbox";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { Thumbnail } from "@/features/files/thumbnail";
 import { useSeenPages } from "@/features/viewer/seen-pages-store";
 import { formatDateTime } from "@/i18n/format";
 import { findDecision } from "./file-selection";
@@ -49,8 +50,7 @@ interface FileRowProps {
   summary: DecisionSummary;
   /** Omitted when there is nothing to choose. */
   checkbox?: { value: boolean; onChange: (isSelected: boolean) => void };
-  /** Omitted for the file on screen. */
-  onView?: () => void;
+  onView: () => void;
 }
 
 export function FileRow({ asset, summary, checkbox, onView }: FileRowProps): ReactNode {
@@ -97,14 +97,14 @@ export function FileRow({ asset, summary, checkbox, onView }: FileRowProps): Rea
           ))}
         </View>
       </View>
-      {onView && (
-        <Button
-          label={t("approvals.sheet.view")}
-          aria-label={t("approvals.sheet.viewFile", { title })}
-          variant="link"
-          onPress={onView}
-        />
-      )}
+      <Touchable
+        aria-label={t("approvals.sheet.viewFile", { title })}
+        feedback="fade"
+        onPress={onView}
+        style={styles.thumbnail}
+      >
+        <Thumbnail url={version.thumbnailUrl} size={48} />
+      </Touchable>
     </View>
   );
 }
@@ -120,6 +120,7 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 1,
     borderColor: theme.colors.border,
   },
+  thumbnail: { margin: theme.spacing[1], marginLeft: theme.spacing[2] },
   fill: { flex: 1 },
   title: { paddingVertical: theme.spacing[1.5] },
   remarks: { gap: theme.spacing[0.5] },
