@@ -58,7 +58,7 @@ test(
     const laterPage = await context.newPage();
     await laterPage.goto(link.url);
     await (await openCommentList(laterPage)).getByText("Logo too small").click();
-    await laterPage.getByRole("button", { name: /^Actions for/ }).click();
+    await laterPage.getByRole("button", { name: "Comment actions" }).click();
     await expect(laterPage.getByRole("menuitem", { name: "Edit" })).toBeVisible();
   },
 );
@@ -123,7 +123,9 @@ test(
     await ownerPage.goto(`/projects/${project.id}`);
     for (const name of ["Share", "Revoke", "Revoke link"]) await getButton(ownerPage, name).click();
 
-    await expect(page.getByText("Ask Alex Moreau")).toBeVisible({ timeout: 30_000 });
+    // Returning to the tab refetches at once, ahead of the socket's periodic access check.
+    await page.locator("body").dispatchEvent("visibilitychange");
+    await expect(page.getByText("Ask Alex Moreau")).toBeVisible();
     await expect(page.locator("img")).toHaveCount(0);
   },
 );

@@ -7,7 +7,7 @@ import type { Caller } from "../access/callers.ts";
 import type { ProjectGrant } from "../access/policy.ts";
 import { requireRow } from "../database/rows.ts";
 import type { Write } from "../writes/write.ts";
-import { toDecision } from "./list-decisions.ts";
+import { redactDecisions, toStandingDecision } from "./list-decisions.ts";
 import { loadCurrentVersions } from "./load-review.ts";
 import { sendReceipt } from "./mail/receipt.ts";
 import { refreshProjectStatus } from "./refresh-status.ts";
@@ -89,5 +89,5 @@ export async function createDecisions(write: Write, request: DecisionRequest): P
   if (confirmation !== "none") {
     await sendReceipt(write, { reviewer, decision: requireRow(decisions), versions });
   }
-  return decisions.map((decision) => toDecision(caller, decision));
+  return redactDecisions(decisions.map(toStandingDecision), caller);
 }

@@ -4,7 +4,7 @@ import { partition } from "es-toolkit";
 import type { Caller } from "../access/callers.ts";
 import type { ApiRequest } from "../http/api-request.ts";
 import type { Services } from "../services.ts";
-import { toDecision } from "./list-decisions.ts";
+import { redactDecisions, toStandingDecision } from "./list-decisions.ts";
 import { loadReview } from "./load-review.ts";
 import type { DecisionRow } from "./tables.ts";
 
@@ -35,8 +35,8 @@ export async function getDecisionSummary(
   if (caller.kind === "guest") openMarks.where({ teamOnly: false });
 
   return {
-    ownDecisions: ownDecisions.map((decision) => toDecision(caller, decision)),
-    otherDecisions: otherDecisions.map((decision) => toDecision(caller, decision)),
+    ownDecisions: redactDecisions(ownDecisions.map(toStandingDecision), caller),
+    otherDecisions: redactDecisions(otherDecisions.map(toStandingDecision), caller),
     openMarkCounts: await openMarks.select("versionId").count<DecisionSummary["openMarkCounts"]>(),
   };
 }

@@ -1,6 +1,7 @@
 import type { Decision, OutdatedReason } from "@cropmark/contract/approvals/schemas";
 import { evaluateReview } from "@cropmark/contract/approvals/status";
 import type { List } from "@cropmark/contract/http/pagination";
+import type { Knex } from "knex";
 import type { Caller } from "../access/callers.ts";
 import { paginateQuery } from "../database/pagination.ts";
 import type { ApiRequest } from "../http/api-request.ts";
@@ -12,17 +13,14 @@ interface ListedDecision extends DecisionRow {
   withdrawnAt: string | null;
 }
 
-/** Leaves out the address for a guest. Without `outdatedReason`, the decision stands. */
-export function toDecision(
-  caller: Pick<Caller, "kind">,
-  { outdatedReason = null, ...decision }: DecisionRow & Partial<Pick<Decision, "outdatedReason">>,
-): Decision {
-  return {
-    ...decision,
-    reviewerEmail: caller.kind === "guest" ? undefined : decision.reviewerEmail,
-    outdated: outdatedReason !== null,
-    outdatedReason,
-  };
+export function toStandingDecision(decision: DecisionRow): Decision {
+  return { ...decision, outdated: false, outdatedReason: null };
+}
+
+/** Guests see decisions by name alone. */
+export function redactDecisions(decisions: Decision[], caller: Caller): Decision[] {
+  if (caller.kind !== "guest") return decisions;
+  return decisions.map((decision) => ({ ...decision, reviewerEmail: undefined }));
 }
 
 function getOutdatedReason(decision: ListedDecision, review: ProjectReview): OutdatedReason {
@@ -37,28 +35,39 @@ function getOutdatedReason(decision: ListedDecision, review: ProjectReview): Out
   return "changed";
 }
 
-export async function listDecisions(
-  { database }: Services,
-  { caller, grant: { projectId }, query }: ApiRequest<"listDecisions">,
-): Promise<List<Decision>> {
-  const decisions = database("decisions")
+function selectDecisions(database: Knex, projectId: string): Knex.QueryBuilder {
+  return database("decisions")
     .join("versions", "versions.id", "decisions.versionId")
     .join("assets", "assets.id", "versions.assetId")
     .where("decisions.projectId", projectId)
     .select("decisions.*", "assets.withdrawnAt");
-  if (caller.kind === "guest") decisions.whereNull("assets.withdrawnAt");
-  const page = await paginateQuery<ListedDecision>(decisions, {
+}
+
+function addOutdatedReasons(decisions: ListedDecision[], review: ProjectReview): Decision[] {
+  const standingIds = new Set(evaluateReview(review).standingDecisions.map(({ id }) => id));
+  return decisions.map((decision) =>
+    standingIds.has(decision.id)
+      ? toStandingDecision(decision)
+      : { ...decision, outdated: true, outdatedReason: getOutdatedReason(decision, review) },
+  );
+}
+
+/** All of a project's decisions, oldest first, with their deciders' addresses. */
+export async function loadDecisions(database: Knex, projectId: string): Promise<Decision[]> {
+  const decisions = await selectDecisions(database, projectId).orderBy("decisions.sequence");
+  return addOutdatedReasons(decisions, await loadReview(database, projectId));
+}
+
+export async function listDecisions(
+  { database }: Services,
+  { caller, grant: { projectId }, query }: ApiRequest<"listDecisions">,
+): Promise<List<Decision>> {
+  const visibleDecisions = selectDecisions(database, projectId);
+  if (caller.kind === "guest") visibleDecisions.whereNull("assets.withdrawnAt");
+  const page = await paginateQuery<ListedDecision>(visibleDecisions, {
     ...query,
     orderBy: ["decisions.sequence"],
   });
-
-  const review = await loadReview(database, projectId);
-  const standingIds = new Set(evaluateReview(review).standingDecisions.map(({ id }) => id));
-  const items = page.items.map((decision) => {
-    const outdatedReason = standingIds.has(decision.id)
-      ? null
-      : getOutdatedReason(decision, review);
-    return toDecision(caller, { ...decision, outdatedReason });
-  });
-  return { ...page, items };
+  const decisions = addOutdatedReasons(page.items, await loadReview(database, projectId));
+  return { ...page, items: redactDecisions(decisions, caller) };
 }

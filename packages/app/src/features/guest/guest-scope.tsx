@@ -6,6 +6,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { OverlayProvider } from "@/components/ui/overlays/overlay-provider";
 import { DataProvider } from "@/data/data-provider";
 import { getQueryKey } from "@/data/queries";
+import { eraseGuestCache } from "@/features/offline/cache/persist-cache";
 import { OfflineFrame } from "@/features/offline/offline-frame";
 import { deleteGuestSession, GuestSessionContext, type StoredGuestSession } from "./guest-sessions";
 import { InactiveLinkScreen } from "./inactive-link-screen";
@@ -35,9 +36,12 @@ export function GuestScope({ session, children }: GuestScopeProps): ReactNode {
   const [connection] = useState(() => ({
     credentials: { getToken: () => token },
     onRefusal({ code }: ApiError): void {
-      // The session is kept after a 410, because restoring an archived project revives it.
-      if (code === "link_inactive") setIsLinkActive(false);
       if (code === "unauthenticated") deleteGuestSession(linkToken);
+      if (code === "link_inactive") {
+        // The session is kept, because restoring an archived project revives it.
+        setIsLinkActive(false);
+        eraseGuestCache();
+      }
     },
   }));
 

@@ -4,6 +4,7 @@ import { createContext, use } from "react";
 import { createStore, useStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { secureStorage, watchSecureStorage } from "@/device/secure-storage";
+import { eraseGuestCache } from "@/features/offline/cache/persist-cache";
 
 /** What the device remembers of a visit through one link. */
 export interface StoredGuestSession extends GuestSession {
@@ -36,6 +37,7 @@ export function saveGuestSession(session: StoredGuestSession): void {
 
 export function deleteGuestSession(linkToken: string): void {
   getSessionStore(linkToken).setState({ session: null });
+  eraseGuestCache();
 }
 
 export const GuestSessionContext = createContext<StoredGuestSession | null>(null);

@@ -22,7 +22,7 @@ export function LinkArtwork({ preview }: { preview: LinkPreview }): ReactNode {
               <Image
                 source={preview.previewUrl}
                 accessible
-                alt={t("guest.entry.preview")}
+                accessibilityLabel={t("guest.entry.preview")}
                 loading="eager"
                 style={{ width: width * scale, height: height * scale, backgroundColor }}
               />

@@ -1,0 +1,1 @@
+export { GuestCompare as default } from "@/features/guest/guest-compare";
