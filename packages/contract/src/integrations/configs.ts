@@ -33,14 +33,18 @@ const HEADER_NAME_PATTERN =
 
 export const httpUrlSchema = z.url({ protocol: /^https?$/, error: URL_MESSAGE }).max(4_000);
 
-function createOptionalPatternSchema(
-  pattern: RegExp,
-  message: string,
-): ReturnType<typeof createOptionalTextSchema> {
-  return createOptionalTextSchema(2_000).refine((text) => !text || pattern.test(text), message);
+type OptionalFieldSchema = ReturnType<typeof createOptionalTextSchema>;
+
+/** A config is also part of a response, and OpenAPI cannot infer what a transform outputs. */
+function createOptionalFieldSchema(max: number): OptionalFieldSchema {
+  return createOptionalTextSchema(max).unwrap().pipe(z.string().nullable()).optional();
 }
 
-const nameSchema = createOptionalTextSchema(60);
+function createOptionalPatternSchema(pattern: RegExp, message: string): OptionalFieldSchema {
+  return createOptionalFieldSchema(2_000).refine((text) => !text || pattern.test(text), message);
+}
+
+const nameSchema = createOptionalFieldSchema(60);
 
 const credentialSchema = createOptionalPatternSchema(
   /^[ -~]+$/,
@@ -79,8 +83,8 @@ export const automationFieldsSchema = z.object({
     .min(1, EVENTS_MESSAGE)
     .nullish()
     .describe("Defaults to every project event"),
-  template: createOptionalTextSchema(MAX_TEMPLATE_LENGTH).describe("Liquid that produces JSON"),
-  sample: createOptionalTextSchema(MAX_SAMPLE_LENGTH).describe(
+  template: createOptionalFieldSchema(MAX_TEMPLATE_LENGTH).describe("Liquid that produces JSON"),
+  sample: createOptionalFieldSchema(MAX_SAMPLE_LENGTH).describe(
     "The JSON that a test of direction `in` receives",
   ),
   headerName: createOptionalPatternSchema(HEADER_NAME_PATTERN, "Use a name such as X-Api-Key"),
@@ -104,7 +108,7 @@ export const storeFieldsSchema = z.object({
     .optional()
     .describe("Set once. Defaults to none for the first store, then S2-, S3- and so on"),
   autoSend: z.boolean().default(false).describe("Mails the customer once all artwork is ready"),
-  storeUrl: createOptionalTextSchema(500).refine(
+  storeUrl: createOptionalFieldSchema(500).refine(
     (url) => !url || httpUrlSchema.safeParse(url).success,
     URL_MESSAGE,
   ),

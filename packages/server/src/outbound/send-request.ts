@@ -6,7 +6,7 @@ import { openRequest, type OutboundRequest, type OutboundSettings } from "./open
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const MAX_REPLY_BYTES = 64 * 1024;
-const MAX_QUOTED_REPLY_LENGTH = 200;
+const MAX_QUOTED_REPLY_LENGTH = 120;
 const MAX_RETRY_AFTER_MS = 24 * 60 * 60 * 1000;
 
 export interface Reply extends Pick<Dispatcher.ResponseData, "statusCode" | "headers"> {

@@ -47,5 +47,11 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.surfaceSunken,
   },
-  code: { flex: 1, padding: theme.spacing[3], fontFamily: MONOSPACE_FONT, lineHeight: 18 },
+  code: {
+    flex: 1,
+    minWidth: 0,
+    padding: theme.spacing[3],
+    fontFamily: MONOSPACE_FONT,
+    lineHeight: 18,
+  },
 }));

@@ -1,6 +1,10 @@
 import type { Integration } from "@cropmark/contract/integrations/schemas";
+import Pencil from "lucide-react-native/icons/pencil";
+import Unplug from "lucide-react-native/icons/unplug";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
 import type { SheetState } from "@/components/ui/forms/form-sheet";
 import { confirm } from "@/components/ui/overlays/confirm";
@@ -44,18 +48,8 @@ export function DetailSheet({ integration, onEdit, open, onClose }: DetailSheetP
     if (isConfirmed) revocation.mutate({ params: { id } });
   }
 
-  const footer = (
-    <>
-      <Button
-        label={t("integrations.revoke.label")}
-        loading={revocation.isPending}
-        onPress={revokeIntegration}
-      />
-      <Button label={t("common.edit")} onPress={onEdit} />
-      {kind !== "api_key" && <TestButton integrationId={id} />}
-      {kind === "api_key" && secret ? <TestKeyButton apiKey={secret} /> : null}
-    </>
-  );
+  const keyTestButton = secret ? <TestKeyButton apiKey={secret} /> : undefined;
+  const footer = kind === "api_key" ? keyTestButton : <TestButton integrationId={id} />;
   return (
     <Sheet
       open={open}
@@ -74,7 +68,22 @@ export function DetailSheet({ integration, onEdit, open, onClose }: DetailSheetP
         />
       ) : null}
       <IntegrationFacts integration={integration} />
+      <View style={styles.actions}>
+        <Button label={t("common.edit")} icon={Pencil} onPress={onEdit} style={styles.action} />
+        <Button
+          label={t("integrations.revoke.label")}
+          icon={Unplug}
+          loading={revocation.isPending}
+          onPress={revokeIntegration}
+          style={styles.action}
+        />
+      </View>
       {kind !== "api_key" && <DeliveryList integrationId={id} />}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  actions: { flexDirection: "row", gap: theme.spacing[2] },
+  action: { flex: 1 },
+}));

@@ -2,10 +2,13 @@ import { API_BASE_PATH } from "@cropmark/contract/http/route";
 import { buildRoutePath } from "@cropmark/contract/http/route-path";
 import { DEFAULT_SHOPIFY_API_VERSION } from "@cropmark/contract/integrations/configs";
 import { integrationRoutes } from "@cropmark/contract/integrations/routes";
+import Copy from "lucide-react-native/icons/copy";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { IconButton } from "@/components/ui/icon-button";
 import { useServerUrl } from "@/data/server-url";
+import { copyText } from "@/device/clipboard";
 import { CodeBlock } from "../code-block";
 import { NameField, PastedField, SwitchField } from "./config-fields";
 import type { SetupFieldsProps } from "./form-values";
@@ -18,6 +21,13 @@ export function StoreFields({ form, integration, integrationId }: SetupFieldsPro
   const platform = form.getValues("config.platform") ?? "shopify";
   const webhookPath = buildRoutePath(integrationRoutes.receiveStoreOrder, { id: integrationId });
   const fieldProps = { form, integration };
+  const copySecretButton = (
+    <IconButton
+      icon={Copy}
+      label={t("integrations.copy", { label: t("integrations.secrets.secret") })}
+      onPress={() => copyText(form.getValues("config.secret") ?? "")}
+    />
+  );
   return (
     <>
       <Step
@@ -34,7 +44,7 @@ export function StoreFields({ form, integration, integrationId }: SetupFieldsPro
           field="secret"
           label={t("integrations.secrets.secret")}
           hint={t(`integrations.store.${platform}.secretHint`)}
-          selectTextOnFocus
+          trailing={platform === "woocommerce" && !integration && copySecretButton}
         />
       </Step>
       <Step number={2} title={t("integrations.store.ordersStep")}>
