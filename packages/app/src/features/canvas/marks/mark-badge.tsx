@@ -1,7 +1,7 @@
+import { getLabelTextColor } from "@cropmark/contract/geometry/label-color";
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, Text, View, type ViewStyle } from "react-native";
 import { LABEL_SIZE } from "./canvas-mark";
-import { getLabelTextColor } from "./mark-colors";
 
 interface MarkBadgeProps {
   label: string;
