@@ -44,3 +44,9 @@ export function expectColor(actual: number[], expected: number[], tolerance = 3)
   );
   expect(roundedActual).toEqual(expectedRgba);
 }
+
+export async function fetchPicture(url: string) {
+  const response = await fetch(url);
+  expect(response.status).toBe(200);
+  return decodePicture(new Uint8Array(await response.arrayBuffer()));
+}

@@ -19,7 +19,7 @@ function prefixLength(bytes: Uint8Array, byteCount = 4) {
   return Buffer.concat([encodeIntegers(byteCount, bytes.length), bytes]);
 }
 
-export async function readBuiltInProfile(name: "p3" | "cmyk") {
+export async function readBuiltInProfile(name: "srgb" | "p3" | "cmyk") {
   const image = sharp({ create: { width: 1, height: 1, channels: 3, background: "white" } });
   if (name === "cmyk") image.toColourspace("cmyk");
   return (await sharp(await image.withIccProfile(name).jpeg().toBuffer()).metadata()).icc;

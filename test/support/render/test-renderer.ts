@@ -38,5 +38,11 @@ export function setUpRenderer(options?: Parameters<typeof createRenderer>[0]) {
     return { ...output, picture: await decodePicture(output.preview), renderTile };
   }
 
-  return { renderPreview };
+  function comparePages(olderContent: Uint8Array, newerContent: Uint8Array) {
+    const older = { filePath: saveFile(olderContent), pageNumber: 1 };
+    const input = { filePath: saveFile(newerContent), pageNumber: 1, older };
+    return renderer.runTask({ name: "comparePages", input });
+  }
+
+  return { renderPreview, comparePages };
 }

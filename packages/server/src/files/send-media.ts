@@ -17,7 +17,9 @@ import { canDownload } from "./media-urls.ts";
 import { loadRenderedPage } from "./pages.ts";
 import { rethrowAsApiError } from "./rendering/error-messages.ts";
 import { getPageImageKey, getTileKey, type PageImageKind } from "./storage-keys.ts";
-import type { RenderedPage } from "./tables.ts";
+import type { RenderedPage, VersionRow } from "./tables.ts";
+
+type Attachment = Pick<VersionRow, "storagePath" | "fileName" | "mimeType">;
 
 const CACHE_CONTROL_BY_KIND = {
   preview: "private, max-age=31536000, immutable",
@@ -32,7 +34,7 @@ async function requireFile(storage: Storage, key: string): Promise<StoredFile> {
   return file;
 }
 
-async function sendImage(
+export async function sendImage(
   response: Response,
   { image, kind }: { image: Buffer; kind: PageImageKind | "tile" },
 ): Promise<void> {
@@ -101,6 +103,21 @@ export async function sendTile(
   });
 }
 
+export async function sendAttachment(
+  services: Services,
+  { response, file }: { response: Response; file: Attachment },
+): Promise<void> {
+  const storedFile = await requireFile(services.storage, file.storagePath);
+  const asciiFileName = file.fileName.replaceAll(/[^ -~]/gu, "_");
+  response.set({
+    "Content-Type": file.mimeType,
+    "Content-Length": String(storedFile.sizeBytes),
+    "Content-Disposition": contentDisposition(file.fileName, { fallback: asciiFileName }),
+    "Content-Security-Policy": "default-src 'none'; sandbox",
+  });
+  await pipeline(storedFile.stream, response);
+}
+
 export async function sendOriginal(
   services: Services,
   { authorize, httpResponse }: Exchange<"downloadVersion">,
@@ -108,13 +125,5 @@ export async function sendOriginal(
   const { params, caller } = await authorize();
   const version = await loadVersion(services.database, params.id);
   if (!canDownload(caller, version)) throw createForbiddenError();
-  const file = await requireFile(services.storage, version.storagePath);
-  const asciiFileName = version.fileName.replaceAll(/[^ -~]/gu, "_");
-  httpResponse.set({
-    "Content-Type": version.mimeType,
-    "Content-Length": String(file.sizeBytes),
-    "Content-Disposition": contentDisposition(version.fileName, { fallback: asciiFileName }),
-    "Content-Security-Policy": "default-src 'none'; sandbox",
-  });
-  await pipeline(file.stream, httpResponse);
+  await sendAttachment(services, { response: httpResponse, file: version });
 }

@@ -13,7 +13,7 @@ import {
 } from "../../../../../../test/support/render/raster-files.ts";
 import { setUpRenderer } from "../../../../../../test/support/render/test-renderer.ts";
 
-const { renderPreview } = setUpRenderer();
+const { renderPreview, comparePages } = setUpRenderer();
 
 function createIntentCatalog(profile, componentCount) {
   const DestOutputProfile = new PdfStreamSource(profile, { N: componentCount });
@@ -29,6 +29,18 @@ describe.runIf(shouldTestPressView)("press view", () => {
     expect(info.pressView).toBe("shown");
     expectColor(picture.getColor(), PROCESS_CYAN);
     expectColor((await renderTile({ left: 2048, top: 2048 })).getColor(), PROCESS_CYAN);
+  });
+
+  test("lets Compare notice a change of overprint alone", async () => {
+    const knockout = await buildPdf({
+      pages: [createWhiteOverprintPage({ isOverprinted: false })],
+    });
+    const overprint = await buildPdf({ pages: [createWhiteOverprintPage()] });
+
+    const { regions } = await comparePages(knockout, overprint);
+
+    const expectedBox = { x: expect.closeTo(0.25, 1), width: expect.closeTo(0.5, 1) };
+    expect(regions).toMatchObject([{ newer: expectedBox }]);
   });
 
   test("finds overprint inside placed artwork", async () => {
