@@ -6,7 +6,7 @@ import {
   instantSchema,
 } from "../http/fields.ts";
 
-export const MAX_STEP = 10;
+const MAX_STEP = 100;
 
 export const stepSchema = z.int().min(1).max(MAX_STEP, `Use at most ${MAX_STEP} steps`);
 
@@ -115,6 +115,7 @@ export const reviewerSchema = z
       .nullable(),
     openedAt: instantSchema.nullable(),
     decidedAt: instantSchema.nullable().describe("The time of the latest standing decision"),
+    note: z.string().nullable().describe("The latest note on a standing decision"),
   })
   .meta({ id: "Reviewer" });
 

@@ -34,6 +34,11 @@ function isChangeRequest({ kind }: Decisions[number]): boolean {
   return kind === "changes_requested";
 }
 
+/** True for a request for changes that no upload has followed. */
+export function isUnansweredRequest(decision: Decisions[number], review: Review): boolean {
+  return isChangeRequest(decision) && decision.sequence > review.latestUploadSequence;
+}
+
 function groupDecisions(
   decisions: Decisions,
   key: "reviewerId" | "versionId",
@@ -122,10 +127,10 @@ export function evaluateReview<Input extends Review>(review: Input): ReviewOutco
 
   function getProjectStatus(): ReviewStatus {
     if (files.length > 0 && files.every((file) => file.status === "approved")) return "approved";
-    const hasRequestSinceUpload = standingDecisions.some(
-      (decision) => isChangeRequest(decision) && decision.sequence > review.latestUploadSequence,
+    const hasUnansweredRequest = standingDecisions.some((each) =>
+      isUnansweredRequest(each, review),
     );
-    return hasRequestSinceUpload ? "changes_requested" : "active";
+    return hasUnansweredRequest ? "changes_requested" : "active";
   }
 
   return { status: getProjectStatus(), files, reviewers, standingDecisions };

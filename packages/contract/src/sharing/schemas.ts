@@ -49,7 +49,9 @@ export const invitationInputSchema = z.object({
     .min(1, "Enter at least one e-mail address")
     .max(MAX_INVITATIONS_PER_SEND, `Invite at most ${MAX_INVITATIONS_PER_SEND} people at a time`),
   message: createOptionalTextSchema(2_000),
-  step: stepSchema.optional().describe("Defaults to 1, or to the step of an existing reviewer"),
+  step: stepSchema
+    .optional()
+    .describe("Defaults to the first step, or to the step of an existing reviewer"),
   allowDownload: allowDownloadSchema.optional(),
   hold: z.boolean().optional().describe("Mails nothing until POST /projects/:id/invites/send"),
 });

@@ -12,7 +12,6 @@ import { loadCurrentVersions } from "./load-review.ts";
 import { sendReceipt } from "./mail/receipt.ts";
 import { refreshProjectStatus } from "./refresh-status.ts";
 import { resolveDecider } from "./resolve-decider.ts";
-import type { DecisionRow } from "./tables.ts";
 
 interface DecisionRequest {
   caller: Caller;
@@ -68,22 +67,22 @@ export async function createDecisions(write: Write, request: DecisionRequest): P
     note: body.note ?? null,
   };
 
-  const decisions: DecisionRow[] = [];
-  for (const version of versions) {
-    const row = {
-      ...details,
-      id: decisions.length === 0 ? write.key : randomUUID(),
-      projectId: grant.projectId,
-      versionId: version.versionId,
-      deciderId: caller.id,
-      reviewerEmail: reviewer.email,
-    };
-    decisions.push(requireRow(await database("decisions").insert(row, "*")));
-    write.recordEvent(grant, {
-      type: "decision.created",
-      payload: { decisionId: row.id, ...details, ...version },
-    });
-  }
+  const payloads = versions.map((version, index) => ({
+    decisionId: index === 0 ? write.key : randomUUID(),
+    ...details,
+    ...version,
+  }));
+  const rows = payloads.map(({ decisionId, versionId }) => ({
+    ...details,
+    id: decisionId,
+    projectId: grant.projectId,
+    versionId,
+    deciderId: caller.id,
+    reviewerEmail: reviewer.email,
+  }));
+  const decisions = await database("decisions").insert(rows, "*");
+  for (const payload of payloads) write.recordEvent(grant, { type: "decision.created", payload });
+
   await database("reviewers").where({ id: reviewer.id }).update({ silentSince: database.fn.now() });
   await refreshProjectStatus(write, grant.projectId);
   if (confirmation !== "none") {

@@ -20,10 +20,11 @@ export async function loadReviewers(
   const mails = await database("outgoingMails")
     .whereIn("id", compact(reviewers.map((reviewer) => reviewer.lastMailId)))
     .select("id", "state", "lastError", "createdAt");
+  const mailsById = keyBy(mails, (mail) => mail.id);
 
   return reviewers.map((reviewer) => {
     const decisions = decisionsByReviewer[reviewer.id] ?? [];
-    const mail = mails.find(({ id }) => id === reviewer.lastMailId);
+    const mail = reviewer.lastMailId && mailsById[reviewer.lastMailId];
     const purpose = reviewer.lastMailPurpose;
     return {
       ...reviewer,
@@ -39,6 +40,7 @@ export async function loadReviewers(
             }
           : null,
       decidedAt: decisions.at(-1)?.createdAt ?? null,
+      note: decisions.findLast((decision) => decision.note !== null)?.note ?? null,
     };
   });
 }

@@ -79,6 +79,13 @@ test("the mail carries the message as text, and no member's address", async () =
   expect(JSON.stringify(mail)).not.toContain(team.owner.user.email);
 });
 
+test("an invitation without a step joins the first step in use", async () => {
+  const project = await createProject(team);
+  await sendInvitations(project.id, { emails: [generateEmail()], step: 3 });
+  const { items } = await sendInvitations(project.id, { emails: [generateEmail()] });
+  expect(items).toMatchObject([{ step: 3 }]);
+});
+
 test("inviting an address again mails the same link", async () => {
   const project = await createProject(team);
   const email = generateEmail();

@@ -22,6 +22,7 @@ import type { ReviewerRow } from "./tables.ts";
 interface Invitation extends Omit<InvitationInput, "emails">, Recipient {
   workspaceId: string;
   projectId: string;
+  firstStep: number;
 }
 
 /** The name of a guest who only typed an address does not pass to its owner. */
@@ -40,7 +41,7 @@ async function upsertInvitedReviewer(
   const defaults = {
     id: randomUUID(),
     name: deriveNameFromAddress(invitation.email),
-    step: 1,
+    step: invitation.firstStep,
     invitedAt: new Date().toISOString(),
     ...getInheritedValues(existing),
   };
@@ -74,15 +75,25 @@ async function inviteReviewer(write: Write, invitation: Invitation): Promise<str
   return reviewerId;
 }
 
+async function loadFirstStep({ database }: Write, projectId: string): Promise<number> {
+  const reviewer = await database("reviewers")
+    .where({ projectId, removedAt: null })
+    .whereNotNull("invitedAt")
+    .orderBy("step")
+    .first("step");
+  return reviewer?.step ?? 1;
+}
+
 /** Inviting an address again mails its personal link again. Hold the project's row lock. */
 export async function inviteReviewers(
   write: Write,
   { projectId, emails, ...options }: InvitationInput & { projectId: string },
 ): Promise<Reviewer[]> {
   const { workspaceId } = await loadProject(write.database, projectId);
+  const firstStep = await loadFirstStep(write, projectId);
   const reviewerIds: string[] = [];
   for (const recipient of uniqBy(emails, ({ email }) => email)) {
-    const invitation = { ...options, ...recipient, workspaceId, projectId };
+    const invitation = { ...options, ...recipient, workspaceId, projectId, firstStep };
     reviewerIds.push(await inviteReviewer(write, invitation));
   }
   await sendDueInvitations(write, { projectId, justInvitedIds: reviewerIds });

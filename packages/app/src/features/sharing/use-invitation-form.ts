@@ -1,5 +1,8 @@
 import { splitRecipientList } from "@cropmark/contract/sharing/recipients";
-import { invitationInputSchema } from "@cropmark/contract/sharing/schemas";
+import {
+  invitationInputSchema,
+  MAX_INVITATIONS_PER_SEND,
+} from "@cropmark/contract/sharing/schemas";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -13,7 +16,9 @@ import { getReviewKeys } from "@/features/approvals/review-keys";
 const pastedAddressesSchema = z.string().transform((text, context) => {
   const entries = splitRecipientList(text);
   const { error } = invitationInputSchema.shape.emails.safeParse(entries);
-  if (error) context.addIssue(error.issues.map((issue) => issue.message).join("\n"));
+  // The issue about too many entries comes last.
+  const issues = error?.issues.slice(-MAX_INVITATIONS_PER_SEND);
+  if (issues) context.addIssue(issues.map((issue) => issue.message).join("\n"));
   return entries;
 });
 

@@ -1,4 +1,4 @@
-import { evaluateReview } from "@cropmark/contract/approvals/status";
+import { evaluateReview, isUnansweredRequest } from "@cropmark/contract/approvals/status";
 import { uniq } from "es-toolkit";
 import type { Knex } from "knex";
 import type { Write } from "../../writes/write.ts";
@@ -44,7 +44,7 @@ export async function queueDueReminders(write: Write): Promise<void> {
   }
 }
 
-/** Skips a reviewer who has requested changes, because the next move is the team's. */
+/** Skips a reviewer who has requested changes since the latest upload. */
 export async function sendDueReminders(
   write: Write,
   { projectId }: { projectId: string },
@@ -58,8 +58,14 @@ export async function sendDueReminders(
     .whereIn("id", [...overdueIds])
     .update({ silentSince: new Date().toISOString() })
     .increment("reminderCount");
-  for (const reviewer of evaluateReview(review).reviewers) {
-    if (overdueIds.has(reviewer.id) && reviewer.isStepOpen && reviewer.state === "undecided") {
+  const { reviewers, standingDecisions } = evaluateReview(review);
+  const requesterIds = new Set(
+    standingDecisions
+      .filter((decision) => isUnansweredRequest(decision, review))
+      .map(({ reviewerId }) => reviewerId),
+  );
+  for (const reviewer of reviewers) {
+    if (overdueIds.has(reviewer.id) && reviewer.isStepOpen && !requesterIds.has(reviewer.id)) {
       await notifyReviewer(write, { review, reviewer, purpose: "reminder" });
     }
   }

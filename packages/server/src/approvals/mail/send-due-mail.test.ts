@@ -135,6 +135,17 @@ describe("reminders", () => {
     expect(await countMail(reviewer, /^Reminder/)).toBe(1);
   });
 
+  test("resume for a new version, although a request on another file stands", async () => {
+    const { team, params, version, reviewer } = await createReview();
+    await requestChanges(reviewer, await uploadVersion(team.owner, { projectId: params.id }));
+    await advanceDays(params, 3);
+    expect(await countMail(reviewer, /^Reminder/)).toBe(0);
+
+    await uploadVersion(team.owner, version);
+    await advanceDays(params, 3);
+    expect(await countMail(reviewer, /^Reminder/)).toBe(1);
+  });
+
   test("can be turned off for the workspace", async () => {
     const { team, api, params, reviewer } = await createReview();
     await api.call("updateWorkspace", {

@@ -58,6 +58,11 @@ export function DecisionFlow(props: DecisionFlowProps): ReactNode {
     sendDecision({ kind, versionIds, note: draft.text });
   }
 
+  function restartDecision(nextAssets: Asset[]): void {
+    setSelection(nextAssets.map((asset) => asset.currentVersion));
+    setReceipt(undefined);
+  }
+
   function openVersion(versionId: string): void {
     onClose();
     if (versionId !== shownVersion.id) props.onOpenVersion(versionId);
@@ -109,6 +114,7 @@ export function DecisionFlow(props: DecisionFlowProps): ReactNode {
           receipt={receipt}
           project={project}
           onOpenVersion={openVersion}
+          onDecideAgain={restartDecision}
           onConfirmAddress={codeSheet.show}
         />
       )}

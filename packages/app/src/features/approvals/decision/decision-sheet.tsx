@@ -43,7 +43,7 @@ export function DecisionSheet({
   const footer = (
     <>
       <Button
-        label={t("approvals.sheet.requestChanges")}
+        label={t("approvals.sheet.requestChanges", { count: selectedFileCount })}
         size="large"
         disabled={!canDecide || pendingKind === "approved"}
         loading={pendingKind === "changes_requested"}

@@ -17,6 +17,12 @@ export function listUndecidedAssets({ assets, ownDecisions }: ReviewState): Asse
   return assets.filter((asset) => !findDecision(ownDecisions, asset.currentVersionId));
 }
 
+export function listAssetsWithOwnRequest({ assets, ownDecisions }: ReviewState): Asset[] {
+  return assets.filter(
+    (asset) => findDecision(ownDecisions, asset.currentVersionId)?.kind === "changes_requested",
+  );
+}
+
 export function listDecidableVersions(assets: Asset[]): Version[] {
   return assets
     .map((asset) => asset.currentVersion)

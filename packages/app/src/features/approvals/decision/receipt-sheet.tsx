@@ -15,7 +15,7 @@ import { Row } from "@/components/ui/layout/row";
 import { Sheet } from "@/components/ui/overlays/sheet";
 import { Text } from "@/components/ui/text";
 import { formatDateTime } from "@/i18n/format";
-import { listUndecidedAssets } from "./file-selection";
+import { listAssetsWithOwnRequest, listUndecidedAssets } from "./file-selection";
 
 const SHOWN_DIGEST_LENGTH = 12;
 
@@ -31,41 +31,61 @@ interface ReceiptSheetProps extends SheetState {
   assets: Asset[];
   ownDecisions: Decision[];
   onOpenVersion: (versionId: string) => void;
+  onDecideAgain: (assets: Asset[]) => void;
   onConfirmAddress: () => void;
 }
 
-function describeNextStep(props: ReceiptSheetProps): string {
-  const { receipt, project, ownDecisions } = props;
-  const undecidedCount = listUndecidedAssets(props).length;
-  const requestCount = ownDecisions.filter(({ kind }) => kind === "changes_requested").length;
-  if (project.status === "approved") return t("approvals.receipt.projectApproved");
-  if (undecidedCount > 0) return t("approvals.receipt.undecidedFiles", { count: undecidedCount });
-  if (receipt.decision.kind === "changes_requested") return t("approvals.receipt.teamNotified");
-  if (requestCount > 0) return t("approvals.receipt.openRequests", { count: requestCount });
-  return t("approvals.receipt.othersAwaited");
+interface NextStep {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Says what remains, so that nobody leaves believing that a partial approval was the whole. */
+function getNextStep(props: ReceiptSheetProps): NextStep {
+  const { receipt, project, onOpenVersion, onDecideAgain } = props;
+  if (project.status === "approved") return { message: t("approvals.receipt.projectApproved") };
+
+  const undecidedAssets = listUndecidedAssets(props);
+  const [nextAsset] = undecidedAssets;
+  if (nextAsset) {
+    return {
+      message: t("approvals.receipt.undecidedFiles", { count: undecidedAssets.length }),
+      action: {
+        label: t("approvals.receipt.nextFile"),
+        onPress: () => onOpenVersion(nextAsset.currentVersionId),
+      },
+    };
+  }
+  if (receipt.decision.kind === "changes_requested") {
+    return { message: t("approvals.receipt.teamNotified") };
+  }
+
+  const requestedAssets = listAssetsWithOwnRequest(props);
+  const count = requestedAssets.length;
+  if (count === 0) return { message: t("approvals.receipt.othersAwaited") };
+  return {
+    message: t("approvals.receipt.openRequests", { count }),
+    action: {
+      label: t("approvals.receipt.decideAgain", { count }),
+      onPress: () => onDecideAgain(requestedAssets),
+    },
+  };
 }
 
 export function ReceiptSheet(props: ReceiptSheetProps): ReactNode {
   const { receipt, open, onClose, onOpenVersion, onConfirmAddress } = props;
   const { kind, reviewerName: name, confirmation, createdAt } = receipt.decision;
   const tone = kind === "approved" ? "success" : "warning";
-  const [nextAsset] = listUndecidedAssets(props);
+  const { message, action } = getNextStep(props);
   const footer = (
     <>
       <Button
         label={t("common.done")}
-        variant={nextAsset ? "secondary" : "primary"}
+        variant={action ? "secondary" : "primary"}
         size="large"
         onPress={onClose}
       />
-      {nextAsset && (
-        <Button
-          label={t("approvals.receipt.nextFile")}
-          variant="primary"
-          size="large"
-          onPress={() => onOpenVersion(nextAsset.currentVersionId)}
-        />
-      )}
+      {action && <Button {...action} variant="primary" size="large" />}
     </>
   );
 
@@ -90,7 +110,7 @@ export function ReceiptSheet(props: ReceiptSheetProps): ReactNode {
           {t(`approvals.receipt.heading.${kind}`, { count: receipt.assets.length })}
         </Text>
         <Text color="muted" align="center">
-          {describeNextStep(props)}
+          {message}
         </Text>
       </View>
       <Card>

@@ -56,12 +56,17 @@ export function ReviewerRow({ reviewer, reviewers, isReadOnly }: ReviewerRowProp
           </Text>
           <ReviewerChip reviewer={reviewer} />
         </View>
-        <Text variant="small" color="muted" numberOfLines={1} selectable>
+        <Text variant="small" color="muted" selectable>
           {reviewer.email}
         </Text>
         {progress ? (
           <Text variant="caption" color="muted">
             {progress}
+          </Text>
+        ) : null}
+        {reviewer.note ? (
+          <Text variant="small" numberOfLines={8} selectable style={styles.note}>
+            {reviewer.note}
           </Text>
         ) : null}
         {hasMailFailed(reviewer) && !isReadOnly && (
@@ -105,6 +110,12 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     columnGap: theme.spacing[2],
     rowGap: theme.spacing[1],
+  },
+  note: {
+    marginTop: theme.spacing[1.5],
+    paddingLeft: theme.spacing[2],
+    borderLeftWidth: 2,
+    borderColor: theme.colors.borderStrong,
   },
   shrink: { flexShrink: 1 },
 }));
