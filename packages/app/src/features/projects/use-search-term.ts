@@ -1,14 +1,10 @@
-import { useEffect, useState } from "react";
+import { useDebouncedValue } from "@/data/use-debounced-value";
 
 const DEBOUNCE_MS = 150;
 
 /** The trimmed `text` once typing pauses. Clearing the text takes effect at once. */
 export function useSearchTerm(text: string | undefined): string | undefined {
   const term = text?.trim() || undefined;
-  const [debouncedTerm, setDebouncedTerm] = useState(term);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedTerm(term), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [term]);
+  const debouncedTerm = useDebouncedValue(term, DEBOUNCE_MS);
   return term && debouncedTerm;
 }
