@@ -1,7 +1,7 @@
 import { OPEN_STATUSES } from "@cropmark/contract/projects/rules";
 import type { ProjectFilters } from "@cropmark/contract/projects/schemas";
 import type { Knex } from "knex";
-import { buildSearchPattern } from "./search-text.ts";
+import { applySearch } from "./search-text.ts";
 
 export function buildFilteredProjectsQuery(
   database: Knex,
@@ -9,7 +9,7 @@ export function buildFilteredProjectsQuery(
 ): Knex.QueryBuilder {
   const { q, status, overdueOn, awaitedUserId } = filters;
   const query = database("projects").where({ workspaceId });
-  if (q) query.whereLike("searchText", buildSearchPattern(q));
+  if (q) applySearch(query, q);
   if (status) query.where({ status });
   if (overdueOn) query.where("dueDate", "<", overdueOn).whereIn("status", OPEN_STATUSES);
   if (awaitedUserId) {

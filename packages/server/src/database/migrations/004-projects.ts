@@ -37,14 +37,25 @@ export async function up(knex: Knex): Promise<void> {
 
   await knex.raw(`
     create index projects_on_board on projects (stage_id, rank, id) where status <> 'archived';
-    create index projects_open_by_due_date on projects (workspace_id, due_date)
-      where status in ('active', 'changes_requested');
+    create index projects_open_with_due_date on projects (stage_id, rank, id, due_date)
+      where status in ('active', 'changes_requested') and due_date is not null;
+
     -- With fastupdate, every search would also scan the list of pending entries.
     create index projects_search on projects using gin (search_text gin_trgm_ops)
+      with (fastupdate = off);
+
+    -- Trigrams cannot find a term of one or two characters, which in Chinese is a whole word.
+    create function list_short_substrings(value text) returns text[] language sql immutable as $$
+      select array_agg(substr(value, start, length))
+      from generate_series(1, char_length(value)) as start, generate_series(1, 2) as length
+    $$;
+    create index projects_short_search on projects using gin (list_short_substrings(search_text))
       with (fastupdate = off);
   `);
 }
 
 export async function down(knex: Knex): Promise<void> {
-  await knex.raw("drop table projects; drop sequence project_rank_sequence");
+  await knex.raw(
+    "drop table projects; drop function list_short_substrings; drop sequence project_rank_sequence",
+  );
 }

@@ -59,7 +59,7 @@ const styles = StyleSheet.create((theme) => ({
   content: { gap: 10, padding: theme.spacing[3], pointerEvents: "none" },
   summary: { flexDirection: "row", gap: theme.spacing[3] },
   text: { flex: 1, gap: theme.spacing[0.5] },
-  name: { marginRight: selectByDensity(28, 20) },
+  name: { marginRight: selectByDensity(28, 24) },
   footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: theme.spacing[1] },
   counts: { flexDirection: "row", alignItems: "center", gap: theme.spacing[2], marginLeft: "auto" },
 }));
