@@ -30,7 +30,7 @@ export async function startTestServer({ environment, ...overrides }: TestServerO
 
   async function isQueueIdle() {
     const { rows } = await server.services.database.raw(
-      `select from graphile_worker.jobs
+      `select from pending_events union all select from graphile_worker.jobs
        where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1`,
     );
     return rows.length === 0;

@@ -26,6 +26,7 @@ import type { SmsSender } from "./sms/sms-sender.ts";
 import { createDiskStorage } from "./storage/disk-storage.ts";
 import type { Storage } from "./storage/storage.ts";
 import { createWebAppRouter } from "./web/web-app.ts";
+import { createDispatchTrigger } from "./writes/dispatch-trigger.ts";
 
 const SOCKET_IDLE_TIMEOUT_MS = 5 * 60 * 1_000;
 
@@ -81,12 +82,15 @@ export function createServer(options: ServerOptions): Server {
   // A large upload on a slow connection may take any time, as long as it does not stall.
   httpServer.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
   const socketServer = createSocketServer({ httpServer, pool, logger });
+  const database = createDatabase(settings.databaseUrl, logger);
+  const triggerDispatch = createDispatchTrigger(database, logger);
   const services: Services = {
     settings,
     logger,
     mailSender,
     smsSender,
-    database: createDatabase(settings.databaseUrl, logger),
+    database,
+    triggerDispatch,
     cipher: createCipher(settings.appSecret),
     storage: options.storage ?? createDiskStorage(settings.storageDirectory),
     renderer: options.renderer ?? createRenderer(),
@@ -109,6 +113,7 @@ export function createServer(options: ServerOptions): Server {
   async function start(): Promise<void> {
     await migrateDatabase(services.database, pool);
     await checkPressView(services);
+    triggerDispatch();
     if (settings.role !== "api") {
       jobRunner = await startJobRunner({ pool, logger, tasks: createJobTasks(services) });
     }
@@ -120,7 +125,9 @@ export function createServer(options: ServerOptions): Server {
   async function stop(): Promise<void> {
     // Jobs broadcast their events, so they finish before the socket adapter closes.
     await jobRunner?.stop();
+    services.broadcaster.flushRelay();
     await socketServer.close();
+    triggerDispatch.cancel();
     await Promise.all([services.renderer.close(), services.database.destroy(), pool.end()]);
   }
 

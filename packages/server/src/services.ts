@@ -20,6 +20,8 @@ export interface Services {
   renderer: Renderer;
   rateLimiter: RateLimiter;
   broadcaster: Broadcaster;
+  /** Has the subscribers called for the events committed so far. */
+  triggerDispatch: () => void;
   mailSender: MailSender;
   smsSender: SmsSender | undefined;
 }

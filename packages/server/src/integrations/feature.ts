@@ -24,7 +24,7 @@ import {
 } from "./deliveries/maintenance.ts";
 import { listDeliveries, retryDelivery } from "./deliveries/manage-deliveries.ts";
 import { drainDeliveriesJob } from "./deliveries/queue-delivery.ts";
-import { publishEvent } from "./events/publish-event.ts";
+import { publishEvents } from "./events/publish-event.ts";
 import { importFile } from "./imports/import-file.ts";
 import { importFileJob } from "./imports/queue-file-imports.ts";
 import { sendProofIfReady } from "./imports/send-when-ready.ts";
@@ -81,7 +81,7 @@ export const integrationsFeature: Feature = {
     handleJob(deleteOldDeliveriesJob, deleteOldDeliveries, { cron: "20 3 * * *" }),
   ],
   subscribers: [
-    publishEvent,
+    publishEvents,
     subscribeToEvents(["version.rendered"], async (write, { projectId }) => {
       if (projectId) await sendProofIfReady(write, projectId);
     }),

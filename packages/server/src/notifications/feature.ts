@@ -6,7 +6,7 @@ import { countUnreadNotifications, listNotifications } from "./list-notification
 import { loadMailPreferences, saveMailPreferences } from "./mail-preferences.ts";
 import { sendDigest, sendDigestJob } from "./mail/send-digest.ts";
 import { markNotificationsRead } from "./mark-read.ts";
-import { notificationSubscribers } from "./subscribers.ts";
+import { notifyOfEvents } from "./subscriber.ts";
 import { createUnsubscribeRouter, decodeUnsubscribeToken } from "./unsubscribe.ts";
 
 export const notificationsFeature: Feature = {
@@ -36,6 +36,6 @@ export const notificationsFeature: Feature = {
       runJobWrite(services, (write) => sendDigest(write, email)),
     ),
   ],
-  subscribers: notificationSubscribers,
+  subscribers: [notifyOfEvents],
   createPageRouter: createUnsubscribeRouter,
 };

@@ -43,20 +43,6 @@ const SELECT_PEOPLE_SQL = `
   where share_links.project_id = :projectId and share_links.permission = 'comment'
   group by 1, 2`;
 
-/** Lists the members and guests, after making followers of the members among `involvedIds`. */
-export async function followAndListPeople(
-  database: Knex,
-  { projectId, involvedIds }: { projectId: string; involvedIds: (string | null)[] },
-): Promise<Person[]> {
-  const query = database.raw(SELECT_PEOPLE_SQL, { projectId });
-  const people = await runPrepared<Person>("selectProjectPeople", query);
-  const followerRows = people
-    .filter(
-      ({ id, kind, isFollower }) => kind === "user" && !isFollower && involvedIds.includes(id),
-    )
-    .map(({ id }) => ({ projectId, userId: id }));
-  if (followerRows.length > 0) {
-    await database("projectFollowers").insert(followerRows).onConflict().ignore();
-  }
-  return people;
+export function listProjectPeople(database: Knex, projectId: string): Promise<Person[]> {
+  return runPrepared("listProjectPeople", database.raw(SELECT_PEOPLE_SQL, { projectId }));
 }

@@ -1,11 +1,17 @@
 import { type Feature, handleJob } from "../feature.ts";
-import { deleteExpiredReceiptsJob, dispatchEventsJob } from "./jobs.ts";
+import { dispatchEvents, dispatchPendingEvents } from "./dispatch.ts";
+import { deleteExpiredReceiptsJob, dispatchEventsJob, dispatchPendingEventsJob } from "./jobs.ts";
 import { deleteExpiredReceipts } from "./receipts.ts";
-import { dispatchEvents, type EventSubscriber } from "./subscribers.ts";
+import type { EventSubscriber } from "./subscribers.ts";
 
 export function createWritesFeature(subscribers: EventSubscriber[]): Feature {
   return {
     jobs: [
+      handleJob(
+        dispatchPendingEventsJob,
+        (services) => dispatchPendingEvents(services, subscribers),
+        { cron: "* * * * *" },
+      ),
       handleJob(dispatchEventsJob, (services, payload) =>
         dispatchEvents(services, { ...payload, subscribers }),
       ),

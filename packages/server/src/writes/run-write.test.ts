@@ -4,8 +4,8 @@ import { createProject } from "../../../../dev/scenario/proofs.ts";
 import { addMember, createTeam } from "../../../../dev/scenario/team.ts";
 import { listEvents } from "../../../../test/support/projects.ts";
 import { startTestServer } from "../../../../test/support/test-server.ts";
+import { dispatchEvents } from "./dispatch.ts";
 import { runJobWrite } from "./run-write.ts";
-import { dispatchEvents } from "./subscribers.ts";
 
 let server, team, project, key;
 

@@ -4,7 +4,6 @@ import { type Actor, SYSTEM_ACTOR } from "../access/callers.ts";
 import { runPrepared } from "../database/rows.ts";
 import { buildAddJobsQuery } from "../jobs/add-jobs.ts";
 import type { Services } from "../services.ts";
-import { dispatchEventsJob } from "./jobs.ts";
 import { createReceipt, type Idempotency, runOrReplay, type WriteReceiptRow } from "./receipts.ts";
 import { createWrite, type Write, type WriteEffects } from "./write.ts";
 
@@ -25,26 +24,24 @@ const STORE_EFFECTS_SQL = `
       id uuid, "workspaceId" uuid, "projectId" uuid, actor text, "actorKind" text, "actorId" uuid,
       type text, payload jsonb, audience text, "createdAt" timestamptz
     )
-  ), receipt as (
-    insert into write_receipts (key, fingerprint, encrypted_result, expires_at)
-    select * from json_to_recordset(?::json) as receipt (
-      key uuid, fingerprint text, "encryptedResult" text, "expiresAt" timestamptz
-    )
+    returning sequence, id
+  ), pending as (
+    insert into pending_events (sequence, event_id) select * from event
   )
-  ?`;
+  insert into write_receipts (key, fingerprint, encrypted_result, expires_at)
+  select * from json_to_recordset(?::json) as receipt (
+    key uuid, fingerprint text, "encryptedResult" text, "expiresAt" timestamptz
+  )`;
 
-/** Stores a write's events, receipt and jobs in one round trip. */
 async function storeEffects(
   transaction: Knex,
   effects: WriteEffects,
   receipts: WriteReceiptRow[],
 ): Promise<void> {
-  const bindings = [
-    JSON.stringify(effects.events),
-    JSON.stringify(receipts),
-    buildAddJobsQuery(transaction, effects.jobs),
-  ];
+  const bindings = [JSON.stringify(effects.events), JSON.stringify(receipts)];
   await runPrepared("storeEffects", transaction.raw(STORE_EFFECTS_SQL, bindings));
+  if (effects.jobs.length > 0)
+    await runPrepared("addJobs", buildAddJobsQuery(transaction, effects.jobs));
 }
 
 /**
@@ -62,16 +59,13 @@ export async function runWrite<Result>(
   const committedResult = await services.database.transaction(async (transaction) => {
     const write = createWrite({ ...services, database: transaction }, { actor, key, effects });
     const result = await operation(write);
-    if (effects.events.length > 0) {
-      const eventIds = effects.events.map((event) => event.id);
-      write.queueJob(dispatchEventsJob, { key: randomUUID(), eventIds });
-    }
     const receipts = idempotency ? [createReceipt(services, idempotency, result)] : [];
     await storeEffects(transaction, effects, receipts);
     return result;
   });
 
   for (const event of effects.events) services.broadcaster.broadcastEvent(event);
+  if (effects.events.length > 0) services.triggerDispatch();
   for (const callback of effects.commitCallbacks) callback();
   return committedResult;
 }

@@ -1,45 +1,21 @@
 import type { EventType } from "@cropmark/contract/event-table";
-import type { Services } from "../services.ts";
-import { runJobWrite } from "./run-write.ts";
 import type { RecordedEvent, Write } from "./write.ts";
 
-/** Reacts to a committed event exactly once. It writes rows and queues jobs, and does no network I/O. */
-export type EventSubscriber<Type extends EventType = EventType> = (
-  write: Write,
-  event: RecordedEvent<Type>,
-) => Promise<void>;
+/**
+ * Reacts to committed events exactly once, a batch at a time and oldest first. It writes rows and
+ * queues jobs, and does no network I/O.
+ */
+export type EventSubscriber = (write: Write, events: RecordedEvent[]) => Promise<void>;
 
+/** For infrequent events. A subscriber to frequent ones should share its queries across the batch. */
 export function subscribeToEvents<Type extends EventType>(
   types: readonly Type[],
-  subscriber: EventSubscriber<NoInfer<Type>>,
+  handleEvent: (write: Write, event: RecordedEvent<NoInfer<Type>>) => Promise<void>,
 ): EventSubscriber {
   function isSubscribed(event: RecordedEvent): event is RecordedEvent & RecordedEvent<Type> {
     return types.some((type) => type === event.type);
   }
-  return async (write, event) => {
-    if (isSubscribed(event)) await subscriber(write, event);
+  return async (write, events) => {
+    for (const event of events.filter(isSubscribed)) await handleEvent(write, event);
   };
-}
-
-interface Dispatch {
-  key: string;
-  eventIds: string[];
-  subscribers: EventSubscriber[];
-}
-
-export async function dispatchEvents(
-  services: Services,
-  { key, eventIds, subscribers }: Dispatch,
-): Promise<void> {
-  async function notifySubscribers(write: Write): Promise<void> {
-    const events = await write
-      .database("activityEvents")
-      .whereIn("id", eventIds)
-      .orderBy("sequence")
-      .select<RecordedEvent[]>();
-    for (const event of events) {
-      for (const subscriber of subscribers) await subscriber(write, event);
-    }
-  }
-  await runJobWrite(services, notifySubscribers, { key });
 }

@@ -32,6 +32,12 @@ export async function up(knex: Knex): Promise<void> {
       for each statement execute function reject_modification();
   `);
 
+  // The events that subscribers have yet to receive.
+  await knex.schema.createTable("pendingEvents", (table) => {
+    table.bigInteger("sequence").primary();
+    table.uuid("eventId").notNullable();
+  });
+
   await knex.schema.createTable("writeReceipts", (table) => {
     table.uuid("key").primary();
     table.text("fingerprint").notNullable();
@@ -41,5 +47,7 @@ export async function up(knex: Knex): Promise<void> {
 }
 
 export async function down(knex: Knex): Promise<void> {
-  await knex.raw("drop table write_receipts, activity_events; drop function reject_modification");
+  await knex.raw(
+    "drop table write_receipts, pending_events, activity_events; drop function reject_modification",
+  );
 }

@@ -1,4 +1,5 @@
 import type { EventType } from "@cropmark/contract/event-table";
+import { memoize } from "es-toolkit";
 import type { RecordedEvent, Write } from "../../writes/write.ts";
 import { findConnections, toCaller, type Connection } from "../connections/connection.ts";
 import { queueDelivery } from "../deliveries/queue-delivery.ts";
@@ -12,12 +13,14 @@ function isSubscribed({ kind, config }: Connection, type: EventType): boolean {
   );
 }
 
-/** Queues a delivery of a project's event for each integration that asked for it. */
-export async function publishEvent(write: Write, recordedEvent: RecordedEvent): Promise<void> {
-  const { workspaceId, projectId, type, createdAt } = recordedEvent;
+async function publishEvent(
+  write: Write,
+  { recordedEvent, connections }: { recordedEvent: RecordedEvent; connections: Connection[] },
+): Promise<void> {
+  const { projectId, type, createdAt } = recordedEvent;
   if (projectId === null) return;
   const event = { ...recordedEvent, projectId };
-  for (const connection of await findConnections(write, { workspaceId, active: true })) {
+  for (const connection of connections) {
     if (connection.kind === "store") await queueWriteBack(write, { connection, event });
     if (!isSubscribed(connection, type) || createdAt < connection.createdAt) continue;
     const webhookEvent = await buildWebhookEvent(write, { event, caller: toCaller(connection) });
@@ -28,5 +31,16 @@ export async function publishEvent(write: Write, recordedEvent: RecordedEvent): 
       summary: `${webhookEvent.data.project.name}: ${webhookEvent.data.summary}`,
       payload: JSON.stringify(webhookEvent),
     });
+  }
+}
+
+/** Queues a delivery of each project event for each integration that asked for it. */
+export async function publishEvents(write: Write, events: RecordedEvent[]): Promise<void> {
+  const findActiveConnections = memoize((workspaceId: string) =>
+    findConnections(write, { workspaceId, active: true }),
+  );
+  for (const recordedEvent of events) {
+    const connections = await findActiveConnections(recordedEvent.workspaceId);
+    await publishEvent(write, { recordedEvent, connections });
   }
 }

@@ -1,0 +1,28 @@
+import { throttle, type ThrottledFunction } from "es-toolkit";
+import type { Knex } from "knex";
+import type { Logger } from "pino";
+import { buildAddJobsQuery } from "../jobs/add-jobs.ts";
+import { createQueuedJob } from "../jobs/job.ts";
+import { dispatchPendingEventsJob } from "./jobs.ts";
+
+const MIN_DISPATCH_INTERVAL_MS = 100;
+
+/**
+ * Returns a function that queues a dispatch of the pending events: at once when idle, and once for
+ * a whole burst. If a crash loses the call, the job's schedule finds the events within a minute.
+ */
+export function createDispatchTrigger(
+  database: Knex,
+  logger: Logger,
+): ThrottledFunction<() => void> {
+  const job = createQueuedJob(
+    dispatchPendingEventsJob,
+    {},
+    { jobKey: dispatchPendingEventsJob.name },
+  );
+  return throttle(() => {
+    buildAddJobsQuery(database, [job]).catch((error: unknown) =>
+      logger.warn({ err: error }, "queueing the event dispatch failed"),
+    );
+  }, MIN_DISPATCH_INTERVAL_MS);
+}
