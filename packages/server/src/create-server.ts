@@ -125,7 +125,6 @@ export function createServer(options: ServerOptions): Server {
   async function stop(): Promise<void> {
     // Jobs broadcast their events, so they finish before the socket adapter closes.
     await jobRunner?.stop();
-    services.broadcaster.flushRelay();
     await socketServer.close();
     triggerDispatch.cancel();
     await Promise.all([services.renderer.close(), services.database.destroy(), pool.end()]);

@@ -4,7 +4,8 @@ import { hashToken, TOKEN_PREFIXES } from "../crypto/tokens.ts";
 import { runPrepared } from "../database/rows.ts";
 import type { Caller, CallerReference } from "./callers.ts";
 
-const USER_COLUMNS = "'user' as kind, users.id, users.display_name as name, users.email";
+const USER_COLUMNS =
+  "'user' as kind, users.id, users.display_name as name, users.email, users.avatar_id";
 
 const SELECT_SESSION = `
   select ${USER_COLUMNS}, sessions.id as session_id

@@ -3,6 +3,7 @@ export interface UserCaller {
   id: string;
   name: string;
   email: string;
+  avatarId: string | null;
 }
 
 /** A user who presented a session's token, as opposed to a signed URL. */

@@ -37,7 +37,8 @@ export async function createAnnotation(
   write: Write,
   { caller, grant, params, body: input }: ApiRequest<"createAnnotation">,
 ): Promise<Annotation> {
-  const { page, shape, geometry, color, teamOnly } = input;
+  const { body, mentions, ...mark } = input;
+  const { page, teamOnly } = mark;
   if (teamOnly && caller.kind === "guest") throw createForbiddenError();
   const version = await loadAnnotatedVersion(write.database, params.id);
   assertPageExists(version, page);
@@ -49,8 +50,8 @@ export async function createAnnotation(
     caller,
     grant,
     thread,
-    input,
-    columns: { versionId: params.id, number, page, shape, geometry, color, teamOnly },
+    input: { body, mentions },
+    columns: { versionId: params.id, number, resolved: false, resolvedByName: null, ...mark },
   });
   write.recordEvent(grant, {
     type: "annotation.created",

@@ -16,7 +16,7 @@ export const feedbackFeature: Feature = {
     handleRead("getAnnotation", getAnnotation),
     handleWrite("updateAnnotation", updateAnnotation),
     handleWrite("deleteAnnotation", deleteAnnotation),
-    handleWrite("createComment", createComment, { lockProject: false }),
+    handleWrite("createComment", createComment, { appendOnly: true }),
     handleRead("listComments", listComments),
     handleRead("listDiscussionThreads", listDiscussionThreads),
     handleRead("getComment", getComment),

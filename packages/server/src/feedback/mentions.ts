@@ -60,7 +60,8 @@ export async function resolveMessageMentions(
   const chosenIds = input.mentions ?? [];
   if (chosenIds.length === 0 && !hasMentionSign(input.body)) return NO_MENTIONS;
 
-  const candidates = filterMentionable(await selectCandidates(database, grant), thread.kind);
+  const people = await selectCandidates(database, grant).options({ name: "listMentionable" });
+  const candidates = filterMentionable(people, thread.kind);
   const namesById = new Map(zip(previous.mentions, previous.mentionNames));
   for (const { id, name } of candidates) namesById.set(id, name);
 

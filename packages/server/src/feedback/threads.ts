@@ -64,7 +64,8 @@ export async function loadAnnotationThread(
   const rows: (NumberedAnnotation & AnnotatedVersion)[] = await selectVersions(database)
     .join("annotations", "annotations.versionId", "versions.id")
     .select("annotations.id", "annotations.number", "teamOnly", "page")
-    .where({ "annotations.id": id, "annotations.projectId": projectId });
+    .where({ "annotations.id": id, "annotations.projectId": projectId })
+    .options({ name: "loadAnnotationThread" });
   return createAnnotationThread(requireRow(rows));
 }
 

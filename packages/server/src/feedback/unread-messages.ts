@@ -1,35 +1,39 @@
-import type { Knex } from "knex";
 import type { ApiRequest } from "../http/api-request.ts";
 import { markNotificationsRead } from "../notifications/mark-read.ts";
 import type { RecordedEvent, Write } from "../writes/write.ts";
 import { getPersonIds, GUEST_PERSON_ID_SQL } from "./person-ids.ts";
 import type { Thread, ThreadRequest } from "./threads.ts";
 
-// View-only guests are left out: a link posted in public could bring any number of them.
-const INSERT_UNREAD_SQL = `
+const INSERT_FOR_MEMBERS_SQL = `
   insert into unread_messages (project_id, reader_id, thread_id, message_id)
-  select :projectId, reader_id, :threadId, :messageId
-  from (
-    select user_id as reader_id from memberships where workspace_id = :workspaceId
-    union all
-    select distinct ${GUEST_PERSON_ID_SQL}
-    from guests join share_links on share_links.id = share_link_id
-    where :isShared and share_links.project_id = :projectId and permission = 'comment'
-  ) as readers
-  where reader_id <> all(:authorIds)`;
+  select :projectId, user_id, :threadId, :messageId
+  from memberships where workspace_id = :workspaceId and user_id <> :authorId`;
 
-/** Builds the statement that makes a new message unread for everyone else who can see it. */
-export function buildUnreadInsert(
-  database: Knex,
-  { caller, grant, thread, messageId }: ThreadRequest & { thread: Thread; messageId: string },
-): Knex.Raw {
-  return database.raw(INSERT_UNREAD_SQL, {
-    ...grant,
-    messageId,
+// View-only guests are left out: a link posted in public could bring any number of them.
+const INSERT_FOR_GUESTS_SQL = `
+  insert into unread_messages (project_id, reader_id, thread_id, message_id)
+  select project_id, ${GUEST_PERSON_ID_SQL}, :threadId, :messageId
+  from guests join share_links on share_links.id = share_link_id
+  where project_id = :projectId and permission = 'comment'
+  group by 1, 2 having not bool_or(guests.id = :authorId)`;
+
+/** Makes the message that `write` creates unread for everyone else who can see its thread. */
+export function markUnreadForOthers(
+  write: Write,
+  { caller, grant, thread }: ThreadRequest & { thread: Thread },
+): void {
+  const { workspaceId, projectId } = grant;
+  const bindings = {
+    workspaceId,
+    projectId,
     threadId: thread.id,
-    isShared: thread.kind === "shared",
-    authorIds: getPersonIds(caller),
-  });
+    messageId: write.key,
+    authorId: caller.id,
+  };
+  write.deferInsert("memberUnread", write.database.raw(INSERT_FOR_MEMBERS_SQL, bindings));
+  if (thread.kind === "shared") {
+    write.deferInsert("guestUnread", write.database.raw(INSERT_FOR_GUESTS_SQL, bindings));
+  }
 }
 
 export async function markMessagesRead(

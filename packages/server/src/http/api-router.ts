@@ -38,16 +38,18 @@ function createRequestHandler(services: Services, handler: RouteHandler): Reques
       const grant = isResourceRoute
         ? await authorizeCaller(database, { caller, access, id, mode })
         : null;
-      return { ...input, caller, grant, clientAddress: httpRequest.ip ?? "" };
+      return { caller, grant, clientAddress: httpRequest.ip ?? "", ...input };
     }
 
     function runAuthorizedWrite(
       operation: (write: Write, request: unknown) => Promise<unknown>,
-      { lockProject = true }: WriteRouteOptions = {},
+      { appendOnly = false, lockProject = !appendOnly }: WriteRouteOptions = {},
     ): Promise<unknown> {
       const mode = lockProject ? "lockingWrite" : "write";
-      return runWrite(services, { actor: caller ?? SYSTEM_ACTOR, idempotency }, async (write) =>
-        operation(write, await authorize(write.database, mode)),
+      return runWrite(
+        services,
+        { actor: caller ?? SYSTEM_ACTOR, idempotency, appendOnly },
+        async (write) => operation(write, await authorize(write.database, mode)),
       );
     }
 

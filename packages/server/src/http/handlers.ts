@@ -18,6 +18,8 @@ export interface WriteRouteOptions {
    * appends and depends on nothing that another write could change.
    */
   lockProject?: boolean;
+  /** For a write that changes rows through `deferInsert` alone. It takes no lock. */
+  appendOnly?: boolean;
 }
 
 /** An authenticated, validated request. Its input is reachable only through the access policy. */

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { EventDefinition } from "@cropmark/contract/activity/event-definition";
 import type { ActivityEvent } from "@cropmark/contract/activity/schemas";
 import { type EventContent, events, type EventType } from "@cropmark/contract/event-table";
+import type { Knex } from "knex";
 import type { Actor } from "../access/callers.ts";
 import {
   createQueuedJob,
@@ -20,6 +21,10 @@ export interface EventScope {
   projectId: string | null;
 }
 
+interface DeferredInsert extends Pick<Knex.Sql, "sql" | "bindings"> {
+  name: string;
+}
+
 /** The services bound to one transaction. Its effects happen only if that transaction commits. */
 export interface Write extends Services {
   actor: Actor;
@@ -32,12 +37,18 @@ export interface Write extends Services {
     payload: NoInfer<Payload>,
     options?: JobOptions,
   ): void;
+  /**
+   * Runs `insert` inside the prepared statement that stores the events, so the write cannot read
+   * its rows. `name` must identify its SQL text.
+   */
+  deferInsert(name: string, insert: { toSQL(): Knex.Sql }): void;
   runAfterCommit(callback: () => void): void;
 }
 
 export interface WriteEffects {
   events: RecordedEvent[];
   jobs: QueuedJob[];
+  inserts: DeferredInsert[];
   commitCallbacks: (() => void)[];
 }
 
@@ -52,7 +63,6 @@ export function createWrite(
     key,
     recordEvent({ workspaceId, projectId }, { teamOnly, ...content }): void {
       effects.events.push({
-        ...content,
         id: randomUUID(),
         workspaceId,
         projectId,
@@ -61,10 +71,15 @@ export function createWrite(
         actorId: actor.id,
         audience: teamOnly ? "team" : events[content.type].audience,
         createdAt: new Date().toISOString(),
+        ...content,
       });
     },
     queueJob(job, payload, options): void {
       effects.jobs.push(createQueuedJob(job, payload, options));
+    },
+    deferInsert(name, insert): void {
+      const { sql, bindings } = insert.toSQL();
+      effects.inserts.push({ name, sql, bindings });
     },
     runAfterCommit(callback): void {
       effects.commitCallbacks.push(callback);
