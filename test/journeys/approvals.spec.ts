@@ -6,13 +6,14 @@ import { generateEmail } from "../../dev/scenario/team.ts";
 import { createPdf } from "../support/artwork.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
 import { test } from "../support/browser/fixtures.ts";
+import { clickButton } from "../support/browser/forms.ts";
 import { submitGuestEntry } from "../support/browser/guest-entry.ts";
 import { signIn } from "../support/browser/sign-in.ts";
 import { addPin } from "../support/browser/viewer.ts";
 import { approveVersion, getProjectState, inviteByMail } from "../support/reviews.ts";
 
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) await page.getByRole("button", { name, exact: true }).click();
+async function clickButtons(page: Page, ...names: string[]) {
+  for (const name of names) await clickButton(page, name);
 }
 
 test(
@@ -47,10 +48,10 @@ test("a request for changes shows on the team's chip and in the activity log", a
   await ownerPage.goto(`/projects/${project.id}?tab=activity`);
 
   await page.goto(reviewer.reviewPath);
-  await pressButtons(page, "Decide");
+  await clickButtons(page, "Decide");
   await page.getByLabel("Note").fill("Make the logo larger");
   await expectAccessible(page);
-  await pressButtons(page, "Request changes");
+  await clickButtons(page, "Request changes");
 
   await expect(page.getByText("You requested changes", { exact: true })).toBeVisible();
   await expect(ownerPage.getByText("Changes requested", { exact: true }).first()).toBeVisible();
@@ -73,12 +74,12 @@ test("the second approval of version 2 moves the card to the final stage", async
     .getByRole("button", { name: /^Spring label/ });
 
   await page.goto(first.reviewPath);
-  await pressButtons(page, "Decide", "Approve");
+  await clickButtons(page, "Decide", "Approve");
   await expect(page.getByText("once the other reviewers agree")).toBeVisible();
   await expect(approvedCard).toHaveCount(0);
 
   await page.goto(second.reviewPath);
-  await pressButtons(page, "Decide", "Approve");
+  await clickButtons(page, "Decide", "Approve");
   await expect(approvedCard).toContainText("Approved");
 });
 
@@ -91,15 +92,15 @@ test(
     // A socket that never reaches the server keeps the tab from hearing of the upload.
     await page.routeWebSocket(/socket\.io/, () => {});
     await page.goto(reviewer.reviewPath);
-    await pressButtons(page, "Decide");
+    await clickButtons(page, "Decide");
     await page.getByLabel("Note").fill("Good to print");
     await uploadVersion(team.owner, version);
 
-    await pressButtons(page, "Approve");
+    await clickButtons(page, "Approve");
     await expect(page.getByText("Your decision was not recorded")).toBeVisible();
-    await pressButtons(page, "Show version 2");
+    await clickButtons(page, "Show version 2");
     await expect(page.getByRole("img", { name: "Page 1 of version 2" })).toBeVisible();
-    await pressButtons(page, "Decide");
+    await clickButtons(page, "Decide");
     await expect(page.getByLabel("Note")).toHaveValue("Good to print");
     expect(await getProjectState(team, project.id)).toMatchObject({ status: "active" });
   },
@@ -113,7 +114,7 @@ test(
     const { project } = await createProof(team, { file });
     await page.goto((await inviteReviewer(team, project.id)).reviewPath);
     await addPin(page, "Wrong date");
-    await pressButtons(page, "Decide");
+    await clickButtons(page, "Decide");
 
     const sheet = page.getByRole("dialog", { name: "Your decision" });
     await expect(sheet).toContainText("1 mark is still open");
@@ -129,11 +130,11 @@ test(
     const { email } = await inviteReviewer(team, project.id);
     await page.goto((await enterAsGuest(team, project.id)).reviewPath);
     await submitGuestEntry(page, email);
-    await pressButtons(page, "Decide", "Approve");
+    await clickButtons(page, "Decide", "Approve");
 
     const mail = await waitForMail(server, { to: email, matching: CODE_PATTERN });
     await page.getByLabel("Code").fill(extractCode(mail));
-    await pressButtons(page, "Confirm and approve");
+    await clickButtons(page, "Confirm and approve");
     await expect(page.getByText("The project is signed off")).toBeVisible();
   },
 );
@@ -145,27 +146,28 @@ test(
     const { project } = await createProof(team);
     await signIn(page, team.owner);
     await page.goto(`/review/${await inviteByMail(team, project.id, team.owner.user.email)}`);
-    await pressButtons(page, "Decide", "Approve", "Done");
+    await clickButtons(page, "Decide", "Approve", "Done");
 
     const decisions = await team.owner.api.listAll("listDecisions", { params: { id: project.id } });
     expect(decisions).toMatchObject([{ confirmation: "account" }]);
   },
 );
 
-test("removing the last silent reviewer asks before it approves the project", async ({
-  page,
-  team,
-}) => {
-  const { project, version } = await createProof(team);
-  await inviteReviewer(team, project.id, { name: "Sid Lent" });
-  await approveVersion(await inviteReviewer(team, project.id), version);
-  await signIn(page, team.owner);
-  await page.goto(`/projects/${project.id}`);
+test(
+  "removing the last silent reviewer asks before it approves the project",
+  { tag: "@phone" },
+  async ({ page, team }) => {
+    const { project, version } = await createProof(team);
+    await inviteReviewer(team, project.id, { name: "Sid Lent" });
+    await approveVersion(await inviteReviewer(team, project.id), version);
+    await signIn(page, team.owner);
+    await page.goto(`/projects/${project.id}`);
 
-  await pressButtons(page, "Actions for Sid Lent");
-  await page.getByRole("menuitem", { name: "Remove reviewer" }).click();
-  await page.getByLabel("Reason").fill("On leave");
-  await pressButtons(page, "Remove reviewer", "Remove and approve");
+    await clickButtons(page, "Actions for Sid Lent");
+    await page.getByRole("menuitem", { name: "Remove reviewer" }).click();
+    await page.getByLabel("Reason").fill("On leave");
+    await clickButtons(page, "Remove reviewer", "Remove and approve");
 
-  await expect(page.getByRole("button", { name: "Move stage: Approved" })).toBeVisible();
-});
+    await expect(page.getByRole("button", { name: "Move stage: Approved" })).toBeVisible();
+  },
+);

@@ -1,9 +1,10 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { extractLink, waitForMail } from "../../dev/scenario/mail.ts";
 import { createProject, createProof, uploadVersion } from "../../dev/scenario/proofs.ts";
 import { generateEmail, type Team } from "../../dev/scenario/team.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
 import { test } from "../support/browser/fixtures.ts";
+import { clickButton } from "../support/browser/forms.ts";
 import { submitGuestEntry } from "../support/browser/guest-entry.ts";
 import { signIn } from "../support/browser/sign-in.ts";
 import { addPin, getProofFrame, openCommentList } from "../support/browser/viewer.ts";
@@ -14,10 +15,6 @@ function createLink({ owner }: Team, projectId: string, options = {}) {
   return owner.api.call("createShareLink", { params: { id: projectId }, body });
 }
 
-function getButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true });
-}
-
 test("a guest's pin through a shared link reaches the team under the guest's name", async ({
   page,
   team,
@@ -26,8 +23,8 @@ test("a guest's pin through a shared link reaches the team under the guest's nam
   const { project, version } = await createProof(team);
   await signIn(page, team.owner);
   await page.goto(`/projects/${project.id}`);
-  await getButton(page, "Share").click();
-  await getButton(page, "Create link").click();
+  await clickButton(page, "Share");
+  await clickButton(page, "Create link");
   const url = await page.getByText(/\/review\//).innerText();
   await expectAccessible(page);
 
@@ -121,7 +118,7 @@ test(
 
     const ownerPage = await openBrowser(team.owner);
     await ownerPage.goto(`/projects/${project.id}`);
-    for (const name of ["Share", "Revoke", "Revoke link"]) await getButton(ownerPage, name).click();
+    for (const name of ["Share", "Revoke", "Revoke link"]) await clickButton(ownerPage, name);
 
     // Returning to the tab refetches at once, ahead of the socket's periodic access check.
     await page.locator("body").dispatchEvent("visibilitychange");
@@ -130,27 +127,28 @@ test(
   },
 );
 
-test("a pasted list points out each bad address, and invites once it is corrected", async ({
-  page,
-  team,
-}) => {
-  const { project } = await createProof(team);
-  const addresses = `"Lee, Ann" <${generateEmail()}>;\n${generateEmail()}`;
-  await signIn(page, team.owner);
-  await page.goto(`/projects/${project.id}`);
-  await getButton(page, "Invite").last().click();
+test(
+  "a pasted list points out each bad address, and invites once it is corrected",
+  { tag: "@phone" },
+  async ({ page, team }) => {
+    const { project } = await createProof(team);
+    const addresses = `"Lee, Ann" <${generateEmail()}>;\n${generateEmail()}`;
+    await signIn(page, team.owner);
+    await page.goto(`/projects/${project.id}`);
+    await page.getByRole("button", { name: "Invite" }).last().click();
 
-  await page.getByLabel("E-mail addresses").fill(`bob@example, ${addresses}, cy.example.com`);
-  await getButton(page, "Send invitation").click();
-  await expect(page.getByRole("dialog")).toContainText(
-    /“bob@example” is not.*“cy.example.com” is not/s,
-  );
+    await page.getByLabel("E-mail addresses").fill(`bob@example, ${addresses}, cy.example.com`);
+    await clickButton(page, "Send invitation");
+    await expect(page.getByRole("dialog")).toContainText(
+      /“bob@example” is not.*“cy.example.com” is not/s,
+    );
 
-  await page.getByLabel("E-mail addresses").fill(addresses);
-  await getButton(page, "Send invitation").click();
-  await expect(page.getByRole("group", { name: "Lee, Ann" })).toContainText("Invitation sent");
-  await expect(page.getByText("Waiting for 2 people")).toBeVisible();
-});
+    await page.getByLabel("E-mail addresses").fill(addresses);
+    await clickButton(page, "Send invitation");
+    await expect(page.getByRole("group", { name: "Lee, Ann" })).toContainText("Invitation sent");
+    await expect(page.getByText("Waiting for 2 people")).toBeVisible();
+  },
+);
 
 test(
   "a mail scanner leaves a personal link working and decides nothing",
@@ -167,7 +165,7 @@ test(
     await getProofFrame(scannerPage);
 
     await page.goto(url);
-    await expect(getButton(page, "Decide")).toBeVisible();
+    await expect(page.getByRole("button", { name: "Decide" })).toBeVisible();
     expect(await listReviewers(team, project.id)).toMatchObject([{ state: "undecided" }]);
   },
 );
@@ -182,5 +180,27 @@ test(
 
     await uploadVersion(team.owner, { projectId: project.id });
     await expect(page.getByRole("img", { name: /^Page 1/ })).toBeVisible();
+  },
+);
+
+test(
+  "an invitation that SMTP refuses shows as failed until it is resent",
+  { tag: "@desktop" },
+  async ({ page, server, team }) => {
+    const project = await createProject(team);
+    const email = generateEmail();
+    server.mailRefusals.set(email, 550);
+    await team.owner.api.call("inviteReviewers", {
+      params: { id: project.id },
+      body: { emails: [email] },
+    });
+    await signIn(page, team.owner);
+    await page.goto(`/projects/${project.id}`);
+    await expect(page.getByText("Invitation failed to send")).toBeVisible();
+
+    server.mailRefusals.delete(email);
+    await clickButton(page, "Resend");
+    await expect(page.getByText("Invitation sent")).toBeVisible();
+    expect(server.sentMail.filter(({ to }) => to === email)).toHaveLength(1);
   },
 );

@@ -73,7 +73,7 @@ function getNextStep(props: ReceiptSheetProps): NextStep {
 }
 
 export function ReceiptSheet(props: ReceiptSheetProps): ReactNode {
-  const { receipt, open, onClose, onOpenVersion, onConfirmAddress } = props;
+  const { receipt, open, onClose, onConfirmAddress } = props;
   const { kind, reviewerName: name, confirmation, createdAt } = receipt.decision;
   const tone = kind === "approved" ? "success" : "warning";
   const { message, action } = getNextStep(props);
