@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from "node:crypto";
+import { randomBytes, randomInt, randomUUID } from "node:crypto";
 import { getReviewPath } from "@cropmark/contract/app-paths";
 import { ApiError, createLinkInactiveError } from "@cropmark/contract/http/errors";
 import { FAKE_SERVER_URL } from "../records.ts";
@@ -52,7 +52,7 @@ export const accessHandlers = {
     void (users.get(caller.id).pushDevice = body),
 
   createShareLink({ shareLinks }, { key, caller, params, body }) {
-    const token = randomUUID();
+    const token = randomBytes(16).toString("hex");
     const url = FAKE_SERVER_URL + getReviewPath(token);
     return shareLinks.insert({
       id: key,

@@ -93,10 +93,10 @@ export const approvalHandlers = {
   },
 
   inviteReviewers(records, { params: { id: projectId }, body }) {
-    const invitedIds = body.emails.map((recipient) => {
+    return body.emails.map((recipient) => {
       const reviewer = findOrAddReviewer(records, { ...recipient, projectId });
-      return Object.assign(reviewer, { invitedAt: new Date().toISOString() }).id;
+      reviewer.invitedAt = new Date().toISOString();
+      return refreshStatus(records, projectId).reviewers.find(({ id }) => id === reviewer.id);
     });
-    return refreshStatus(records, projectId).reviewers.filter(({ id }) => invitedIds.includes(id));
   },
 };
