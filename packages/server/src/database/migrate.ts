@@ -14,6 +14,7 @@ import * as notifications from "./migrations/010-notifications.ts";
 import * as push from "./migrations/011-push.ts";
 import * as reports from "./migrations/012-reports.ts";
 import * as integrations from "./migrations/013-integrations.ts";
+import { resetRestoredTransactionIds } from "./restored-events.ts";
 
 // Imported, not read from a directory, so that the production bundle contains them.
 const MIGRATIONS: NamedMigration[] = [
@@ -48,5 +49,6 @@ export async function migrateDatabase(database: Knex, pool: pg.Pool): Promise<vo
     await lockTransaction.raw("select pg_advisory_xact_lock(hashtext('cropmark migrations'))");
     await migrateJobSchema(pool);
     await database.migrate.latest({ migrationSource });
+    await resetRestoredTransactionIds(database);
   });
 }

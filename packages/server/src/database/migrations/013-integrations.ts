@@ -43,6 +43,9 @@ export async function up(knex: Knex): Promise<void> {
     });
   });
 
+  // Ciphertext does not compress, so PostgreSQL need not try.
+  await knex.raw("alter table deliveries alter column encrypted_payload set storage external");
+
   await knex.schema.createTable("storeOrders", (table) => {
     table.uuid("projectId").primary().references("projects.id");
     table.uuid("integrationId").notNullable().references("integrations.id");

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { createProject } from "../../../../../dev/scenario/proofs.ts";
 import { createTeam, type Team } from "../../../../../dev/scenario/team.ts";
 import { startIntegrationServer } from "../../../../../test/support/integration-server.ts";
+import { resetRestoredTransactionIds } from "../../database/restored-events.ts";
 
 const server = await startIntegrationServer();
 
@@ -14,22 +15,25 @@ async function readProjectNames({ owner, workspace }: Team) {
   return events.map(({ payload }) => payload.name);
 }
 
+function createEventRow({ workspace }: Team, name: string) {
+  const ids = { id: randomUUID(), workspaceId: workspace.id, projectId: randomUUID() };
+  return {
+    ...ids,
+    actor: "Cropmark",
+    actorKind: "system",
+    type: "project.created",
+    audience: "team",
+    payload: { name },
+  };
+}
+
 test("the feed holds back events until every earlier transaction has ended", async () => {
   const team = await createTeam(server);
-  const { id: projectId, workspaceId } = await createProject(team, { name: "First" });
+  await createProject(team, { name: "First" });
   await expect.poll(() => readProjectNames(team)).toEqual(["First"]);
 
   await server.services.database.transaction(async (slowTransaction) => {
-    await slowTransaction("activityEvents").insert({
-      id: randomUUID(),
-      workspaceId,
-      projectId,
-      actor: "Cropmark",
-      actorKind: "system",
-      type: "project.restored",
-      audience: "team",
-      payload: { name: "Slow" },
-    });
+    await slowTransaction("activityEvents").insert(createEventRow(team, "Slow"));
     await createProject(team, { name: "Fast" });
     expect(await readProjectNames(team)).toEqual(["First"]);
   });
@@ -45,4 +49,18 @@ test("an unknown cursor is refused instead of restarting the feed", async () => 
   });
 
   await expect(reading).rejects.toMatchObject({ status: 400 });
+});
+
+test("events restored from another cluster come before new ones", async () => {
+  const team = await createTeam(server);
+  const { database } = server.services;
+  await database("activityEvents").insert({
+    ...createEventRow(team, "Restored"),
+    transactionId: String(2 ** 50),
+  });
+
+  await resetRestoredTransactionIds(database);
+  await createProject(team, { name: "New" });
+
+  await expect.poll(() => readProjectNames(team)).toEqual(["Restored", "New"]);
 });

@@ -43,7 +43,9 @@ export async function findConnections(
   services: Services,
   filter: Partial<ConnectionRow>,
 ): Promise<Connection[]> {
-  const rows = await queryConnections(services.database, filter);
+  // Prepared, because it runs for every event and every incoming webhook.
+  const name = `connections:${Object.keys(filter).join()}`;
+  const rows = await queryConnections(services.database, filter).options({ name });
   return rows.map((row) => decryptConnection(services, row));
 }
 

@@ -41,37 +41,24 @@ export async function scheduleDrain(
   await runPrepared("addJobs", buildAddJobsQuery(database, [job]));
 }
 
-/** Gives the delivery's id, or undefined for a duplicate. Follow it with `scheduleDrain`. */
-export async function insertDelivery(
-  { database, cipher }: Services,
-  delivery: NewDelivery,
-): Promise<string | undefined> {
-  const {
-    integrationId,
-    direction,
-    topic,
-    payload,
-    summary = null,
-    deduplicationKey = null,
-  } = delivery;
-  const query = database.raw(
-    `insert into deliveries
-       (id, integration_id, direction, topic, summary, deduplication_key, encrypted_payload)
-     values (?, ?, ?, ?, ?, ?, ?) on conflict do nothing returning id`,
-    [
-      randomUUID(),
-      integrationId,
-      direction,
-      topic,
-      summary,
-      deduplicationKey,
-      cipher.encrypt(payload),
-    ],
-  );
-  const [row] = await runPrepared<{ id: string }>("insertDelivery", query);
-  return row?.id;
-}
+// A drain that is far behind will reach the new row anyway, so a burst adds no job for each row.
+const INSERT_DELIVERY_SQL = `
+  insert into deliveries as inserted
+    (id, integration_id, direction, topic, summary, deduplication_key, encrypted_payload)
+  values (?, ?, ?, ?, ?, ?, ?)
+  on conflict do nothing
+  returning exists (
+    select from deliveries
+    where integration_id = inserted.integration_id and direction = inserted.direction
+      and state = 'queued' and next_attempt_at <= now()
+    order by sequence desc offset 20
+  ) as has_backlog`;
 
 export async function queueDelivery(services: Services, delivery: NewDelivery): Promise<void> {
-  if (await insertDelivery(services, delivery)) await scheduleDrain(services, delivery);
+  const { integrationId, direction, topic, summary = null, deduplicationKey = null } = delivery;
+  const encryptedPayload = services.cipher.encrypt(delivery.payload);
+  const values = [integrationId, direction, topic, summary, deduplicationKey, encryptedPayload];
+  const insert = services.database.raw(INSERT_DELIVERY_SQL, [randomUUID(), ...values]);
+  const [inserted] = await runPrepared<{ hasBacklog: boolean }>("insertDelivery", insert);
+  if (inserted && !inserted.hasBacklog) await scheduleDrain(services, delivery);
 }
