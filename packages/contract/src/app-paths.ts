@@ -71,8 +71,9 @@ function appendCompareTarget(basePath: string, target: CompareTarget): string {
   });
 }
 
-export function getReportPath(projectId: string): string {
-  return `/projects/${projectId}/report`;
+/** Without `reportId`, the screen makes a new report. */
+export function getReportPath(projectId: string, reportId?: string): string {
+  return appendQuery(`/projects/${projectId}/report`, { report: reportId });
 }
 
 export function getSettingsPath(workspaceId: string, section?: string): string {

@@ -12,11 +12,12 @@ import { encodePdf } from "../../../../dev/artwork/encode-pdf.ts";
 import { encodePng } from "../../../../dev/artwork/encode-png.ts";
 import { createPng } from "../../../../test/support/artwork.ts";
 import { createEditedPair, EDITS, EXPORT_PAIRS } from "../../../../test/support/edited-artwork.ts";
-import { comparePages } from "./compare-pages.ts";
+import { createRenderer } from "../renderer.ts";
 
 const card = drawBusinessCard()[1];
+const renderer = createRenderer();
 const directory = await mkdtemp(path.join(tmpdir(), "cropmark-test-"));
-afterAll(() => rm(directory, { recursive: true }));
+afterAll(() => Promise.all([renderer.close(), rm(directory, { recursive: true })]));
 
 async function writePage(content) {
   const filePath = path.join(directory, randomUUID());
@@ -25,7 +26,10 @@ async function writePage(content) {
 }
 
 async function compareFiles(older, newer) {
-  return comparePages({ ...(await writePage(newer)), older: await writePage(older) });
+  return renderer.runTask({
+    name: "comparePages",
+    input: { ...(await writePage(newer)), older: await writePage(older) },
+  });
 }
 
 async function modifyCardPdf(modifyPage) {

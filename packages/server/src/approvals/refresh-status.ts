@@ -1,6 +1,7 @@
 import { evaluateReview, type ReviewOutcome } from "@cropmark/contract/approvals/status";
 import type { Knex } from "knex";
 import { updateProjectRow } from "../projects/project-rows.ts";
+import { requestApprovalReport } from "../reports/request-report.ts";
 import type { Write } from "../writes/write.ts";
 import { loadReview, type ProjectReview } from "./load-review.ts";
 import { scheduleDueMail } from "./mail/due-mail.ts";
@@ -79,6 +80,7 @@ export async function refreshProjectStatus(
   if (status === "approved") {
     recordApproval(write, { review, outcome });
     await moveToFinalStage(write, project);
+    await requestApprovalReport(write, projectId);
     return;
   }
   if (status === "changes_requested") {

@@ -1,3 +1,17 @@
-import type { Feature } from "../feature.ts";
+import { type Feature, handleJob } from "../feature.ts";
+import { handleExchange, handleRead } from "../http/handlers.ts";
+import { buildReport } from "./build-report.ts";
+import { buildReportJob } from "./jobs.ts";
+import { createReport, getReport, listReports } from "./reports.ts";
+import { sendReport, sendReportPage } from "./send-report.ts";
 
-export const reportsFeature: Feature = {};
+export const reportsFeature: Feature = {
+  routes: [
+    handleExchange("createReport", createReport),
+    handleRead("listReports", listReports),
+    handleRead("getReport", getReport),
+    handleExchange("downloadReport", sendReport),
+    handleExchange("getReportPage", sendReportPage),
+  ],
+  jobs: [handleJob(buildReportJob, buildReport)],
+};

@@ -1,1 +1,26 @@
-export const reports = {} as const;
+export const reports = {
+  title: "Proof report",
+  generating: "Making the report…",
+  failed: "The report couldn’t be made",
+  failedHint: "The server will try again. You can also make a new one.",
+  download: "Download PDF",
+  saveOrShare: "Save or share",
+  page: "Page {{page}} of {{pageCount}} of the report",
+  previewFailed: "The preview couldn’t be shown. Save the PDF to read it.",
+  clientSafe: "Safe to send to a client",
+  internal: "Internal",
+  internalWarning: "Not for clients: it includes team-only threads and the discussion.",
+  options: "Reports",
+  newReport: "New report",
+  generate: "Generate report",
+  includeInternal: "Include internal content",
+  includeInternalHint: "Team-only threads, the discussion, the description and withdrawn files.",
+  kept: "Kept reports",
+  keptHint: "One is made at each approval. A kept report never changes.",
+  showMore: "Show older reports",
+  trigger: { request: "Made on request", approval: "Made at approval" },
+  activity: {
+    request: "{{actor}} generated a proof report",
+    approval: "A proof report of the approval was kept",
+  },
+} as const;

@@ -4,6 +4,7 @@ import type { EventDescribers, EventDescription, ProjectEventType } from "./desc
 import { feedbackDescribers } from "./feedback-events";
 import { fileDescribers } from "./file-events";
 import { projectDescribers } from "./project-events";
+import { reportDescribers } from "./report-events";
 import { sharingDescribers } from "./sharing-events";
 
 /** A project event without a description fails the type check. */
@@ -13,6 +14,7 @@ const describers: EventDescribers<ProjectEventType> = {
   ...feedbackDescribers,
   ...sharingDescribers,
   ...approvalDescribers,
+  ...reportDescribers,
 };
 
 /** False for a type that only a server newer than this app knows. */

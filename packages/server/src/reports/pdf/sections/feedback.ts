@@ -1,0 +1,84 @@
+import { formatAnnotationLabel } from "@cropmark/contract/feedback/labels";
+import { groupBy } from "es-toolkit";
+import type { AnnotationRow, CommentRow, MessageRow } from "../../../feedback/tables.ts";
+import { type Column } from "../layout.ts";
+import { COLORS, TEXT_STYLES } from "../styles.ts";
+import {
+  addFigureRow,
+  addRuledRow,
+  addSectionTitle,
+  BESIDE_FIGURE,
+  type ReportContext,
+} from "./section.ts";
+
+const REPLY_INDENT = 14;
+
+interface Thread<Root extends MessageRow> {
+  root: Root;
+  replies: CommentRow[] | undefined;
+}
+
+function addMessage(
+  { layout, content, formatInstant }: ReportContext,
+  message: MessageRow,
+  column: Column,
+): void {
+  const { authorName, guestId, body, createdAt, editedAt, deletedAt } = message;
+  const details = [formatInstant(createdAt), authorName];
+  if (guestId)
+    details.push(content.unconfirmedGuestIds.includes(guestId) ? "unconfirmed guest" : "guest");
+  if (editedAt && !deletedAt) details.push("edited");
+  layout.reserveHeight(28);
+  layout.addText(details.join(" · "), TEXT_STYLES.caption, column);
+  if (deletedAt)
+    layout.addText("Deleted by its author", { ...TEXT_STYLES.body, color: COLORS.muted }, column);
+  else layout.addText(body, TEXT_STYLES.message, column);
+}
+
+function addThread(
+  context: ReportContext,
+  { root, replies = [] }: Thread<MessageRow>,
+  column: Column,
+): void {
+  addMessage(context, root, column);
+  for (const reply of replies) {
+    context.layout.addSpace(5);
+    addMessage(context, reply, { indent: column.indent + REPLY_INDENT });
+  }
+}
+
+function describeState({ deletedAt, resolved }: AnnotationRow): string {
+  if (deletedAt) return "deleted";
+  return resolved ? "resolved" : "open";
+}
+
+export function addAnnotation(context: ReportContext, thread: Thread<AnnotationRow>): void {
+  const { layout, findPage } = context;
+  const annotation = thread.root;
+  const details = [
+    `Mark ${formatAnnotationLabel(annotation)}`,
+    `page ${annotation.page}`,
+    describeState(annotation),
+  ];
+  if (annotation.teamOnly) details.push("team only");
+  addFigureRow(layout, {
+    page: findPage(annotation.versionId, annotation.page),
+    annotation,
+    addContent() {
+      layout.addText(details.join(" · "), TEXT_STYLES.strong, BESIDE_FIGURE);
+      addThread(context, thread, BESIDE_FIGURE);
+    },
+  });
+}
+
+export function addDiscussion(context: ReportContext): void {
+  const messages = context.content.comments.filter((comment) => comment.annotationId === null);
+  if (messages.length === 0) return;
+  const repliesByParentId = groupBy(messages, (message) => String(message.parentId));
+  addSectionTitle(context.layout, "Discussion");
+  for (const root of messages.filter((message) => message.parentId === null)) {
+    addRuledRow(context.layout, () =>
+      addThread(context, { root, replies: repliesByParentId[root.id] }, { indent: 0 }),
+    );
+  }
+}
