@@ -4,7 +4,7 @@ import {
   type ThreadKind,
 } from "@cropmark/contract/feedback/mentions";
 import type { MentionCandidate } from "@cropmark/contract/feedback/schemas";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -21,14 +21,30 @@ interface MentionOptionsProps {
 
 export function MentionOptions({ people, activePerson, onSelect }: MentionOptionsProps): ReactNode {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const rowHeight = useRef(0);
+  const activeIndex = people.findIndex((person) => person === activePerson);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      y: Math.max(0, activeIndex - 2) * rowHeight.current,
+      animated: false,
+    });
+  }, [activeIndex]);
+
   return (
-    <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="always"
+      nestedScrollEnabled
+      style={styles.list}
+    >
       <View role="menu" aria-label={t("feedback.mentions.suggestions")} aria-live="polite">
         {people.map((person) => (
           <Touchable
             key={person.id}
             role="menuitem"
             aria-current={person === activePerson ? "true" : undefined}
+            onLayout={({ nativeEvent }) => (rowHeight.current = nativeEvent.layout.height)}
             onPress={() => onSelect(person)}
             style={[styles.option, person === activePerson && styles.activeOption]}
           >

@@ -10,8 +10,10 @@ import {
   type MessageInput,
   messageInputSchema,
 } from "@cropmark/contract/feedback/schemas";
+import { sortBy } from "es-toolkit/array";
 import { useState } from "react";
 import { confirmDiscard } from "@/components/ui/overlays/confirm";
+import { useIdentity } from "@/data/data-context";
 import { getErrorMessage } from "@/data/error-messages";
 import { useWholeList } from "@/data/queries";
 import { useIsOnline } from "@/features/offline/use-is-online";
@@ -39,6 +41,7 @@ type ComposerStatus =
 interface ComposerControls {
   draft: Draft;
   status: ComposerStatus;
+  /** The people whom the picker offers: members first, and never the author. */
   candidates: MentionCandidate[];
   changeDraft: (draft: Draft) => void;
   submitDraft: () => void;
@@ -60,6 +63,8 @@ export function useComposer(options: ComposerOptions): ComposerControls {
   const [status, setStatus] = useState<ComposerStatus>({ kind: "editing" });
   const candidateQuery = useWholeList("listMentionCandidates", { params: { id: projectId } });
   const isOnline = useIsOnline();
+  const authorId = useIdentity().id;
+  const others = candidateQuery.data?.filter(({ id }) => id !== authorId) ?? [];
 
   function changeDraft(nextDraft: Draft): void {
     saveDraft(nextDraft);
@@ -92,7 +97,7 @@ export function useComposer(options: ComposerOptions): ComposerControls {
   return {
     draft,
     status,
-    candidates: filterMentionable(candidateQuery.data ?? [], threadKind),
+    candidates: sortBy(filterMentionable(others, threadKind), ["kind"]),
     changeDraft(nextDraft) {
       // Text typed during a submission would be cleared with the draft.
       if (status.kind !== "submitting") changeDraft(nextDraft);

@@ -9,8 +9,7 @@ import type { TextFieldProps } from "@/components/ui/forms/text-field";
 import { useDismissKey } from "@/keyboard/use-dismiss-key";
 import type { Draft } from "./use-draft";
 
-/** As many rows as fit above a phone's keyboard. Typing narrows the list. */
-const MAX_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 30;
 
 interface MentionPickerOptions {
   draft: Draft;

@@ -1,0 +1,109 @@
+import { expect } from "@playwright/test";
+import pg from "pg";
+import { extractLink } from "../../dev/scenario/mail.ts";
+import { createProject, createProof } from "../../dev/scenario/proofs.ts";
+import { addMember, generateEmail } from "../../dev/scenario/team.ts";
+import { waitUntil } from "../../dev/scenario/wait-until.ts";
+import { expectAccessible } from "../support/browser/accessibility.ts";
+import { test } from "../support/browser/fixtures.ts";
+import { addPin, createMark, openCommentList, openViewer } from "../support/browser/viewer.ts";
+import { addComment } from "../support/feedback.ts";
+import type { ProductionServer } from "../support/production-server.ts";
+
+/** Ends the delay of the address's digest, and returns that mail. */
+async function receiveDigest(server: ProductionServer, email: string) {
+  const database = new pg.Pool({ connectionString: server.environment.DATABASE_URL });
+  return waitUntil(`a digest to ${email}`, async () => {
+    await database.query(
+      `select graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
+       from graphile_worker.jobs where key = $1 and run_at > now()`,
+      [`digest:${email}`],
+    );
+    return server.sentMail.find(({ to, text }) => to === email && text.includes("/unsubscribe/"));
+  }).finally(() => database.end());
+}
+
+test(
+  "a mailed link opens its reply after signing in",
+  { tag: "@desktop" },
+  async ({ page, server, team }) => {
+    const password = "correct horse battery";
+    const { user } = await addMember(team, { password });
+    const project = await createProject(team);
+    const { id: parentId } = await addComment(team.owner, project.id);
+    await Promise.all(
+      Array.from({ length: 20 }, () => addComment(team.owner, project.id, { parentId })),
+    );
+    await addComment(team.owner, project.id, { parentId, body: "@Sam your turn" });
+
+    await page.goto(extractLink(await receiveDigest(server, user.email), "/projects/"));
+    await page.getByRole("textbox", { name: "E-mail" }).fill(user.email);
+    await page.getByRole("textbox", { name: "Password" }).fill(password);
+    await page.getByRole("button", { name: "Sign in", exact: true }).click();
+    await expect(
+      page.getByRole("region", { name: "Thread" }).getByText("your turn"),
+    ).toBeInViewport();
+  },
+);
+
+test(
+  "a guest opts in, follows a mailed reply to their thread, and unsubscribes",
+  { tag: "@phone" },
+  async ({ page, server, team }) => {
+    const { project, version } = await createProof(team);
+    const { api } = team.owner;
+    const link = await api.call("createShareLink", {
+      params: { id: project.id },
+      body: { permission: "comment" },
+    });
+    const email = generateEmail("guest");
+    await page.goto(link.url);
+    await page.getByRole("textbox", { name: "Your name" }).fill("Gail Guest");
+    await page.getByRole("textbox", { name: "E-mail" }).fill(email);
+    await page.getByRole("button", { name: "Open proof" }).click();
+    await addPin(page, "Wrong price");
+    await (await openCommentList(page)).getByText("Wrong price").click();
+    const optInResponse = page.waitForResponse((response) => response.request().method() === "PUT");
+    await page.getByRole("switch", { name: "E-mail me updates" }).click();
+    await optInResponse;
+
+    const [pin] = await api.listAll("listAnnotations", { params: { id: version.id } });
+    await page.goto("about:blank");
+    await addComment(team.owner, project.id, {
+      annotationId: pin.id,
+      body: "Fixed in the next one",
+    });
+    const digest = await receiveDigest(server, email);
+    await page.goto(extractLink(digest, "/review/"));
+    await expect(page.getByText("Fixed in the next one")).toBeVisible();
+
+    await page.goto(extractLink(digest, "/unsubscribe/"));
+    await expect(page.getByRole("switch", { name: "Replies" })).toBeChecked();
+    await page.getByRole("button", { name: "Unsubscribe from all" }).click();
+    await expect(page.getByText("You’re unsubscribed")).toBeVisible();
+    await expectAccessible(page);
+  },
+);
+
+test(
+  "other people's feedback appears in the Viewer without refetching the list",
+  { tag: "@desktop" },
+  async ({ page, team }) => {
+    const sam = await addMember(team);
+    const { project, version } = await createProof(team);
+    await openViewer(page, { account: team.owner, version });
+    const list = await openCommentList(page);
+    await createMark(sam, version, { body: "First" });
+    await expect(list).toContainText("First");
+
+    const requestedUrls: string[] = [];
+    page.on("request", (request) => requestedUrls.push(request.url()));
+    const { id } = await createMark(sam, version, { body: "Second" });
+    await addComment(sam, project.id, { annotationId: id });
+    await expect(list).toContainText(/Second.*1 reply/);
+    await list.getByText("Second").click();
+    await sam.api.call("updateAnnotation", { params: { id }, body: { resolved: true } });
+    await expect(page.getByText("Resolved by Sam Okafor")).toBeVisible();
+    expect(requestedUrls.filter((url) => url.includes(`${version.id}/annotations`))).toEqual([]);
+  },
+);
