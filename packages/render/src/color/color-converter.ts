@@ -8,6 +8,7 @@ import {
   TYPE_RGB_8,
 } from "lcms-wasm";
 import { resolvePackageFile } from "../package-files.ts";
+import { tabulateCmykConversion } from "./cmyk-table.ts";
 
 export type Samples = Uint8Array | Uint16Array;
 
@@ -19,9 +20,11 @@ export interface SampleFormat {
   hasAlpha: boolean;
 }
 
+type Conversion = (samples: Samples) => Uint8Array;
+
 export interface ColorConverter {
   /** Gives 8-bit sRGB, with an alpha channel when the input has one. */
-  convertToSrgb(samples: Samples): Uint8Array;
+  convertToSrgb: Conversion;
   close(): void;
 }
 
@@ -37,6 +40,14 @@ const PROFILE_SPACES_BY_MODEL: Record<SampleFormat["model"], string[]> = {
 
 /** cmsFLAGS_CLUT_PRE_LINEARIZATION keeps the shadows of 16-bit linear-light images accurate. */
 const PRE_LINEARIZATION_FLAG = 0x0010;
+
+/** The 216 web-safe colours. Their samples also form whole pixels of four channels. */
+const PROBE_LEVELS = [0, 51, 102, 153, 204, 255];
+const PROBE_SAMPLES = Uint8Array.from(
+  PROBE_LEVELS.flatMap((red) =>
+    PROBE_LEVELS.flatMap((green) => PROBE_LEVELS.flatMap((blue) => [red, green, blue])),
+  ),
+);
 
 const lcms = await instantiate();
 const allocate = lcms.cwrap("malloc", "number", ["number"]);
@@ -91,14 +102,28 @@ function copyAlpha(samples: Samples, output: Uint8Array): void {
   }
 }
 
+/** True when a spread of colours comes out as it went in, as it does for any sRGB profile. */
+function isIdentity(convert: Conversion): boolean {
+  return convert(PROBE_SAMPLES).every(
+    (value, index) => Math.abs(value - (PROBE_SAMPLES[index] ?? 0)) <= 1,
+  );
+}
+
+function accelerateConversion(convertExactly: Conversion, format: SampleFormat): Conversion {
+  if (format.bytesPerSample === 2) return convertExactly;
+  if (format.model === "cmyk") {
+    return format.hasAlpha ? convertExactly : tabulateCmykConversion(convertExactly);
+  }
+  if (!isIdentity(convertExactly)) return convertExactly;
+  return (samples) => new Uint8Array(samples.buffer, samples.byteOffset, samples.length);
+}
+
 /** Converts relative colorimetrically with black point compensation, as design tools display. */
 export function createColorConverter(format: SampleFormat): ColorConverter {
   const transform =
     createEmbeddedTransform(format) || createTransform(openDefaultProfile(format.model), format);
-  const isUntaggedRgb = !format.profile && (format.model === "rgb" || format.model === "gray");
 
-  function convertToSrgb(samples: Samples): Uint8Array {
-    if (isUntaggedRgb && samples instanceof Uint8Array) return samples;
+  function convertExactly(samples: Samples): Uint8Array {
     const pixelCount = samples.length / getChannelCount(format);
     const outputLength = pixelCount * (format.hasAlpha ? 4 : 3);
     const inputPointer = allocate(samples.byteLength + outputLength);
@@ -112,5 +137,8 @@ export function createColorConverter(format: SampleFormat): ColorConverter {
     return output;
   }
 
-  return { convertToSrgb, close: () => lcms.cmsDeleteTransform(transform) };
+  return {
+    convertToSrgb: accelerateConversion(convertExactly, format),
+    close: () => lcms.cmsDeleteTransform(transform),
+  };
 }

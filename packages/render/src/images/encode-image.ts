@@ -1,8 +1,13 @@
 import type { Pixels } from "../readers/reader.ts";
 import { hasTransparency, loadPixels } from "./pixels.ts";
 
-/** Chroma subsampling would smear small coloured text. */
-export const JPEG_OPTIONS = { quality: 92, chromaSubsampling: "4:4:4" } as const;
+export const JPEG_OPTIONS = {
+  quality: 92,
+  // Chroma subsampling would smear small coloured text.
+  chromaSubsampling: "4:4:4",
+  // Optimised Huffman tables cost more time than their slightly smaller file saves.
+  optimiseCoding: false,
+} as const;
 
 const FLAT_ART_REPEAT_FRACTION = 0.8;
 

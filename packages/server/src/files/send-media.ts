@@ -1,54 +1,31 @@
 import { buffer } from "node:stream/consumers";
-import { pipeline } from "node:stream/promises";
 import { getTileRegion, hasTile } from "@cropmark/contract/files/tiles";
 import {
   ApiError,
   createForbiddenError,
   createNotFoundError,
 } from "@cropmark/contract/http/errors";
-import { detectMimeType } from "@cropmark/render/file-format";
-import contentDisposition from "content-disposition";
 import type { Response } from "express";
 import type { Exchange } from "../http/handlers.ts";
+import { requireFile, sendAttachment, sendImage } from "../http/send-file.ts";
 import type { Services } from "../services.ts";
-import type { Storage, StoredFile } from "../storage/storage.ts";
 import { loadVersion } from "./file-rows.ts";
 import { canDownload } from "./media-urls.ts";
 import { loadRenderedPage } from "./pages.ts";
 import { rethrowAsApiError } from "./rendering/error-messages.ts";
 import { getPageImageKey, getTileKey, type PageImageKind } from "./storage-keys.ts";
-import type { RenderedPage, VersionRow } from "./tables.ts";
+import type { RenderedPage } from "./tables.ts";
 
-type Attachment = Pick<VersionRow, "storagePath" | "fileName" | "mimeType">;
-
-const CACHE_CONTROL_BY_KIND = {
-  preview: "private, max-age=31536000, immutable",
-  tile: "private, max-age=31536000, immutable",
-  // A thumbnail keeps its URL when its page is redrawn.
-  thumbnail: "private, max-age=86400, stale-while-revalidate=31536000",
-};
-
-async function requireFile(storage: Storage, key: string): Promise<StoredFile> {
-  const file = await storage.read(key);
-  if (!file) throw new Error(`Storage has no file at key ${key}`);
-  return file;
-}
-
-export async function sendImage(
-  response: Response,
-  { image, kind }: { image: Buffer; kind: PageImageKind | "tile" },
-): Promise<void> {
-  const mimeType = await detectMimeType(image);
-  response.set({ "Content-Type": mimeType, "Cache-Control": CACHE_CONTROL_BY_KIND[kind] });
-  response.send(image);
-}
+/** A thumbnail keeps its URL when its page is redrawn, so it is not immutable. */
+const THUMBNAIL_CACHE_CONTROL = "private, max-age=86400, stale-while-revalidate=31536000";
 
 export async function sendPageImage(
   { storage }: Services,
   { response, page, kind }: { response: Response; page: RenderedPage; kind: PageImageKind },
 ): Promise<void> {
   const file = await requireFile(storage, getPageImageKey(page, kind));
-  await sendImage(response, { image: await buffer(file.stream), kind });
+  const cacheControl = kind === "thumbnail" ? THUMBNAIL_CACHE_CONTROL : undefined;
+  await sendImage(response, { image: await buffer(file.stream), cacheControl });
 }
 
 export async function sendPreview(
@@ -82,7 +59,7 @@ export async function sendTile(
   const key = getTileKey(page, params);
   const cachedFile = await storage.read(key);
   if (cachedFile) {
-    return sendImage(httpResponse, { image: await buffer(cachedFile.stream), kind: "tile" });
+    return sendImage(httpResponse, { image: await buffer(cachedFile.stream) });
   }
 
   const input = {
@@ -97,25 +74,10 @@ export async function sendTile(
     const message = "Press view was switched on or off after this page was drawn";
     throw new ApiError({ code: "unavailable", message });
   }
-  await sendImage(httpResponse, { image, kind: "tile" });
+  await sendImage(httpResponse, { image });
   await storage.write(key, image).catch((error: unknown) => {
     logger.warn({ err: error, key }, "could not cache a tile");
   });
-}
-
-export async function sendAttachment(
-  services: Services,
-  { response, file }: { response: Response; file: Attachment },
-): Promise<void> {
-  const storedFile = await requireFile(services.storage, file.storagePath);
-  const asciiFileName = file.fileName.replaceAll(/[^ -~]/gu, "_");
-  response.set({
-    "Content-Type": file.mimeType,
-    "Content-Length": String(storedFile.sizeBytes),
-    "Content-Disposition": contentDisposition(file.fileName, { fallback: asciiFileName }),
-    "Content-Security-Policy": "default-src 'none'; sandbox",
-  });
-  await pipeline(storedFile.stream, response);
 }
 
 export async function sendOriginal(

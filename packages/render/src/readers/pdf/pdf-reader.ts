@@ -1,7 +1,8 @@
-import { readFileSync } from "node:fs";
+import { open } from "node:fs/promises";
 import { getGhostscriptPath } from "../../pool/worker-settings.ts";
 import { RenderError } from "../../render-error.ts";
 import { getPhysicalSize, getVectorFullSize } from "../page-geometry.ts";
+import { readFileRange } from "../read-file-range.ts";
 import type { DocumentReader, PageInfo, PageReader } from "../reader.ts";
 import { convertCalibratedImages } from "./calibrated-images.ts";
 import { openPdfStructure, type PageStructure } from "./pdf-structure.ts";
@@ -65,7 +66,9 @@ async function openCalibratedPage(bytes: Buffer, pageNumber: number): Promise<Pd
 
 /** Reads PDF and PDF-compatible Illustrator files. */
 export async function openPdf(filePath: string): Promise<DocumentReader> {
-  const bytes = readFileSync(filePath);
+  const file = await open(filePath);
+  const { size: length } = await file.stat();
+  const bytes = await readFileRange(file, { position: 0, length }).finally(() => file.close());
   const document = openPdfiumDocument(bytes);
   const structure = await openPdfStructure(bytes).catch((error: unknown) => {
     document.close();

@@ -6,6 +6,9 @@ import type { PsdHeader, PsdSections } from "./psd-sections.ts";
 const UNCOMPRESSED = 0;
 const PACK_BITS = 1;
 
+/** Below this length a loop is faster than creating a subarray. */
+const MIN_BULK_COPY_BYTES = 32;
+
 function getRowBytes({ width, bitDepth }: PsdHeader): number {
   return Math.ceil((width * bitDepth) / 8);
 }
@@ -16,7 +19,11 @@ function unpackBits(input: Uint8Array, output: Uint8Array): number {
   let to = 0;
   while (to < output.length && from <= input.length) {
     const control = input[from++] ?? 0;
-    if (control < 128) {
+    if (control >= MIN_BULK_COPY_BYTES && control < 128) {
+      output.set(input.subarray(from, from + control + 1), to);
+      from += control + 1;
+      to += control + 1;
+    } else if (control < 128) {
       for (const end = to + control + 1; to < end;) output[to++] = input[from++] ?? 0;
     } else if (control > 128) {
       const value = input[from++] ?? 0;

@@ -1,6 +1,7 @@
 // Follows Adobe's published "Photoshop File Formats Specification". The layers are skipped unread.
 import type { FileHandle } from "node:fs/promises";
 import { RenderError } from "../../render-error.ts";
+import { readFileRange } from "../read-file-range.ts";
 import type { Size } from "../reader.ts";
 
 export interface PsdHeader extends Size {
@@ -60,9 +61,9 @@ export async function readPsdSections(file: FileHandle): Promise<PsdSections> {
     if (length < 0 || position + length > fileSize) {
       throw new RenderError("damaged", `The PSD ends at byte ${fileSize}, inside a section`);
     }
-    const { buffer } = await file.read(Buffer.allocUnsafe(length), 0, length, position);
+    const bytes = await readFileRange(file, { position, length });
     position += length;
-    return buffer;
+    return bytes;
   }
 
   async function readLength(byteCount: 4 | 8): Promise<number> {

@@ -19,6 +19,9 @@ const POINTS_PER_INCH = 72;
 /** Earlier releases lack overprint simulation in their PDF interpreter. */
 const MIN_MAJOR_VERSION = 10;
 
+/** Lets a preview be drawn in one pass, which is faster than in bands. */
+const MAX_BITMAP_BYTES = 100_000_000;
+
 const VERSION_TIMEOUT_MS = 30_000;
 
 export function isGhostscriptAvailable(ghostscriptPath: string): Promise<boolean> {
@@ -44,7 +47,7 @@ function buildArguments(page: GhostscriptPage, region: Region): string[] {
   const cjkFontPath = getFontPath("Noto Sans SC");
   return [
     ["-q", "-dSAFER", "-dBATCH", "-dNOPAUSE", `-K${PROCESS_MEMORY_LIMIT_BYTES / 1024 - 1}`],
-    ["-sDEVICE=pamcmyk32", "-sOutputFile=-", "-sstdout=%stderr"],
+    ["-sDEVICE=pamcmyk32", "-sOutputFile=-", "-sstdout=%stderr", `-dMaxBitmap=${MAX_BITMAP_BYTES}`],
     ["-dOverprint=/simulate", ...buildProfileArguments(page.profilePath)],
     ["-dUseCropBox", "-dNoUserUnit", "-dPrinted=false"],
     [`-dFirstPage=${page.pageNumber}`, `-dLastPage=${page.pageNumber}`],
