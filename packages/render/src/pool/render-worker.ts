@@ -1,20 +1,29 @@
 // The entry point of a render process. It runs one task at a time.
+import { rmSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import sharp from "sharp";
 import { RenderError } from "../render-error.ts";
 import { executeTask, type TaskReply, type TaskRequest, type TaskResult } from "./tasks.ts";
+import { getScratchDirectory } from "./worker-settings.ts";
 
 const MAX_THREAD_COUNT = 4;
+
+function isSystemError(error: unknown): boolean {
+  if (!(error instanceof Error && "code" in error)) return false;
+  return "syscall" in error || String(error.code).endsWith("MODULE_NOT_FOUND");
+}
 
 function describeFailure(error: unknown): TaskResult {
   if (error instanceof RenderError) {
     return { status: "file_error", code: error.code, message: error.message };
   }
-  if (error instanceof Error && "syscall" in error) {
-    return { status: "system_error", message: error.message };
+  const message = String(error);
+  if (isSystemError(error)) return { status: "system_error", message };
+  if (error instanceof WebAssembly.RuntimeError || error instanceof RangeError) {
+    return { status: "file_error", code: "crashed", message };
   }
   // The decoders report malformed input as plain errors.
-  return { status: "file_error", code: "damaged", message: String(error) };
+  return { status: "file_error", code: "damaged", message };
 }
 
 async function handleRequest(request: TaskRequest): Promise<void> {
@@ -30,5 +39,8 @@ sharp.concurrency(Math.min(availableParallelism(), MAX_THREAD_COUNT));
 sharp.cache(false);
 
 process.on("message", handleRequest);
-process.on("disconnect", () => process.exit());
+process.on("disconnect", () => {
+  rmSync(getScratchDirectory(), { recursive: true, force: true });
+  process.exit();
+});
 process.send?.("ready");

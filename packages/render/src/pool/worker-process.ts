@@ -111,8 +111,11 @@ export function startWorkerProcess(options: WorkerOptions): WorkerProcess {
       residentBytes = reply.residentBytes;
       const { result } = reply;
       if (result.status === "done") return result.output;
-      if (result.status === "file_error") throw new RenderError(result.code, result.message);
-      throw new Error(result.message);
+      if (result.status === "system_error") throw new Error(result.message);
+      const error = new RenderError(result.code, result.message);
+      // A WebAssembly decoder that trapped may have corrupted the memory that later files use.
+      if (error.code === "crashed") kill(error);
+      throw error;
     } finally {
       clearTimeout(timeout);
       clearInterval(memoryCheck);

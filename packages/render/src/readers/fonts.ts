@@ -10,6 +10,8 @@ export const SCRIPT_FAMILIES = [
   "Noto Sans KR",
   "Noto Sans Arabic",
   "Noto Sans Hebrew",
+  "Noto Sans Thai",
+  "Noto Sans Devanagari",
   "Noto Emoji",
 ] as const;
 

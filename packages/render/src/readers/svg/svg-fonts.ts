@@ -6,6 +6,7 @@ import { getFontPath, SCRIPT_FAMILIES, TEXT_FAMILIES } from "../fonts.ts";
 
 /** Every other missing family becomes Arimo. */
 const FAMILIES_BY_SUBSTITUTE = {
+  Arimo: ["sans-serif", "Arial", "Helvetica"],
   Tinos: ["serif", "Times", "Times New Roman", "Georgia", "Garamond", "Minion Pro"],
   Cousine: ["monospace", "Courier", "Courier New", "Menlo", "Consolas"],
   "DejaVu Sans": ["Verdana"],
