@@ -121,7 +121,7 @@ export const storeFieldsSchema = z.object({
   ),
 });
 
-export const storeConfigSchema = storeFieldsSchema.superRefine((config, context) => {
+const storeConfigSchema = storeFieldsSchema.superRefine((config, context) => {
   if (!config.storeUrl || (config.platform === "shopify" && config.accessToken)) return;
   for (const field of ["clientId", "clientSecret"] as const) {
     const message = "Enter this to write results back to the store";

@@ -1,4 +1,5 @@
 import { createRequire } from "node:module";
+import path from "node:path";
 import { API_BASE_PATH } from "@cropmark/contract/http/route";
 import {
   API_REFERENCE_PATH,
@@ -6,7 +7,12 @@ import {
 } from "@cropmark/contract/integrations/public-api-routes";
 import { Router } from "express";
 
-const SWAGGER_FILE_NAMES = ["swagger-ui.css", "swagger-ui-bundle.js"];
+const require = createRequire(import.meta.url);
+
+const SWAGGER_FILE_PATHS = [
+  require.resolve("swagger-ui-dist/swagger-ui.css"),
+  require.resolve("swagger-ui-dist/swagger-ui-bundle.js"),
+];
 
 const SWAGGER_OPTIONS = {
   url: API_BASE_PATH + publicApiRoutes.getOpenApiDocument.path,
@@ -34,9 +40,8 @@ export function createReferenceRouter(): Router {
   router.get(`${API_REFERENCE_PATH}/start.js`, (_request, response) => {
     response.type("js").send(`SwaggerUIBundle(${JSON.stringify(SWAGGER_OPTIONS)});`);
   });
-  for (const fileName of SWAGGER_FILE_NAMES) {
-    const filePath = createRequire(import.meta.url).resolve(`swagger-ui-dist/${fileName}`);
-    router.get(`${API_REFERENCE_PATH}/${fileName}`, (_request, response) => {
+  for (const filePath of SWAGGER_FILE_PATHS) {
+    router.get(`${API_REFERENCE_PATH}/${path.basename(filePath)}`, (_request, response) => {
       response.sendFile(filePath, { dotfiles: "allow" });
     });
   }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export interface ItemProperty {
+interface ItemProperty {
   name: string;
   value: unknown;
 }
