@@ -21,7 +21,7 @@ export function formatHeadline(notification: Notification): string {
   return `${actorName}${isActorUnconfirmed ? " (unconfirmed)" : ""} ${describeAction(notification)}`;
 }
 
-/** Where in the project it happened, such as "Mark 3 on label.png v2". */
+/** Where in the project it happened, such as "Comment 3 on label.png v2". */
 export function formatLocation({
   annotationLabel,
   assetTitle,
@@ -29,5 +29,5 @@ export function formatLocation({
 }: Notification): string {
   if (assetTitle === null) return "Discussion";
   const version = `${assetTitle} v${versionNumber}`;
-  return annotationLabel === null ? version : `Mark ${annotationLabel} on ${version}`;
+  return annotationLabel === null ? version : `Comment ${annotationLabel} on ${version}`;
 }

@@ -1,8 +1,8 @@
 import { useIsFocused } from "expo-router";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useRef } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
@@ -10,7 +10,8 @@ import { useApiQuery } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
 import { hasFinePointer } from "@/device/pointer";
 import type { LocalComment } from "@/features/feedback/data/pending-messages";
-import { ReplyComposer, Thread } from "@/features/feedback/thread";
+import { ScrollingThread } from "@/features/feedback/scrolling-thread";
+import { ReplyComposer } from "@/features/feedback/thread";
 import { useDismissKey } from "@/keyboard/use-dismiss-key";
 import { ComposerBar } from "./composer-bar";
 
@@ -49,36 +50,14 @@ function ThreadLoader({
   const query = useApiQuery("getComment", { params: { id: commentId } }, { enabled: !listedRoot });
   const comment = listedRoot ?? query.data;
   if (!comment) return <QueryState query={query}>{() => null}</QueryState>;
-  if (comment.threadId === comment.id) return <OpenThread root={comment} replyId={replyId} />;
-  return <ThreadLoader commentId={comment.threadId} threads={threads} replyId={comment.id} />;
-}
-
-function OpenThread({ root, replyId }: { root: LocalComment; replyId?: string }): ReactNode {
-  const scrollRef = useRef<ScrollView>(null);
-  const hasReplied = useRef(false);
+  if (comment.threadId !== comment.id) {
+    return <ThreadLoader commentId={comment.threadId} threads={threads} replyId={comment.id} />;
+  }
   return (
     <>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        onContentSizeChange={() => hasReplied.current && scrollRef.current?.scrollToEnd()}
-      >
-        <View style={styles.messages}>
-          <Thread
-            root={root}
-            highlightedId={replyId}
-            onHighlightLayout={({ nativeEvent }) =>
-              scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false })
-            }
-          />
-        </View>
-      </ScrollView>
+      <ScrollingThread root={comment} highlightedId={replyId} />
       <ComposerBar>
-        <ReplyComposer
-          root={root}
-          autoFocus={hasFinePointer}
-          onReply={() => (hasReplied.current = true)}
-        />
+        <ReplyComposer root={comment} autoFocus={hasFinePointer} />
       </ComposerBar>
     </>
   );
@@ -96,5 +75,4 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 1,
     borderColor: theme.colors.border,
   },
-  messages: { paddingHorizontal: theme.spacing[4], paddingVertical: theme.spacing[1] },
 }));

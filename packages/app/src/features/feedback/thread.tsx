@@ -3,17 +3,17 @@ import Check from "lucide-react-native/icons/check";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { type LayoutChangeEvent, View } from "react-native";
+import { type LayoutRectangle, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Chip } from "@/components/ui/status/chip";
-import { useWholeList } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
 import { GuestMailSwitch } from "@/features/notifications/guest-mail-switch";
 import { Composer } from "./composer/composer";
 import type { LocalAnnotation, LocalMessage } from "./data/pending-messages";
 import { useCanComment } from "./data/use-can-comment";
-import { useCreateComment, usePendingComments } from "./data/use-comments";
+import { useCreateComment } from "./data/use-comments";
 import { useMarkRead } from "./data/use-mark-read";
+import { type Replies, useReplies } from "./data/use-replies";
 import { MessageView } from "./messages/message-view";
 
 interface ThreadProps {
@@ -38,55 +38,50 @@ function AnnotationChips({ annotation }: { annotation: LocalAnnotation }): React
   );
 }
 
-interface ThreadViewProps extends ThreadProps {
-  /** The reply that a link points to. */
+interface ThreadMessagesProps extends ThreadProps, Replies {
   highlightedId?: string;
-  onHighlightLayout?: (event: LayoutChangeEvent) => void;
+  onReplyLayout?: (id: string, layout: LayoutRectangle) => void;
 }
 
-/** A thread's messages, which it marks as read. The caller scrolls it and pads its sides. */
-export function Thread({ root, highlightedId, onHighlightLayout }: ThreadViewProps): ReactNode {
-  const { id: threadId, projectId } = root;
+export function ThreadMessages(props: ThreadMessagesProps): ReactNode {
+  const { root, replies, query, highlightedId, onReplyLayout } = props;
   const threadKind = getThreadKind(root);
-  const query = useWholeList("listComments", { params: { id: projectId }, query: { threadId } });
-  const stored = query.data ?? [];
-  const pending = usePendingComments(projectId, stored).filter(
-    (comment) => comment.threadId === threadId && comment.id !== threadId,
+  const isUnconfirmedParticipant = [root, ...replies].some(
+    ({ isOwn, authorKind }) => isOwn && authorKind === "unconfirmed_guest",
   );
-  const messages = [root, ...stored];
-  useMarkRead(projectId, messages);
-
   return (
     <View>
-      <MessageView key={threadId} message={root} threadKind={threadKind}>
+      <MessageView key={root.id} message={root} threadKind={threadKind}>
         {"teamOnly" in root && <AnnotationChips annotation={root} />}
       </MessageView>
       {root.replyCount > 0 && <QueryState query={query}>{() => null}</QueryState>}
-      {[...stored, ...pending].map((reply) => (
+      {replies.map((reply) => (
         <View
           key={reply.id}
           style={reply.id === highlightedId && styles.highlight}
-          onLayout={reply.id === highlightedId ? onHighlightLayout : undefined}
+          onLayout={({ nativeEvent }) => onReplyLayout?.(reply.id, nativeEvent.layout)}
         >
           <MessageView message={reply} threadKind={threadKind} />
         </View>
       ))}
-      {messages.some(({ isOwn, authorKind }) => isOwn && authorKind === "unconfirmed_guest") && (
-        <GuestMailSwitch />
-      )}
+      {isUnconfirmedParticipant && <GuestMailSwitch />}
     </View>
   );
 }
 
+/** A whole thread inside the caller's own list. Opening it marks its messages as read. */
+export function Thread({ root }: ThreadProps): ReactNode {
+  const { replies, query } = useReplies(root);
+  useMarkRead(root.projectId, [root, ...replies]);
+  return <ThreadMessages root={root} replies={replies} query={query} />;
+}
+
 interface ReplyComposerProps extends ThreadProps {
   autoFocus?: boolean;
-  onFocus?: () => void;
-  /** Called just before a reply is added to the thread. */
-  onReply?: () => void;
 }
 
 /** Renders nothing for someone who may not comment. */
-export function ReplyComposer({ root, onReply, ...inputProps }: ReplyComposerProps): ReactNode {
+export function ReplyComposer({ root, autoFocus }: ReplyComposerProps): ReactNode {
   const { t } = useTranslation();
   const createComment = useCreateComment(root.projectId);
   const threadKind = getThreadKind(root);
@@ -94,16 +89,13 @@ export function ReplyComposer({ root, onReply, ...inputProps }: ReplyComposerPro
   if (!useCanComment(root.projectId)) return null;
   return (
     <Composer
-      {...inputProps}
+      autoFocus={autoFocus}
       projectId={root.projectId}
       threadKind={threadKind}
       draftKey={`reply:${root.id}`}
       label={t("feedback.reply.label")}
       placeholder={t(`feedback.reply.${threadKind}`)}
-      onSubmit={(input) => {
-        onReply?.();
-        return createComment({ ...input, ...target });
-      }}
+      onSubmit={(input) => createComment({ ...input, ...target })}
     />
   );
 }

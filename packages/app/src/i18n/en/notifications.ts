@@ -27,7 +27,7 @@ export const notifications = {
   location: {
     discussion: "Discussion",
     version: "{{title}} v{{number}}",
-    annotation: "Mark {{label}} on {{title}} v{{number}}",
+    annotation: "Comment {{label}} on {{title}} v{{number}}",
   },
   mail: {
     title: "E-mail",

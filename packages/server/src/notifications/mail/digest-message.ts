@@ -1,5 +1,5 @@
 import type { Notification, NotificationType } from "@cropmark/contract/notifications/schemas";
-import { sortBy, uniq, uniqBy } from "es-toolkit";
+import { difference, groupBy, sortBy, uniqBy } from "es-toolkit";
 import type { MailBlock } from "../../mail/blocks.ts";
 import { formatHeadline, formatLocation } from "../wording.ts";
 
@@ -23,15 +23,13 @@ const NOUNS_BY_TYPE = new Map<NotificationType, [singular: string, plural: strin
   ["comment", ["comment", "comments"]],
 ]);
 
-const listFormat = new Intl.ListFormat("en-GB");
-
-/** Counts the items by type, such as "1 decision and 30 comments". */
+/** Such as "1 decision and 30 comments", or "35 updates" for more than two types. */
 function formatCounts(items: DigestItem[]): string {
   const counts = [...NOUNS_BY_TYPE].flatMap(([type, [singular, plural]]) => {
     const count = items.filter((item) => item.type === type).length;
     return count === 0 ? [] : `${count} ${count === 1 ? singular : plural}`;
   });
-  return listFormat.format(counts);
+  return counts.length > 2 ? `${items.length} updates` : counts.join(" and ");
 }
 
 function formatExcerpt(body: string): string {
@@ -50,23 +48,32 @@ function buildItemBlock(item: DigestItem): MailBlock {
     : { ...quote, text: location, link: { label: "Open this version", url } };
 }
 
-function buildProjectBlocks(firstItem: DigestItem, items: DigestItem[]): MailBlock[] {
+function buildProjectBlocks(
+  project: DigestItem,
+  { items, isOnlyProject }: { items: DigestItem[]; isOnlyProject: boolean },
+): MailBlock[] {
   const typeOrder = [...NOUNS_BY_TYPE.keys()];
   const shownItems = sortBy(items, [(item) => typeOrder.indexOf(item.type)]).filter(
     (item, index) => index < MAX_ITEMS_PER_PROJECT || !item.url,
   );
-  const omittedItems = items.filter((item) => !shownItems.includes(item));
-  const [onlyUrl, ...otherUrls] = uniq(items.map((item) => item.url));
-  const url = onlyUrl && otherUrls.length === 0 ? onlyUrl : firstItem.projectUrl;
+  const omittedItems = difference(items, shownItems);
   const blocks: MailBlock[] = [
-    { type: "heading", text: firstItem.projectName },
-    { type: "paragraph", text: `${formatCounts(items)} at ${firstItem.workspaceName}` },
+    { type: "heading", text: project.projectName },
+    { type: "paragraph", text: `${project.workspaceName} · ${formatCounts(items)}` },
     ...shownItems.map(buildItemBlock),
   ];
   if (omittedItems.length > 0) {
     blocks.push({ type: "paragraph", text: `Not shown here: ${formatCounts(omittedItems)}.` });
   }
-  return [...blocks, { type: "button", label: "Open in Cropmark", url }];
+  if (isOnlyProject || omittedItems.length > 0) {
+    const commonUrl = items.every((item) => item.url === project.url) ? project.url : null;
+    blocks.push({
+      type: "button",
+      label: "Open in Cropmark",
+      url: commonUrl ?? project.projectUrl,
+    });
+  }
+  return blocks;
 }
 
 interface Digest {
@@ -86,10 +93,14 @@ export function buildDigestMessage({
   const summary = items.length === 1 ? formatHeadline(firstItem) : formatCounts(items);
   const scope =
     projects.length === 1 ? `“${firstItem.projectName}”` : `${projects.length} projects`;
+  const itemsByProject = groupBy(items, (item) => item.projectId);
   const blocks = projects.flatMap((project, index): MailBlock[] => {
-    const projectItems = items.filter((item) => item.projectId === project.projectId);
+    const projectItems = itemsByProject[project.projectId] ?? [];
     if (index < MAX_PROJECT_COUNT || projectItems.some((item) => !item.url)) {
-      return buildProjectBlocks(project, projectItems);
+      return buildProjectBlocks(project, {
+        items: projectItems,
+        isOnlyProject: projects.length === 1,
+      });
     }
     const link = { label: "Open in Cropmark", url: project.projectUrl };
     return [{ type: "quote", author: project.projectName, text: formatCounts(projectItems), link }];

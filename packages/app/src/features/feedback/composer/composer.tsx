@@ -23,7 +23,6 @@ interface ComposerProps extends ComposerOptions {
   /** Shows the team-only switch beside `submitLabel`. Its value follows `threadKind`. */
   onTeamOnlyChange?: (teamOnly: boolean) => void;
   autoFocus?: boolean;
-  onFocus?: () => void;
 }
 
 /** The one input for annotations, replies, Discussion messages and edits. */
@@ -32,10 +31,11 @@ export function Composer(props: ComposerProps): ReactNode {
 }
 
 function DraftEditor(props: ComposerProps): ReactNode {
-  const { label, placeholder, submitLabel, threadKind, autoFocus, onFocus, onCancel } = props;
+  const { label, placeholder, submitLabel, threadKind, autoFocus, onCancel } = props;
   const inputRef = useRef<TextInput>(null);
   const composer = useComposer(props);
   const { draft, status, candidates } = composer;
+  const error = status.kind === "editing" ? status.error : undefined;
   useDismissKey(composer.cancelDraft, onCancel !== undefined);
   const picker = useMentionPicker({
     draft,
@@ -99,7 +99,7 @@ function DraftEditor(props: ComposerProps): ReactNode {
           />
         </View>
       )}
-      <View style={styles.inputRow}>
+      <View style={styles.inputRow(error !== undefined)}>
         <View style={styles.field}>
           <TextField
             {...picker.inputProps}
@@ -109,8 +109,7 @@ function DraftEditor(props: ComposerProps): ReactNode {
             placeholder={placeholder}
             multiline
             autoFocus={autoFocus}
-            error={status.kind === "editing" ? status.error : undefined}
-            onFocus={onFocus}
+            error={error}
             onKeyPress={handleKeyPress}
             trailing={<MentionButton onPress={insertMentionSign} />}
             style={styles.input(submitLabel !== undefined)}
@@ -142,7 +141,11 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surfaceOverlay,
     boxShadow: theme.shadows.raised,
   },
-  inputRow: { flexDirection: "row", alignItems: "flex-end", gap: theme.spacing[2] },
+  inputRow: (hasError: boolean) => ({
+    flexDirection: "row",
+    alignItems: hasError ? "flex-start" : "flex-end",
+    gap: theme.spacing[2],
+  }),
   field: { flex: 1 },
   input: (isTall: boolean) => ({
     minHeight: isTall ? 64 : 0,

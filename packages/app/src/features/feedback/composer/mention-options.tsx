@@ -110,8 +110,9 @@ export function MentionQuestion({
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  list: { flexGrow: 0, maxHeight: 4.5 * 44 },
+const styles = StyleSheet.create((theme, runtime) => ({
+  // Leaves room for the input and the keyboard on a small phone.
+  list: { flexGrow: 0, maxHeight: Math.round(runtime.screen.height * 0.19) },
   option: {
     flexDirection: "row",
     alignItems: "center",

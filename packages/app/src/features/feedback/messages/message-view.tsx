@@ -22,19 +22,12 @@ import { MessageByline } from "./message-byline";
 interface MessageViewProps {
   message: LocalMessage;
   threadKind: ThreadKind;
-  /** Buttons before the author's own menu. */
-  actions?: ReactNode;
   /** Content below the body. */
   children?: ReactNode;
 }
 
 /** One annotation or comment, which its author can edit in place or delete. Key it by id. */
-export function MessageView({
-  message,
-  threadKind,
-  actions,
-  children,
-}: MessageViewProps): ReactNode {
+export function MessageView({ message, threadKind, children }: MessageViewProps): ReactNode {
   const { t } = useTranslation();
   // Showing a message marks it as read, so the label reflects the state before that.
   const [wasUnread] = useState(message.isUnread);
@@ -72,10 +65,11 @@ export function MessageView({
       <View style={styles.content}>
         <View style={styles.header}>
           <MessageByline message={message} isNew={wasUnread} />
-          <View style={styles.actions}>
-            {actions}
-            {canChange && <Menu label={t("feedback.actions")} items={menuItems} />}
-          </View>
+          {canChange && (
+            <View style={styles.menu}>
+              <Menu label={t("feedback.actions")} items={menuItems} />
+            </View>
+          )}
         </View>
         {isEditing && canChange ? (
           <Composer
@@ -103,9 +97,8 @@ const styles = StyleSheet.create((theme) => ({
   message: { flexDirection: "row", gap: theme.spacing[3], paddingVertical: theme.spacing[3] },
   content: { flex: 1, gap: theme.spacing[1] },
   header: { flexDirection: "row", alignItems: "flex-start", zIndex: 1 },
-  // Full-size touch targets overlap the row's padding instead of pushing the body down.
-  actions: {
-    flexDirection: "row",
+  // The full-size touch target overlaps the row's padding instead of pushing the body down.
+  menu: {
     marginLeft: "auto",
     marginRight: selectByDensity(-12, -6),
     marginVertical: selectByDensity(-12, -6),
