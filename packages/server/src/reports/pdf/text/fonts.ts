@@ -1,10 +1,8 @@
 import { readFileSync } from "node:fs";
 import { resolvePackageFile } from "@cropmark/render/package-files";
-import { getFontPath, SCRIPT_FAMILIES } from "@cropmark/render/readers/fonts";
+import { getFontPath } from "@cropmark/render/readers/fonts";
 import { memoize } from "es-toolkit";
 import { create as createFont, type Font } from "fontkit";
-
-const SYMBOL_FONT_PATH = resolvePackageFile("dejavu-fonts-ttf/ttf/DejaVuSans.ttf");
 
 const EMOJI_PATTERN = /\p{Emoji_Presentation}|\uFE0F/u;
 const IGNORABLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
@@ -22,9 +20,16 @@ const openFont = memoize((fontPath: string) => createFont(readFileSync(fontPath)
 function createFontMatcher(weight: FontWeight): (grapheme: string) => FontMatch {
   const style = { isBold: weight === "bold" };
   const defaultPath = getFontPath("Noto Sans", style);
+  const emojiPath = getFontPath("Noto Emoji", style);
   const fontPaths = [
-    ...SCRIPT_FAMILIES.map((family) => getFontPath(family, style)),
-    SYMBOL_FONT_PATH,
+    defaultPath,
+    getFontPath("Noto Sans Hebrew", style),
+    // Symbols and Arabic. Noto Sans Arabic shares glyphs between letters, which garbles copied text.
+    resolvePackageFile(`dejavu-fonts-ttf/ttf/DejaVuSans${style.isBold ? "-Bold" : ""}.ttf`),
+    getFontPath("Noto Sans SC", style),
+    getFontPath("Noto Sans KR", style),
+    getFontPath("Noto Sans Arabic", style),
+    emojiPath,
   ];
 
   return memoize((grapheme) => {
@@ -33,9 +38,7 @@ function createFontMatcher(weight: FontWeight): (grapheme: string) => FontMatch 
       (character) => character.codePointAt(0) ?? 0,
     );
     if (codePoints.length === 0) return { fontPath: defaultPath, text: "" };
-    const candidatePaths = EMOJI_PATTERN.test(grapheme)
-      ? [getFontPath("Noto Emoji", style), ...fontPaths]
-      : fontPaths;
+    const candidatePaths = EMOJI_PATTERN.test(grapheme) ? [emojiPath, ...fontPaths] : fontPaths;
     const fontPath = candidatePaths.find((path) =>
       codePoints.every((codePoint) => openFont(path).hasGlyphForCodePoint(codePoint)),
     );
