@@ -11,8 +11,11 @@ test("a manager previews and downloads the report of an approved project", async
   team,
 }) => {
   const { project, version } = await createProof(team);
-  for (const name of ["Maya", "Jonas"]) {
-    const { api } = await inviteReviewer(team, project.id, { name });
+  const reviewers = {
+    Maya: await inviteReviewer(team, project.id, { name: "Maya" }),
+    Jonas: await inviteReviewer(team, project.id, { name: "Jonas" }),
+  };
+  for (const [name, { api }] of Object.entries(reviewers)) {
     await api.call("createAnnotation", {
       params: { id: version.id },
       body: {

@@ -111,5 +111,6 @@ export function drawFigure(
       { x: 0, y: height / 2, width },
     );
   }
+  document.rect(0, 0, width, height).lineWidth(1).stroke(COLORS.rule);
   document.restore();
 }
