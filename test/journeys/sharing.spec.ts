@@ -204,3 +204,18 @@ test(
     expect(server.sentMail.filter(({ to }) => to === email)).toHaveLength(1);
   },
 );
+
+test(
+  "a guest moves on to another file when theirs is withdrawn",
+  { tag: "@phone" },
+  async ({ page, team }) => {
+    const { project, version } = await createProof(team);
+    const second = await uploadVersion(team.owner, { projectId: project.id });
+    await page.goto(`/review/${await inviteByMail(team, project.id, generateEmail())}`);
+    await getProofFrame(page);
+
+    await team.owner.api.call("withdrawAsset", { params: { id: version.assetId } });
+    await expect(page).toHaveURL(new RegExp(second.id));
+    await expect(page.getByRole("img", { name: /^Page 1/ })).toBeVisible();
+  },
+);

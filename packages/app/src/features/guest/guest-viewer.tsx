@@ -13,6 +13,7 @@ import { useApiMutation } from "@/data/use-api-mutation";
 import type { ViewerNavigation } from "@/features/viewer/viewer-navigation";
 import { ViewerScreen } from "@/features/viewer/viewer-screen";
 import { deleteGuestSession, saveGuestSession, useGuestSession } from "./guest-sessions";
+import { useWithdrawnFileRedirect } from "./use-withdrawn-file-redirect";
 
 /** The Viewer under `/review/:token`. */
 export function GuestViewer(): ReactNode {
@@ -21,6 +22,7 @@ export function GuestViewer(): ReactNode {
   const { linkToken, isPersonalLink, projectId } = session;
   const { name } = session.guest;
   const query = useLocalSearchParams<{ version?: string; page?: string; annotation?: string }>();
+  useWithdrawnFileRedirect(query.version);
   const nameSheet = useSheet();
   const renameGuest = useApiMutation("renameGuest", {
     invalidates: [getRouteKey("listAnnotations")],

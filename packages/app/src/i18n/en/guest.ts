@@ -17,6 +17,7 @@ export const guest = {
     askSender: "Ask {{sender}} for a new one.",
     askUnknown: "Check that you have the whole link, or ask the person who sent it for a new one.",
   },
+  fileWithdrawn: "That file is no longer part of this review",
   rename: { title: "Change your name", hint: "It appears beside your comments and decisions." },
   leave: {
     label: "Not {{name}}?",

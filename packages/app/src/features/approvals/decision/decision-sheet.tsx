@@ -2,6 +2,8 @@ import { type DecisionKind, decisionNoteSchema } from "@cropmark/contract/approv
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
 import type { SheetState } from "@/components/ui/forms/form-sheet";
 import { TextField } from "@/components/ui/forms/text-field";
@@ -39,6 +41,8 @@ export function DecisionSheet({
   const isOnline = useIsOnline();
   const noteError = decisionNoteSchema.safeParse({ note }).error?.issues[0]?.message;
   const canDecide = isOnline && selectedFileCount > 0 && !noteError;
+  // It goes in the footer, where a long list of files cannot scroll it out of view.
+  const bannerMessage = isOnline ? errorMessage : t("offline.decisionNeedsConnection");
 
   const footer = (
     <>
@@ -58,6 +62,11 @@ export function DecisionSheet({
         loading={pendingKind === "approved"}
         onPress={() => onDecide("approved")}
       />
+      {bannerMessage ? (
+        <View style={styles.banner}>
+          <Banner tone={isOnline ? "danger" : "warning"} message={bannerMessage} />
+        </View>
+      ) : null}
     </>
   );
 
@@ -68,8 +77,6 @@ export function DecisionSheet({
       subtitle={t("approvals.sheet.subtitle", { name: identity.name ?? "" })}
       footer={footer}
     >
-      {!isOnline && <Banner tone="warning" message={t("offline.decisionNeedsConnection")} />}
-      {isOnline && errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
       {children}
       <TextField
         label={t("approvals.sheet.note")}
@@ -83,3 +90,5 @@ export function DecisionSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ banner: { width: "100%" } });
