@@ -66,7 +66,10 @@ export type Guest = z.infer<typeof guestSchema>;
 
 export const guestNameSchema = z.object({ name: displayNameSchema });
 
-export const guestDetailsSchema = guestNameSchema.extend({ email: emailSchema });
+export const guestDetailsSchema = guestNameSchema.extend({
+  email: emailSchema,
+  mailOptIn: z.boolean().describe("Asks for mail about replies, new versions and reminders"),
+});
 
 export type GuestDetails = z.output<typeof guestDetailsSchema>;
 

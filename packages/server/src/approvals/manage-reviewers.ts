@@ -60,7 +60,9 @@ async function notifyOnRequest(write: Write, request: ReviewRequest): Promise<vo
   }
   await write.rateLimiter.consume(INVITATIONS_PER_WORKSPACE, request.review.scope.workspaceId);
   const result = await notifyReviewer(write, request);
-  if (result === "unsubscribed") throw createConflictError("This person has turned reminders off");
+  if (result === "not_subscribed") {
+    throw createConflictError("This person doesn’t get reminders. Send an invitation instead.");
+  }
   if (result === "link_inactive") {
     throw createConflictError("This person’s link is no longer active. Invite them by e-mail.");
   }

@@ -25,7 +25,10 @@ function recordFirstVisit(write: Write, link: Link, guest: GuestRow): void {
 }
 
 /** Typed details prove nothing, so each entry is a new guest who inherits nothing. */
-async function enterSharedLink(write: Write, { link, name, email }: Entry): Promise<GuestRow> {
+async function enterSharedLink(
+  write: Write,
+  { link, name, email, mailOptIn }: Entry,
+): Promise<GuestRow> {
   if (!name) throw createFieldError({ field: "name", message: "Enter your name" });
   if (!email) throw createFieldError({ field: "email", message: "Enter an e-mail address" });
   const guest = requireRow(
@@ -33,6 +36,7 @@ async function enterSharedLink(write: Write, { link, name, email }: Entry): Prom
       .database("guests")
       .insert({ id: randomUUID(), shareLinkId: link.id, name, email }, "*"),
   );
+  if (mailOptIn) await write.database("guestMailOptIns").insert({ guestId: guest.id });
   recordFirstVisit(write, link, guest);
   return guest;
 }

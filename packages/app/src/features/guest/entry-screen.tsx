@@ -3,11 +3,12 @@ import { guestDetailsSchema } from "@cropmark/contract/sharing/schemas";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
+import { Checkbox } from "@/components/ui/forms/checkbox";
 import { FormTextField } from "@/components/ui/forms/form-text-field";
 import { Screen, ScreenContent } from "@/components/ui/layout/screen";
 import { Logo } from "@/components/ui/logo";
@@ -46,8 +47,9 @@ function EntryForm(props: OpenedLink): ReactNode {
   const user = useUser();
   const form = useForm({
     resolver: zodResolver(guestDetailsSchema),
-    defaultValues: { name: user?.displayName ?? "", email: user?.email ?? "" },
+    defaultValues: { name: user?.displayName ?? "", email: user?.email ?? "", mailOptIn: false },
   });
+  const mailOptIn = useController({ control: form.control, name: "mailOptIn" }).field;
   const enterLink = useEnterLink(props);
   const submission = useFormSubmit(form, (details) =>
     enterLink.mutateAsync({ body: { token: props.linkToken, ...details } }),
@@ -75,6 +77,13 @@ function EntryForm(props: OpenedLink): ReactNode {
         enterKeyHint="go"
         onSubmitEditing={submission.submit}
       />
+      {props.link.permission === "comment" && (
+        <Checkbox
+          label={t("guest.entry.mailOptIn")}
+          value={mailOptIn.value}
+          onChange={mailOptIn.onChange}
+        />
+      )}
       <SubmitButton label={t("guest.entry.submit")} submission={submission} />
     </View>
   );
@@ -112,7 +121,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
   screen: { flexDirection: "row" },
   pane: { flex: 1 },
   inlineArtwork: {
-    height: Math.round(runtime.screen.height * 0.28),
+    height: Math.round(runtime.screen.height * 0.24),
     overflow: "hidden",
     borderRadius: theme.radius.lg,
   },

@@ -6,4 +6,6 @@ export const sharingCacheRules: CacheRule[] = [
     types: ["share_link.created", "share_link.revoked"],
     getStaleKeys: ({ projectId }) => [getRouteKey("listShareLinks", projectId)],
   },
+  // Its versions now answer 404 to guests, which moves their Viewer to another file.
+  { types: ["asset.withdrawn"], getStaleKeys: () => [getRouteKey("getVersion")] },
 ];

@@ -18,7 +18,7 @@ export interface ReviewRequest {
   purpose: MailPurpose;
 }
 
-type MailResult = "queued" | "unsubscribed" | "link_inactive";
+type MailResult = "queued" | "not_subscribed" | "link_inactive";
 
 /** Null when the reviewer has no way to open the proof. */
 async function composeRequestMail(
@@ -51,19 +51,25 @@ async function composeRequestMail(
   return composeMail({ to, subject, blocks: [...blocks, footer], unsubscribeUrl });
 }
 
-async function hasUnsubscribed(
-  write: Write,
-  { reviewer, purpose }: ReviewRequest,
-): Promise<boolean> {
-  if (purpose === "invitation") return false;
+async function acceptsMail(write: Write, { reviewer, purpose }: ReviewRequest): Promise<boolean> {
+  if (purpose === "invitation") return true;
+  // An address that was only typed may be a stranger's, so its guest must have asked for mail.
+  if (reviewer.invitedAt === null && reviewer.confirmedAt === null) {
+    const optIn = await write
+      .database("guestMailOptIns")
+      .join("guests", "guests.id", "guestMailOptIns.guestId")
+      .where({ reviewerId: reviewer.id })
+      .first("guestId");
+    if (!optIn) return false;
+  }
   const topic = purpose === "reminder" ? "reminder" : "version";
-  return !(await isMailEnabled(write, { email: reviewer.email, topic }));
+  return isMailEnabled(write, { email: reviewer.email, topic });
 }
 
 export async function queueRequestMail(write: Write, request: ReviewRequest): Promise<MailResult> {
   const { database } = write;
   const { review, reviewer, purpose } = request;
-  if (await hasUnsubscribed(write, request)) return "unsubscribed";
+  if (!(await acceptsMail(write, request))) return "not_subscribed";
   const message = await composeRequestMail(write, request);
   if (!message) return "link_inactive";
 

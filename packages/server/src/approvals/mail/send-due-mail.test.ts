@@ -1,4 +1,5 @@
 import { afterAll, describe, expect, test } from "vitest";
+import { createNodeClient } from "../../../../../dev/scenario/client.ts";
 import { waitForMail } from "../../../../../dev/scenario/mail.ts";
 import { createProof, uploadVersion } from "../../../../../dev/scenario/proofs.ts";
 import { inviteReviewer } from "../../../../../dev/scenario/reviewers.ts";
@@ -164,6 +165,28 @@ describe("reminders", () => {
     await advanceDays(params, 3);
     expect(await countMail(reviewer, /^Reminder/)).toBe(1);
   });
+
+  test.each([
+    { mailOptIn: false, expectedCount: 0 },
+    { mailOptIn: true, expectedCount: 1 },
+  ])(
+    "reach an unconfirmed guest only on request: $mailOptIn",
+    async ({ mailOptIn, expectedCount }) => {
+      const team = await createTeam(server);
+      const { project, version } = await createProof(team);
+      const link = await team.owner.api.call("createShareLink", {
+        params: { id: project.id },
+        body: { permission: "comment" },
+      });
+      const body = { token: link.token, name: "Gail", email: generateEmail(), mailOptIn };
+      const { token, guest } = await createNodeClient(server.url).call("enterAsGuest", { body });
+      await requestChanges({ api: createNodeClient(server.url, token) }, version);
+      await uploadVersion(team.owner, version);
+
+      await advanceDays(project, 4);
+      expect(await countMail(guest, /^Reminder/)).toBe(expectedCount);
+    },
+  );
 
   test("can be sent by hand", async () => {
     const { team, api, params, reviewer } = await createReview();
