@@ -39,6 +39,14 @@ test("retries follow the Standard Webhooks schedule, then stop", () => {
   expect(getRetryDelayMs(failure, expectedSeconds.length + 1)).toBeUndefined();
 });
 
+test("a receiver that keeps asking for a short wait is retried ever more slowly", () => {
+  const failure = { kind: "temporary", message: "", retryAfterMs: 1000 } as const;
+
+  expect([1, 2, 3].map((attemptCount) => getRetryDelayMs(failure, attemptCount))).toEqual([
+    1000, 5000, 300_000,
+  ]);
+});
+
 test("a redirect is a failure and is not followed", async () => {
   const team = await createTeam(server);
   await using receiver = await connectWebhookReceiver(team);

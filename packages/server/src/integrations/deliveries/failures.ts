@@ -1,4 +1,3 @@
-import { isWriteConflict } from "../../database/errors.ts";
 import { toApiError } from "../../http/error-handler.ts";
 import { OutboundError } from "../../outbound/errors.ts";
 import { classifyStatus } from "../../outbound/send-request.ts";
@@ -21,9 +20,9 @@ export type Failure = Pick<OutboundError, "kind" | "message" | "retryAfterMs">;
 /** Reduces any error to a message for the admin, and whether a retry could help. */
 export function toFailure({ logger }: Services, error: unknown): Failure {
   if (error instanceof OutboundError) return error;
-  const { status, message, retryAfterSeconds } = toApiError(error);
+  const { code, status, message, retryAfterSeconds } = toApiError(error);
   if (status >= 500) logger.error({ err: error }, "integration failed");
-  const kind = isWriteConflict(error) ? "temporary" : classifyStatus(status);
+  const kind = code === "conflict" ? "temporary" : classifyStatus(status);
   return { kind, message, retryAfterMs: retryAfterSeconds && retryAfterSeconds * 1000 };
 }
 
@@ -31,5 +30,7 @@ export function toFailure({ logger }: Services, error: unknown): Failure {
 export function getRetryDelayMs(failure: Failure, attemptCount: number): number | undefined {
   const delayMs = RETRY_DELAYS_MS[attemptCount - 1];
   if (failure.kind !== "temporary" || delayMs === undefined) return undefined;
-  return failure.retryAfterMs ?? delayMs * (1 + Math.random() * MAX_JITTER);
+  if (failure.retryAfterMs === undefined) return delayMs * (1 + Math.random() * MAX_JITTER);
+  // Trailing the schedule by one step keeps a short Retry-After from using up every attempt at once.
+  return Math.max(failure.retryAfterMs, RETRY_DELAYS_MS[attemptCount - 2] ?? 0);
 }

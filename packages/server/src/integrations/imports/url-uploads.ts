@@ -46,7 +46,8 @@ export async function createUrlUpload(
     throw createFieldError({ field: "url", message: PRIVATE_ADDRESS_MESSAGE });
   }
   const assetId = body.assetId ?? undefined;
-  if (assetId) requireRow(await database("assets").where({ id: assetId, projectId }));
+  if (assetId)
+    requireRow(await database("assets").where({ id: assetId, projectId, withdrawnAt: null }));
   const request: UploadRequest = {
     ...body,
     id,
