@@ -3,10 +3,11 @@ import { createLogger } from "./logger.ts";
 import { createSmtpSender } from "./mail/smtp-sender.ts";
 import { parseSettings } from "./settings.ts";
 import { createGatewaySmsSender } from "./sms/gateway-sender.ts";
-import { describeStartupError } from "./startup-errors.ts";
+import { checkDatabaseConnection, describeStartupError } from "./startup-errors.ts";
 
 async function runServer(): Promise<void> {
   const settings = parseSettings(process.env);
+  await checkDatabaseConnection(settings.databaseUrl);
   const logger = createLogger(settings);
   const mailSender = createSmtpSender(settings);
   const smsSender = settings.smsGateway

@@ -2,20 +2,29 @@ import pg from "pg";
 import { SettingsError } from "./settings.ts";
 
 const SETTING_BY_SYSTEM_CALL: Record<string, string> = {
-  connect: "DATABASE_URL",
-  getaddrinfo: "DATABASE_URL or HOST",
+  getaddrinfo: "HOST",
   listen: "HOST or PORT",
   mkdir: "STORAGE_DIR",
 };
 
+/** Fails before any pool exists, since each would log the same failure. */
+export async function checkDatabaseConnection(connectionString: string): Promise<void> {
+  try {
+    const client = new pg.Client({ connectionString, connectionTimeoutMillis: 15_000 });
+    await client.connect();
+    await client.end();
+  } catch (error) {
+    // A host with both an IPv4 and an IPv6 address fails once for each.
+    const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
+    throw new SettingsError(
+      `DATABASE_URL is not usable: ${cause instanceof Error ? cause.message : cause}`,
+    );
+  }
+}
+
 /** Gives one line that names the setting behind `error`, or undefined when no setting is. */
 export function describeStartupError(error: unknown): string | undefined {
   if (error instanceof SettingsError) return error.message;
-  // A host with both an IPv4 and an IPv6 address fails once for each.
-  if (error instanceof AggregateError) return describeStartupError(error.errors[0]);
-  if (error instanceof pg.DatabaseError && error.severity === "FATAL") {
-    return `DATABASE_URL is not usable: ${error.message}`;
-  }
   if (!(error instanceof Error && "syscall" in error)) return undefined;
   const setting = SETTING_BY_SYSTEM_CALL[String(error.syscall)];
   return setting && `${setting} is not usable: ${error.message}`;
