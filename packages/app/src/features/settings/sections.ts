@@ -3,11 +3,13 @@ import type { LucideIcon } from "lucide-react-native";
 import Bell from "lucide-react-native/icons/bell";
 import Building from "lucide-react-native/icons/building";
 import Columns3 from "lucide-react-native/icons/columns-3";
+import PenTool from "lucide-react-native/icons/pen-tool";
 import Plug from "lucide-react-native/icons/plug";
 import UserRound from "lucide-react-native/icons/user-round";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ComponentType } from "react";
 import { ProfileSection } from "@/features/accounts/profile/profile-section";
+import { DesignToolsSection } from "@/features/design-tools/design-tools-section";
 import { IntegrationsSection } from "@/features/integrations/integrations-section";
 import { NotificationsSection } from "@/features/notifications/notifications-section";
 import { MembersSection } from "@/features/workspaces/members/members-section";
@@ -31,6 +33,7 @@ export interface SettingsSection {
 export const SECTIONS: SettingsSection[] = [
   { name: "profile", group: "account", icon: UserRound, Content: ProfileSection },
   { name: "notifications", group: "account", icon: Bell, Content: NotificationsSection },
+  { name: "design-tools", group: "account", icon: PenTool, Content: DesignToolsSection },
   { name: "workspace", group: "workspace", icon: Building, Content: WorkspaceSection },
   { name: "stages", group: "workspace", icon: Columns3, adminOnly: true, Content: StagesSection },
   { name: "members", group: "workspace", icon: UsersRound, Content: MembersSection },

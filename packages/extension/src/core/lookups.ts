@@ -1,0 +1,32 @@
+import type { Annotation } from "@cropmark/contract/feedback/schemas";
+import type { Asset } from "@cropmark/contract/files/schemas";
+import { ApiError } from "@cropmark/contract/http/errors";
+import type { Connection } from "./account.ts";
+import { t } from "./wording.ts";
+
+export type OpenMark = Annotation & { heading: string };
+
+export function ignoreNotFound(error: unknown): null {
+  if (error instanceof ApiError && error.code === "not_found") return null;
+  throw error;
+}
+
+export async function listActiveAssets({ api }: Connection, projectId: string): Promise<Asset[]> {
+  const assets = await api.listAll("listAssets", { params: { id: projectId } });
+  return assets.filter(({ withdrawnAt }) => !withdrawnAt);
+}
+
+/** Covers the previous version too, because its marks are resolved after the fix has been sent. */
+export async function listOpenMarks({ api }: Connection, assetId: string): Promise<OpenMark[]> {
+  const versions = await api.call("listVersions", { params: { id: assetId }, query: { limit: 2 } });
+  const marksByVersion = versions.items.map(async ({ id, number }) => {
+    const annotations = await api.listAll("listAnnotations", { params: { id } });
+    return annotations
+      .filter(({ resolved, deletedAt }) => !resolved && !deletedAt)
+      .map((mark) => {
+        const { label, authorName, page } = mark;
+        return { ...mark, heading: t("file.markHeading", { label, authorName, page, number }) };
+      });
+  });
+  return (await Promise.all(marksByVersion)).flat();
+}
