@@ -5,6 +5,7 @@ import { feedbackCacheRules } from "@/features/feedback/cache-rules";
 import { filesCacheRules } from "@/features/files/cache-rules";
 import { notificationsCacheRules } from "@/features/notifications/cache-rules";
 import { projectsCacheRules } from "@/features/projects/cache-rules";
+import { reportsCacheRules } from "@/features/reports/cache-rules";
 import { sharingCacheRules } from "@/features/sharing/cache-rules";
 import { workspacesCacheRules } from "@/features/workspaces/cache-rules";
 import type { CacheRule } from "./cache-updater";
@@ -18,6 +19,7 @@ export const cacheRules: CacheRule[] = [
   ...filesCacheRules,
   ...notificationsCacheRules,
   ...projectsCacheRules,
+  ...reportsCacheRules,
   ...sharingCacheRules,
   ...workspacesCacheRules,
 ];
