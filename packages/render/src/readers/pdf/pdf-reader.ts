@@ -70,7 +70,7 @@ export async function openPdf(filePath: string): Promise<DocumentReader> {
   const { size: length } = await file.stat();
   const bytes = await readFileRange(file, { position: 0, length }).finally(() => file.close());
   const document = openPdfiumDocument(bytes);
-  const structure = await openPdfStructure(bytes).catch((error: unknown) => {
+  const structure = await openPdfStructure(bytes).catch(() => openPdfStructure(document.saveCopy())).catch((error: unknown) => {
     document.close();
     throw error;
   });
@@ -78,7 +78,7 @@ export async function openPdf(filePath: string): Promise<DocumentReader> {
   async function openPage(pageNumber: number): Promise<PageReader> {
     const pageStructure = structure.readPage(pageNumber);
     const page = pageStructure.hasCalibratedImages
-      ? await openCalibratedPage(bytes, pageNumber)
+      ? await openCalibratedPage(structure.bytes, pageNumber)
       : openPdfiumPage(document, pageNumber);
     if (pageStructure.isFromIllustrator && isIllustratorPlaceholder(page)) {
       page.close();

@@ -18,6 +18,7 @@ export interface PageStructure {
 }
 
 interface PdfStructure {
+  bytes: Buffer;
   /** The CMYK profile of the output intent. */
   readPressProfile(): Uint8Array | undefined;
   readPage(pageNumber: number): PageStructure;
@@ -74,6 +75,7 @@ export async function openPdfStructure(bytes: Buffer): Promise<PdfStructure> {
   const pressIntent = intents.find((intent) => isPressIntent(intent, resolve));
 
   return {
+    bytes,
     readPressProfile: () => {
       const profile = pressIntent?.get("DestOutputProfile", resolve);
       return isCmykProfile(profile, resolve) ? profile.getDecodedData() : undefined;

@@ -1,11 +1,13 @@
 import { RenderError } from "../../../render-error.ts";
 import { registerSubstituteFonts } from "./pdfium-fonts.ts";
-import { allocateStruct, freeMemory, pdfium, runtime } from "./pdfium.ts";
+import { allocateMemory, allocateStruct, freeMemory, pdfium, runtime } from "./pdfium.ts";
 
 export interface PdfiumDocument {
   handle: number;
   formHandle: number;
   pageCount: number;
+  /** Rewrites the file with a sound structure, for stricter parsers. */
+  saveCopy(): Buffer;
   close(): void;
 }
 
@@ -20,6 +22,18 @@ registerSubstituteFonts();
 function isTruncated(handle: number, bytes: Buffer): boolean {
   const hasEndMarker = bytes.subarray(-TRAILER_SEARCH_BYTES).includes("%%EOF");
   return !hasEndMarker && !pdfium.FPDF_DocumentHasValidCrossReferenceTable(handle);
+}
+
+function saveCopy(handle: number): Buffer {
+  const writer = pdfium.PDFiumExt_OpenFileWriter();
+  pdfium.PDFiumExt_SaveAsCopy(handle, writer);
+  const byteCount = pdfium.PDFiumExt_GetFileWriterSize(writer);
+  const start = allocateMemory(byteCount);
+  pdfium.PDFiumExt_GetFileWriterData(writer, start, byteCount);
+  pdfium.PDFiumExt_CloseFileWriter(writer);
+  const bytes = Buffer.from(runtime.HEAPU8.subarray(start, start + byteCount));
+  freeMemory(start);
+  return bytes;
 }
 
 /** PDFium copies only the blocks of `bytes` that it needs. */
@@ -55,6 +69,7 @@ export function openPdfiumDocument(bytes: Buffer): PdfiumDocument {
     handle,
     formHandle,
     pageCount: pdfium.FPDF_GetPageCount(handle),
+    saveCopy: () => saveCopy(handle),
     close: () => {
       pdfium.PDFiumExt_ExitFormFillEnvironment(formHandle);
       pdfium.PDFiumExt_CloseFormFillInfo(formInfo);

@@ -32,7 +32,9 @@ function mapFont(...parameters: number[]): number {
   if (charset === SYMBOL_CHARSET) return 0;
   const isBold = weight >= MIN_BOLD_WEIGHT;
   const scriptFamily = FAMILIES_BY_CHARSET[charset];
-  const textFamily = selectTextFamily(runtime.UTF8ToString(facePointer), pitchFamily);
+  // The name can be in any encoding, and only its ASCII start matters.
+  const faceName = String.fromCharCode(...runtime.HEAPU8.subarray(facePointer, facePointer + 8));
+  const textFamily = selectTextFamily(faceName, pitchFamily);
   const fontPath = scriptFamily
     ? getFontPath(scriptFamily, { isBold })
     : getFontPath(textFamily, { isBold, isItalic: italic !== 0 });

@@ -57,6 +57,17 @@ describe.runIf(shouldTestPressView)("press view", () => {
     expectColor(picture.getColor(), PROCESS_CYAN);
   });
 
+  test.each([
+    ["stray bytes before its header", (text) => `\r\n\r\n${text}`],
+    ["a broken cross-reference offset", (text) => text.replace(/startxref\n\d+/, "startxref\n91")],
+  ])("finds overprint in a file with %s", async (_description, damage) => {
+    const pdf = await buildPdf({ pages: [createWhiteOverprintPage()] });
+
+    const { picture } = await renderPreview(Buffer.from(damage(pdf.toString("latin1")), "latin1"));
+
+    expectColor(picture.getColor(), PROCESS_CYAN);
+  });
+
   test("blends in CMYK", async () => {
     const page = {
       content: "1 0 0 0 k 0 0 100 100 re f /Lighten gs 0 1 0 0 k 0 0 100 100 re f",
