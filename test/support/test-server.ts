@@ -3,11 +3,8 @@ import { createServer, type ServerOptions } from "@cropmark/server/create-server
 import { createLogger } from "@cropmark/server/logger";
 import type { MailMessage } from "@cropmark/server/mail/mail-sender";
 import { parseSettings } from "@cropmark/server/settings";
-import { createNodeClient } from "../../dev/scenario/client.ts";
 import { waitUntil } from "../../dev/scenario/wait-until.ts";
 import { createScratchEnvironment } from "./scratch-environment.ts";
-
-export const createTestClient = createNodeClient;
 
 interface TestServerOptions extends Partial<ServerOptions> {
   environment?: Record<string, string>;

@@ -23,7 +23,6 @@ export interface WorkerProcess {
 }
 
 const MEMORY_CHECK_INTERVAL_MS = 250;
-const HAS_PROCESS_GROUPS = process.platform !== "win32";
 
 function forkWorker({ ghostscriptPath, niceness }: WorkerOptions): ChildProcess {
   const extension = path.extname(import.meta.filename);
@@ -39,7 +38,7 @@ function forkWorker({ ghostscriptPath, niceness }: WorkerOptions): ChildProcess 
     serialization: "advanced",
     stdio: ["ignore", "ignore", "inherit", "ipc"],
     // Its own process group lets one signal end Ghostscript too.
-    detached: HAS_PROCESS_GROUPS,
+    detached: process.platform !== "win32",
   });
   child.once("exit", () => rmSync(scratchDirectory, { recursive: true, force: true }));
   if (child.pid !== undefined && niceness !== undefined) {
@@ -84,7 +83,12 @@ export function startWorkerProcess(options: WorkerOptions): WorkerProcess {
   function kill(reason: Error): void {
     if (exitError !== undefined || child.pid === undefined) return;
     exitError = reason;
-    process.kill(HAS_PROCESS_GROUPS ? -child.pid : child.pid, "SIGKILL");
+    try {
+      process.kill(-child.pid, "SIGKILL");
+    } catch {
+      // Windows has no process groups, and macOS refuses to signal one that has just ended.
+      child.kill("SIGKILL");
+    }
   }
 
   function checkMemory(): void {

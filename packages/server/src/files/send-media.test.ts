@@ -1,12 +1,13 @@
 import { getTileUrl } from "@cropmark/contract/files/tiles";
 import contentDisposition from "content-disposition";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { createNodeClient } from "../../../../dev/scenario/client.ts";
 import { createProof } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
 import { createPdf } from "../../../../test/support/artwork.ts";
 import { expectColor, fetchPicture } from "../../../../test/support/render/picture.ts";
-import { createTestClient, startTestServer } from "../../../../test/support/test-server.ts";
+import { startTestServer } from "../../../../test/support/test-server.ts";
 
 const file = { name: "中文 ü #1 50%.pdf", content: await createPdf({ pageCount: 3 }) };
 let server, team, api, version, page;
@@ -24,8 +25,8 @@ async function enterThroughLink(options = {}) {
   const body = { permission: "view", ...options };
   const link = await api.call("createShareLink", { params: { id: version.projectId }, body });
   const entry = { token: link.token, name: "Gail", email: "gail@example.com" };
-  const { token } = await createTestClient(server.url).call("enterAsGuest", { body: entry });
-  const guestApi = createTestClient(server.url, token);
+  const { token } = await createNodeClient(server.url).call("enterAsGuest", { body: entry });
+  const guestApi = createNodeClient(server.url, token);
   return { link, ...(await guestApi.call("getVersion", { params: { id: version.id } })) };
 }
 

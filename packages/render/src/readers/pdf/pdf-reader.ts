@@ -70,10 +70,12 @@ export async function openPdf(filePath: string): Promise<DocumentReader> {
   const { size: length } = await file.stat();
   const bytes = await readFileRange(file, { position: 0, length }).finally(() => file.close());
   const document = openPdfiumDocument(bytes);
-  const structure = await openPdfStructure(bytes).catch(() => openPdfStructure(document.saveCopy())).catch((error: unknown) => {
-    document.close();
-    throw error;
-  });
+  const structure = await openPdfStructure(bytes)
+    .catch(() => openPdfStructure(document.saveCopy()))
+    .catch((error: unknown) => {
+      document.close();
+      throw error;
+    });
 
   async function openPage(pageNumber: number): Promise<PageReader> {
     const pageStructure = structure.readPage(pageNumber);

@@ -1,3 +1,4 @@
+/// <reference types="emscripten" />
 import { readFile } from "node:fs/promises";
 import { init } from "@embedpdf/pdfium";
 import { resolvePackageFile } from "../../../package-files.ts";

@@ -7,10 +7,12 @@ import { getScratchDirectory } from "../../../pool/worker-settings.ts";
 
 /** The press and paper that a CMYK profile describes. */
 export interface PressCondition {
-  /** Undefined for the default profile. */
+  /** Undefined when Ghostscript separates with its own default profile. */
   profilePath: string | undefined;
   converter: ColorConverter;
 }
+
+const TAG_TABLE_SEARCH_BYTES = 1024;
 
 /** A studio uses the same few profiles for all of its files. */
 const conditions = new LRUCache<string, PressCondition>({
@@ -21,15 +23,24 @@ const conditions = new LRUCache<string, PressCondition>({
   },
 });
 
+/** A compact profile has no B2A table, so it converts from CMYK only. */
+function canSeparate(profile: Uint8Array): boolean {
+  return Buffer.from(profile.subarray(0, TAG_TABLE_SEARCH_BYTES)).includes("B2A0");
+}
+
+function saveProfile(profile: Uint8Array, name: string): string {
+  const profilePath = path.join(getScratchDirectory(), `${name}.icc`);
+  writeFileSync(profilePath, profile);
+  return profilePath;
+}
+
 /** Gives a function that looks up the condition of `profile`, which is valid until the next call. */
 export function createConditionLookup(profile: Uint8Array | undefined): () => PressCondition {
   const key = profile ? hash("sha256", profile) : "default";
 
   function createCondition(): PressCondition {
-    const profilePath = path.join(getScratchDirectory(), `${key}.icc`);
-    if (profile) writeFileSync(profilePath, profile);
     const condition = {
-      profilePath: profile && profilePath,
+      profilePath: profile && canSeparate(profile) ? saveProfile(profile, key) : undefined,
       converter: createColorConverter({
         model: "cmyk",
         profile,

@@ -95,6 +95,16 @@ describe.runIf(shouldTestPressView)("press view", () => {
     expect(picture.getColor()).toEqual(expected.picture.getColor());
   });
 
+  test("falls back to the default profile when the output intent is unusable", async () => {
+    const catalog = createIntentCatalog("not a profile", 4);
+
+    const { picture } = await renderPreview(
+      await buildPdf({ pages: [createWhiteOverprintPage()], catalog }),
+    );
+
+    expectColor(picture.getColor(), PROCESS_CYAN);
+  });
+
   test("has tiles up to 1,200 dpi", async () => {
     const page = { ...createWhiteOverprintPage(), MediaBox: [0, 0, 720, 360] };
 
