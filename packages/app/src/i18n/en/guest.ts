@@ -7,7 +7,7 @@ export const guest = {
     },
     name: "Your name",
     emailHint: "Only the team sees it. You don’t need an account.",
-    mailOptIn: "E-mail me replies and new versions",
+    mailOptIn: "Send replies and new versions to my inbox",
     submit: "Open proof",
     preview: "First page of the proof",
     isMember: "You’re signed in as a member of this workspace.",
