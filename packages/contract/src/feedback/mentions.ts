@@ -23,6 +23,8 @@ const WORD_CONTINUATION_PATTERN = /^-?[\p{L}\p{N}\p{M}_]/u;
 const UNSPACED_SCRIPT_PATTERN = /^[\u0E00-\u0E7F\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7AF]/;
 /** In UTF-16 code units, of which a name's 80 characters can take two each. */
 const MAX_NAME_LENGTH = 160;
+/** Bounds the work for one body. Later at signs are plain text. */
+const MAX_SIGN_COUNT = 200;
 
 /** The longest run of whole words of a name wins. Failing that, a prefix of the first name fits. */
 function matchMention<Person extends Named>(
@@ -55,7 +57,7 @@ export function findMentions<Person extends Named>(
 ): MentionMatch<Person>[] {
   const entries = people.map((person) => ({ person, name: foldText(person.name) }));
   const matches: MentionMatch<Person>[] = [];
-  for (const sign of body.matchAll(MENTION_SIGN_PATTERN)) {
+  for (const sign of [...body.matchAll(MENTION_SIGN_PATTERN)].slice(0, MAX_SIGN_COUNT)) {
     if (sign.index < (matches.at(-1)?.end ?? 0)) continue;
     const match = matchMention(body, sign.index, entries);
     if (match) matches.push(match);

@@ -3,7 +3,7 @@ import { colorSchema, markSchema } from "../geometry/schemas.ts";
 import { createTextSchema, idSchema, instantSchema } from "../http/fields.ts";
 import { MAX_LIST_LIMIT } from "../http/pagination.ts";
 
-export const MAX_BODY_LENGTH = 5_000;
+const MAX_BODY_LENGTH = 5_000;
 
 /** The fields that an annotation and a comment share. */
 const messageSchema = z.object({

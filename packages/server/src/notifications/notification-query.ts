@@ -16,7 +16,7 @@ export interface SelectedNotification extends NotificationRow, Omit<Notification
 }
 
 const IS_STILL_VISIBLE_SQL = `
-  case when comments.id is null then annotations.deleted_at else comments.deleted_at end is null
+  comments.deleted_at is null and (comments.id is not null or annotations.deleted_at is null)
   and case
     when recipient_kind = 'user' then exists (
       select from memberships where workspace_id = workspaces.id and user_id = recipient_id
