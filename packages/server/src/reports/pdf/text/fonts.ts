@@ -24,6 +24,8 @@ function createFontMatcher(weight: FontWeight): (grapheme: string) => FontMatch 
   const fontPaths = [
     defaultPath,
     getFontPath("Noto Sans Hebrew", style),
+    getFontPath("Noto Sans Thai", style),
+    getFontPath("Noto Sans Devanagari", style),
     // Symbols and Arabic. Noto Sans Arabic shares glyphs between letters, which garbles copied text.
     resolvePackageFile(`dejavu-fonts-ttf/ttf/DejaVuSans${style.isBold ? "-Bold" : ""}.ttf`),
     getFontPath("Noto Sans SC", style),
