@@ -77,34 +77,42 @@ test(
   },
 );
 
-test("a move from the menu shows at once, and rolls back with a reason", async ({ page, team }) => {
-  const [project] = await createProjects(team, ["Label"]);
-  await openBoard(page, team);
-  const heldRoutes = [];
-  await page.route(`**/api/v1/projects/${project.id}`, (route) => heldRoutes.push(route), {
-    times: 1,
-  });
+test(
+  "a move from the menu shows at once, and rolls back with a reason",
+  { tag: "@phone" },
+  async ({ page, team }) => {
+    const [project] = await createProjects(team, ["Label"]);
+    await openBoard(page, team);
+    const heldRoutes = [];
+    await page.route(`**/api/v1/projects/${project.id}`, (route) => heldRoutes.push(route), {
+      times: 1,
+    });
 
-  await chooseMenuItem(page, "Move or archive Label", "Under Review");
-  await expect(getCard(getColumn(page, "Under Review"), "Label")).toBeVisible();
-  await expect.poll(() => heldRoutes).toHaveLength(1);
-  await heldRoutes[0].abort();
-  await expect(page.getByText("The card wasn’t moved. No connection — try again")).toBeVisible();
-  await expect(getCard(getColumn(page, "Initiated"), "Label")).toBeVisible();
+    await chooseMenuItem(page, "Move or archive Label", "Under Review");
+    await expect(getCard(getColumn(page, "Under Review"), "Label")).toBeVisible();
+    await expect.poll(() => heldRoutes).toHaveLength(1);
+    await heldRoutes[0].abort();
+    await expect(page.getByText("The card wasn’t moved. No connection — try again")).toBeVisible();
+    await expect(getCard(getColumn(page, "Initiated"), "Label")).toBeVisible();
 
-  await chooseMenuItem(page, "Move or archive Label", "Under Review");
-  await expect.poll(() => listCardNames(team)).toEqual([[], ["Label"], [], []]);
-});
+    await chooseMenuItem(page, "Move or archive Label", "Under Review");
+    await expect.poll(() => listCardNames(team)).toEqual([[], ["Label"], [], []]);
+  },
+);
 
-test("moving an approved card asks before it reopens the project", async ({ page, team }) => {
-  await createDecidedProof(team, "approved");
-  await openBoard(page, team);
+test(
+  "moving an approved card asks before it reopens the project",
+  { tag: "@desktop" },
+  async ({ page, team }) => {
+    await createDecidedProof(team, "approved");
+    await openBoard(page, team);
 
-  await chooseMenuItem(page, "Move or archive Spring label", "Initiated");
-  await clickButton(page, "Cancel");
-  expect(await listCardNames(team)).toEqual([[], [], [], ["Spring label"]]);
+    await chooseMenuItem(page, "Move or archive Spring label", "Initiated");
+    await clickButton(page, "Cancel");
+    expect(await listCardNames(team)).toEqual([[], [], [], ["Spring label"]]);
 
-  await chooseMenuItem(page, "Move or archive Spring label", "Initiated");
-  await clickButton(page, "Reopen and move");
-  await expect(getCard(getColumn(page, "Initiated"), "Spring label")).toContainText("Active");
-});
+    await chooseMenuItem(page, "Move or archive Spring label", "Initiated");
+    await clickButton(page, "Reopen and move");
+    await expect(getCard(getColumn(page, "Initiated"), "Spring label")).toContainText("Active");
+  },
+);

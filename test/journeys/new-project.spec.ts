@@ -78,20 +78,24 @@ test(
   },
 );
 
-test("one upload is cancelled and another retried, while the rest go on", async ({ page }) => {
-  await fillForm(page, ["stalled.png", "failed.png", "sent.png"]);
-  let uploadCount = 0;
-  await page.route("**/api/v1/projects/*/assets", async (route) => {
-    uploadCount++;
-    if (uploadCount === 2) await route.abort();
-    if (uploadCount > 2) await route.continue();
-  });
-  await clickButton(page, "Create project");
-  await expect(page.getByRole("progressbar", { name: "Uploading stalled.png" })).toBeVisible();
+test(
+  "one upload is cancelled and another retried, while the rest go on",
+  { tag: "@phone" },
+  async ({ page }) => {
+    await fillForm(page, ["stalled.png", "failed.png", "sent.png"]);
+    let uploadCount = 0;
+    await page.route("**/api/v1/projects/*/assets", async (route) => {
+      uploadCount++;
+      if (uploadCount === 2) await route.abort();
+      if (uploadCount > 2) await route.continue();
+    });
+    await clickButton(page, "Create project");
+    await expect(page.getByRole("progressbar", { name: "Uploading stalled.png" })).toBeVisible();
 
-  await clickButton(page, "Cancel upload of stalled.png");
-  await expect(page.getByText("No connection — try again")).toBeVisible();
-  await clickButton(page, "Retry upload of failed.png");
+    await clickButton(page, "Cancel upload of stalled.png");
+    await expect(page.getByText("No connection — try again")).toBeVisible();
+    await clickButton(page, "Retry upload of failed.png");
 
-  await expect(page.getByRole("listitem")).toHaveText([/sent\.png/, /failed\.png/]);
-});
+    await expect(page.getByRole("listitem")).toHaveText([/sent\.png/, /failed\.png/]);
+  },
+);

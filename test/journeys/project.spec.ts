@@ -21,25 +21,26 @@ async function createDataTransfer(page: Page, fileName: string) {
   }, file);
 }
 
-test("a new version becomes current, and the earlier one can be downloaded", async ({
-  page,
-  team,
-}) => {
-  const { project } = await createProof(team);
-  await page.goto(getProjectPath({ projectId: project.id }));
+test(
+  "a new version becomes current, and the earlier one can be downloaded",
+  { tag: "@phone" },
+  async ({ page, team }) => {
+    const { project } = await createProof(team);
+    await page.goto(getProjectPath({ projectId: project.id }));
 
-  await chooseFiles(page, "New version of label.png", [
-    { name: "b.png", content: await createPng() },
-  ]);
-  await expect(page.getByText("v2 · Ready")).toBeVisible();
+    await chooseFiles(page, "New version of label.png", [
+      { name: "b.png", content: await createPng() },
+    ]);
+    await expect(page.getByText("v2 · Ready")).toBeVisible();
 
-  await chooseMenuItem(page, "Actions for label.png", "Version history");
-  const [download] = await Promise.all([
-    page.waitForEvent("download"),
-    clickButton(page, "Download v1"),
-  ]);
-  expect(download.suggestedFilename()).toBe("label.png");
-});
+    await clickButton(page, "History of label.png");
+    const [download] = await Promise.all([
+      page.waitForEvent("download"),
+      clickButton(page, "Download v1"),
+    ]);
+    expect(download.suggestedFilename()).toBe("label.png");
+  },
+);
 
 test(
   "files can be dropped, dropped as a version, pasted and renamed",
@@ -68,23 +69,24 @@ test(
   },
 );
 
-test("withdrawing the only unapproved file warns that it approves the project", async ({
-  page,
-  team,
-}) => {
-  const { project } = await createDecidedProof(team, "approved");
-  const file = { name: "extra.png", content: await createPng() };
-  await uploadVersion(team.owner, { projectId: project.id, file });
-  await page.goto(getProjectPath({ projectId: project.id }));
+test(
+  "withdrawing the only unapproved file warns that it approves the project",
+  { tag: "@desktop" },
+  async ({ page, team }) => {
+    const { project } = await createDecidedProof(team, "approved");
+    const file = { name: "extra.png", content: await createPng() };
+    await uploadVersion(team.owner, { projectId: project.id, file });
+    await page.goto(getProjectPath({ projectId: project.id }));
 
-  await chooseMenuItem(page, "Actions for extra.png", "Withdraw");
-  await clickButton(page, "Withdraw and approve");
+    await chooseMenuItem(page, "Actions for extra.png", "Withdraw");
+    await clickButton(page, "Withdraw and approve");
 
-  await expect(page.getByRole("button", { name: "Move stage: Approved" })).toBeVisible();
-  await expect(page.getByRole("button", { name: /^extra\.png Withdrawn/ })).toBeVisible();
-});
+    await expect(page.getByRole("button", { name: "Move stage: Approved" })).toBeVisible();
+    await expect(page.getByRole("button", { name: /^extra\.png Withdrawn/ })).toBeVisible();
+  },
+);
 
-test("an activity sentence opens its subject", async ({ page, team }) => {
+test("an activity sentence opens its subject", { tag: "@phone" }, async ({ page, team }) => {
   const { project, version } = await createProof(team);
   const annotation = await addPin(team.owner, version.id);
   await page.goto(getProjectPath({ projectId: project.id, tab: "activity" }));

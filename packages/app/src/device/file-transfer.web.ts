@@ -1,8 +1,15 @@
 import { useIsFocused } from "expo-router";
+import { t } from "i18next";
 import { type RefObject, useEffect, useEffectEvent, useState } from "react";
 import type { View } from "react-native";
+import { showToast } from "@/components/ui/overlays/toast";
 import { toPickedFiles } from "./file-picker.web";
 import type { FilesListener } from "./file-transfer";
+
+/** A browser lists a dropped directory as a file, and fails only when it is read. */
+function containsDirectory({ items }: DataTransfer): boolean {
+  return Array.from(items).some((item) => item.webkitGetAsEntry()?.isDirectory);
+}
 
 export function useDroppedFiles(viewRef: RefObject<View | null>, onFiles: FilesListener): boolean {
   const [isDragOver, setIsDragOver] = useState(false);
@@ -14,7 +21,9 @@ export function useDroppedFiles(viewRef: RefObject<View | null>, onFiles: FilesL
     // Where drop zones are nested, the innermost takes the files.
     event.stopPropagation();
     setIsDragOver(type === "dragover");
-    if (type === "drop") onFiles(toPickedFiles(dataTransfer.files));
+    if (type !== "drop") return;
+    if (containsDirectory(dataTransfer)) showToast(t("files.dropDirectory"), { tone: "danger" });
+    else onFiles(toPickedFiles(dataTransfer.files));
   });
 
   useEffect(() => {

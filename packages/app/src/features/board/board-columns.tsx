@@ -8,6 +8,7 @@ import { useIsOnline } from "@/features/offline/use-is-online";
 import { useArchiveActions } from "@/features/projects/use-archive-actions";
 import { useMoveProject, usePendingMoves } from "@/features/projects/use-move-project";
 import { useLayoutSize } from "@/styles/use-layout-size";
+import { hasFilters } from "./board-filters";
 import { BOARD_PADDING, COLUMN_GAP, getColumnWidth } from "./board-layout";
 import { applyMove } from "./column-updates";
 import { DragPreview } from "./drag/drag-preview";
@@ -46,12 +47,17 @@ function DraggableColumns({
   isStale,
   size,
 }: BoardColumnsProps & { size: LayoutRectangle }): ReactNode {
-  const isPhone = useLayoutSize() === "phone";
-  const columns = usePendingMoves().reduce(applyMove, savedColumns);
+  const layoutSize = useLayoutSize();
+  const isPhone = layoutSize === "phone";
+  // On a narrow screen, columns without a match would push the matches out of view.
+  const showsEmptyColumns = layoutSize === "desktop" || !hasFilters(filters);
+  const columns = usePendingMoves()
+    .reduce(applyMove, savedColumns)
+    .filter((column) => showsEmptyColumns || column.items.length > 0);
   const stages = savedColumns.map((column) => column.stage);
   const columnWidth = getColumnWidth({
     boardWidth: size.width,
-    columnCount: stages.length,
+    columnCount: columns.length,
     isPhone,
   });
   const actions = { stages, moveProject: useMoveProject(stages), ...useArchiveActions() };

@@ -10,13 +10,13 @@ import { Section } from "@/components/ui/layout/section";
 import { EmptyState } from "@/components/ui/status/empty-state";
 import { FileTile } from "./file-tile";
 import { UploadButton } from "./uploads/upload-button";
-import { useProjectUploads } from "./uploads/upload-queue";
+import { useIsUploading } from "./uploads/upload-queue";
 import { useStartUploads } from "./uploads/use-start-uploads";
 
 export function FileGrid({ project, assets }: { project: Project; assets: Asset[] }): ReactNode {
   const { t } = useTranslation();
   const startUploads = useStartUploads(project.id);
-  const isUploading = useProjectUploads(project.id).some((upload) => upload.state !== "failed");
+  const isUploading = useIsUploading(project.id);
   const isReadOnly = project.status === "archived";
   const addButton = !isReadOnly && (
     <UploadButton icon={Plus} label={t("files.add")} multiple onPick={startUploads} />

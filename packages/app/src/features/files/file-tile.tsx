@@ -3,7 +3,6 @@ import type { Asset, Version } from "@cropmark/contract/files/schemas";
 import { router } from "expo-router";
 import { t } from "i18next";
 import ImageOff from "lucide-react-native/icons/image-off";
-import Upload from "lucide-react-native/icons/upload";
 import { type ReactNode, useRef } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -18,10 +17,9 @@ import { useDroppedFiles } from "@/device/file-transfer";
 import { UnreadBadge } from "@/features/projects/indicators/unread-badge";
 import { useUnreadCounts } from "@/features/projects/use-unread-counts";
 import { formatFileSize } from "@/i18n/format";
-import { FileMenu } from "./file-menu";
+import { FileActions } from "./file-actions";
 import { Thumbnail } from "./thumbnail";
 import { DropOverlay } from "./uploads/drop-overlay";
-import { UploadButton } from "./uploads/upload-button";
 import { useStartUploads } from "./uploads/use-start-uploads";
 
 function describeVersion({ number, renderState, pageCount, sizeBytes }: Version): string {
@@ -37,7 +35,7 @@ function describeVersion({ number, renderState, pageCount, sizeBytes }: Version)
 export function FileTile({ asset, isReadOnly }: { asset: Asset; isReadOnly: boolean }): ReactNode {
   const { projectId, title, currentVersion: version } = asset;
   const startUploads = useStartUploads(projectId, asset.id);
-  const unreadCount = useUnreadCounts(projectId).countForFile(asset.id);
+  const unreadCount = useUnreadCounts(projectId).countForVersion(version.id);
   const tileRef = useRef<View>(null);
 
   function uploadDroppedVersion(files: PickedFile[]): void {
@@ -59,14 +57,17 @@ export function FileTile({ asset, isReadOnly }: { asset: Asset; isReadOnly: bool
         </View>
         <View style={styles.text}>
           <View style={styles.heading}>
-            <Text weight="medium" numberOfLines={2} style={styles.title}>
+            <Text weight="medium" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             <UnreadBadge count={unreadCount} />
           </View>
-          <Text variant="small" color="muted">
-            {describeVersion(version)}
-          </Text>
+          <View style={styles.summary}>
+            <Text variant="small" color="muted">
+              {describeVersion(version)}
+            </Text>
+            {asset.status !== "active" && <StatusChip status={asset.status} />}
+          </View>
           {version.renderError !== null && (
             <Text variant="small" color="danger">
               {version.renderError}
@@ -74,21 +75,7 @@ export function FileTile({ asset, isReadOnly }: { asset: Asset; isReadOnly: bool
           )}
         </View>
       </Touchable>
-      <View style={styles.footer}>
-        {asset.status !== "active" && <StatusChip status={asset.status} />}
-        <View style={styles.actions}>
-          {!isReadOnly && (
-            <UploadButton
-              variant="ghost"
-              icon={Upload}
-              label={t("files.newVersion")}
-              aria-label={t("files.newVersionOf", { name: title })}
-              onPick={startUploads}
-            />
-          )}
-          <FileMenu asset={asset} isReadOnly={isReadOnly} />
-        </View>
-      </View>
+      <FileActions asset={asset} isReadOnly={isReadOnly} onUploadVersion={startUploads} />
       {isDragOver && (
         <DropOverlay label={t("files.dropToReplace", { number: version.number + 1 })} />
       )}
@@ -110,15 +97,11 @@ const styles = StyleSheet.create((theme) => ({
   text: { gap: theme.spacing[0.5], padding: theme.spacing[3] },
   heading: { flexDirection: "row", alignItems: "center", gap: theme.spacing[2] },
   title: { flex: 1 },
-  footer: {
+  summary: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    paddingVertical: { xs: 0, md: theme.spacing[1] },
-    paddingLeft: theme.spacing[3],
-    paddingRight: { xs: 0, md: theme.spacing[1] },
-    borderTopWidth: 1,
-    borderColor: theme.colors.border,
+    justifyContent: "space-between",
+    gap: theme.spacing[1],
   },
-  actions: { flexDirection: "row", marginLeft: "auto" },
 }));

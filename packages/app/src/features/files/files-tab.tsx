@@ -1,6 +1,6 @@
 import type { Asset } from "@cropmark/contract/files/schemas";
 import type { Project } from "@cropmark/contract/projects/schemas";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,6 +12,7 @@ import { useLayoutSize } from "@/styles/use-layout-size";
 import { FileGrid } from "./file-grid";
 import { DropOverlay } from "./uploads/drop-overlay";
 import { UploadList } from "./uploads/upload-list";
+import { useIsUploading } from "./uploads/upload-queue";
 import { useStartUploads } from "./uploads/use-start-uploads";
 import { WithdrawnFiles } from "./withdrawn-files";
 
@@ -42,6 +43,11 @@ export function FilesTab({ project, children }: FilesTabProps): ReactNode {
   );
   const startUploads = useStartUploads(project.id);
   const addFiles = project.status === "archived" ? null : startUploads;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isUploading = useIsUploading(project.id);
+  useEffect(() => {
+    if (isUploading) scrollViewRef.current?.scrollTo({ y: 0 });
+  }, [isUploading]);
   const dropZoneRef = useRef<View>(null);
   const isDragOver = useDroppedFiles(dropZoneRef, addFiles);
   usePastedFiles(addFiles);
@@ -57,7 +63,7 @@ export function FilesTab({ project, children }: FilesTabProps): ReactNode {
 
   return (
     <View ref={dropZoneRef} style={styles.tab}>
-      <ScrollView>
+      <ScrollView ref={scrollViewRef}>
         <View style={styles.content(insets.bottom)}>
           <UploadList projectId={project.id} />
           <QueryState query={assetsQuery}>{renderAssets}</QueryState>

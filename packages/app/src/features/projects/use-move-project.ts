@@ -20,7 +20,7 @@ export interface CardMove extends CardPosition {
   projectId: string;
 }
 
-export type MovableProject = Pick<Project, "id" | "name" | "status" | "stageId">;
+type MovableProject = Pick<Project, "id" | "name" | "status" | "stageId">;
 
 export type MoveProject = (project: MovableProject, position: CardPosition) => Promise<void>;
 

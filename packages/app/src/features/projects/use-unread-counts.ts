@@ -1,10 +1,11 @@
+import type { Asset } from "@cropmark/contract/files/schemas";
 import { sumBy } from "es-toolkit/math";
 import { useApiQuery } from "@/data/queries";
 
 interface UnreadCounts {
   discussionCount: number;
   filesCount: number;
-  countForFile: (assetId: string) => number;
+  countForEarlierVersions: (asset: Asset) => number;
   countForVersion: (versionId: string) => number;
 }
 
@@ -15,7 +16,10 @@ export function useUnreadCounts(projectId: string): UnreadCounts {
   return {
     discussionCount,
     filesCount: sumBy(versions, ({ count }) => count),
-    countForFile: (id) => sumBy(versions, ({ assetId, count }) => (assetId === id ? count : 0)),
+    countForEarlierVersions: ({ id, currentVersionId }) =>
+      sumBy(versions, ({ assetId, versionId, count }) =>
+        assetId === id && versionId !== currentVersionId ? count : 0,
+      ),
     countForVersion: (id) => versions.find(({ versionId }) => versionId === id)?.count ?? 0,
   };
 }

@@ -29,6 +29,7 @@ export const board = {
   card: {
     menu: "Move or archive {{name}}",
     restore: "Restore {{name}}",
+    moveTo: "Move to {{stage}}",
     moveUp: "Move up",
     moveDown: "Move down",
   },

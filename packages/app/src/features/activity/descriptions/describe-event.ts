@@ -1,4 +1,5 @@
 import type { ActivityEvent } from "@cropmark/contract/activity/schemas";
+import { t } from "i18next";
 import { approvalDescribers } from "./approval-events";
 import type { EventDescribers, EventDescription, ProjectEventType } from "./description";
 import { feedbackDescribers } from "./feedback-events";
@@ -26,5 +27,8 @@ export function describeEvent<Type extends ProjectEventType>(
   event: ActivityEvent<Type> & { type: Type },
   projectId: string,
 ): EventDescription {
-  return describers[event.type](event, projectId);
+  // A guest chooses their own name, which could be a member's.
+  const actor =
+    event.actorKind === "guest" ? t("activity.guestActor", { name: event.actor }) : event.actor;
+  return describers[event.type]({ ...event, actor }, projectId);
 }

@@ -3,12 +3,12 @@ import type { Stage } from "@cropmark/contract/workspaces/schemas";
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/ui/icon-button";
 import { Menu, type MenuItem } from "@/components/ui/overlays/menu";
-import { createStageMenuItems } from "@/features/projects/stage-menu-items";
 import type { ArchiveActions } from "@/features/projects/use-archive-actions";
 import type { MoveProject } from "@/features/projects/use-move-project";
 
@@ -43,8 +43,14 @@ export function CardMenu({ card, index, columnCards, actions }: CardMenuProps): 
     void moveProject(card, { stageId: card.stageId, afterProjectId: cardAbove?.id ?? null });
   }
 
+  const otherStages = stages.filter((stage) => stage.id !== card.stageId);
   const items: MenuItem[] = [
-    ...createStageMenuItems({ project: card, stages, moveProject }),
+    ...otherStages.map((stage) => ({
+      key: stage.id,
+      label: t("board.card.moveTo", { stage: stage.name }),
+      icon: ArrowRight,
+      onSelect: () => moveProject(card, { stageId: stage.id, afterProjectId: null }),
+    })),
     {
       label: t("board.card.moveUp"),
       icon: ArrowUp,

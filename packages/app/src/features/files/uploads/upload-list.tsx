@@ -7,12 +7,14 @@ import { Card } from "@/components/ui/layout/card";
 import { Section } from "@/components/ui/layout/section";
 import { ProgressBar } from "@/components/ui/status/progress-bar";
 import { formatFileSize } from "@/i18n/format";
+import { useMutedFailureToasts } from "./failure-toast";
 import { PickedFileRow } from "./picked-file-row";
 import { cancelUpload, retryUpload, type Upload, useProjectUploads } from "./upload-queue";
 
 export function UploadList({ projectId }: { projectId: string }): ReactNode {
   const { t } = useTranslation();
   const uploads = useProjectUploads(projectId);
+  useMutedFailureToasts(projectId);
   if (uploads.length === 0) return null;
   return (
     <Section title={t("files.upload.list")}>

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import { setExitWarning } from "@/device/exit-warning";
 
 export interface UploadAttempt {
   signal: AbortSignal;
@@ -31,11 +32,21 @@ export type Upload = UploadTask & UploadState;
 /** The uploads that have not succeeded. They outlive the screen that started them. */
 const useUploadStore = create<Upload[]>(() => []);
 
-export const subscribeToUploads = useUploadStore.subscribe;
+function isInProgress(upload: Upload): boolean {
+  return upload.state !== "failed";
+}
+
+useUploadStore.subscribe((uploads) => setExitWarning(uploads.some(isInProgress)));
 
 export function useProjectUploads(projectId: string): Upload[] {
   return useUploadStore(
     useShallow((uploads) => uploads.filter((upload) => upload.projectId === projectId)),
+  );
+}
+
+export function useIsUploading(projectId: string): boolean {
+  return useUploadStore((uploads) =>
+    uploads.some((upload) => upload.projectId === projectId && isInProgress(upload)),
   );
 }
 

@@ -1,23 +1,12 @@
-import { getProjectPath } from "@cropmark/contract/app-paths";
 import { useQueryClient } from "@tanstack/react-query";
-import { router } from "expo-router";
-import { t } from "i18next";
-import { showToast } from "@/components/ui/overlays/toast";
 import { createId } from "@/data/create-id";
 import { useApi } from "@/data/data-context";
 import { getErrorMessage, hasErrorCode } from "@/data/error-messages";
-import { setExitWarning } from "@/device/exit-warning";
 import type { PickedFile } from "@/device/file-picker";
 import { invalidateProject } from "@/features/projects/invalidate-project";
+import { announceFailure } from "./failure-toast";
 import { findFileProblem } from "./file-problems";
-import {
-  enqueueUpload,
-  subscribeToUploads,
-  type UploadAttempt,
-  type UploadFailure,
-} from "./upload-queue";
-
-subscribeToUploads((uploads) => setExitWarning(uploads.some(({ state }) => state !== "failed")));
+import { enqueueUpload, type UploadAttempt, type UploadFailure } from "./upload-queue";
 
 interface FileAttempt extends UploadAttempt {
   file: PickedFile;
@@ -38,15 +27,6 @@ export function useStartUploads(
   const api = useApi();
   const queryClient = useQueryClient();
 
-  /** The user may have left the project's screen by now. */
-  function announceFailure({ name }: PickedFile): void {
-    const filesPath = getProjectPath({ projectId, tab: "files" });
-    showToast(t("files.upload.failed", { name }), {
-      tone: "danger",
-      action: { label: t("files.upload.show"), onPress: () => router.navigate(filesPath) },
-    });
-  }
-
   async function sendFile({
     file,
     onProgress,
@@ -61,7 +41,7 @@ export function useStartUploads(
         onProgress: ({ sentBytes, totalBytes }) => onProgress(sentBytes / totalBytes),
       });
     } catch (error) {
-      if (!options.signal.aborted) announceFailure(file);
+      if (!options.signal.aborted) announceFailure(projectId, file.name);
       return describeFailure(error);
     }
     await invalidateProject(queryClient, projectId);

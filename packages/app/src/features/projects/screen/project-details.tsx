@@ -22,7 +22,7 @@ export function ProjectDetails({ project, onEdit }: ProjectDetailsProps): ReactN
   );
   return (
     <Section title={t("projects.details.title")} action={status !== "archived" && editButton}>
-      <Card padded>
+      <Card padded style={styles.card}>
         <Detail label={t("projects.fields.name")} value={name} />
         <Detail label={t("projects.fields.orderNumber")} value={orderNumber} />
         <Detail label={t("projects.fields.dueDate")} value={dueDate && formatDate(dueDate)} />
@@ -49,6 +49,7 @@ function Detail({ label, value }: { label: string; value: string | null }): Reac
 }
 
 const styles = StyleSheet.create((theme) => ({
+  card: { gap: theme.spacing[3] },
   detail: {
     flexDirection: "row",
     flexWrap: "wrap",

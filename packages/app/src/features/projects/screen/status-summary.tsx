@@ -10,7 +10,6 @@ import { Menu } from "@/components/ui/overlays/menu";
 import { useWholeList } from "@/data/queries";
 import { DueDate } from "../indicators/due-date";
 import { ProjectStatusChip } from "../indicators/project-status-chip";
-import { createStageMenuItems } from "../stage-menu-items";
 import { useMoveProject, usePendingMoves } from "../use-move-project";
 
 export function StatusSummary({ project }: { project: Project }): ReactNode {
@@ -19,6 +18,15 @@ export function StatusSummary({ project }: { project: Project }): ReactNode {
   const moveProject = useMoveProject(stages);
   const isMoving = usePendingMoves((moves) => moves.some((move) => move.projectId === project.id));
   const stage = stages.find(({ id }) => id === project.stageId);
+  const stageItems = stages.map(({ id: stageId, name }) => ({
+    key: stageId,
+    label: name,
+    checked: stageId === project.stageId,
+    onSelect: () => {
+      if (stageId !== project.stageId) void moveProject(project, { stageId, afterProjectId: null });
+    },
+  }));
+
   return (
     <>
       <View style={styles.status}>
@@ -29,7 +37,7 @@ export function StatusSummary({ project }: { project: Project }): ReactNode {
         <View style={styles.stage}>
           <Menu
             label={t("projects.move.title")}
-            items={createStageMenuItems({ project, stages, moveProject })}
+            items={stageItems}
             renderTrigger={(props) => (
               <Button
                 {...props}
