@@ -1,10 +1,30 @@
 import { expect } from "@playwright/test";
 import { createProject } from "../../dev/scenario/proofs.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
-import { chooseMenuItem, getCard, getColumn, openBoard } from "../support/browser/board.ts";
+import {
+  chooseMenuItem,
+  getCard,
+  getCenter,
+  getColumn,
+  openBoard,
+} from "../support/browser/board.ts";
 import { test } from "../support/browser/fixtures.ts";
 import { clickButton } from "../support/browser/forms.ts";
+import { dragAlong } from "../support/browser/pointer.ts";
 import { createProjects, updateProject } from "../support/projects.ts";
+
+test("columns snap after a swipe", { tag: "@phone" }, async ({ page, team }) => {
+  await createProject(team);
+  await openBoard(page, team);
+  const { y } = await getCenter(getColumn(page, "Initiated"));
+
+  await dragAlong(page, [
+    { x: 280, y },
+    { x: 60, y },
+  ]);
+
+  await expect.poll(() => getColumn(page, "Under Review").boundingBox()).toMatchObject({ x: 16 });
+});
 
 test("search and filters narrow the board", async ({ page, team }) => {
   const { id } = await createProject(team, { name: "Café menu" });

@@ -48,18 +48,13 @@ function DraggableColumns({
   size,
 }: BoardColumnsProps & { size: LayoutRectangle }): ReactNode {
   const layoutSize = useLayoutSize();
-  const isPhone = layoutSize === "phone";
   // On a narrow screen, columns without a match would push the matches out of view.
   const showsEmptyColumns = layoutSize === "desktop" || !hasFilters(filters);
   const columns = usePendingMoves()
     .reduce(applyMove, savedColumns)
     .filter((column) => showsEmptyColumns || column.items.length > 0);
   const stages = savedColumns.map((column) => column.stage);
-  const columnWidth = getColumnWidth({
-    boardWidth: size.width,
-    columnCount: columns.length,
-    isPhone,
-  });
+  const columnWidth = getColumnWidth(size.width, columns.length);
   const actions = { stages, moveProject: useMoveProject(stages), ...useArchiveActions() };
   const { viewport, scrollViewProps, registerList } = useBoardViewport({
     columns,
@@ -71,7 +66,7 @@ function DraggableColumns({
     enabled: useIsOnline() && filters.status !== "archived",
     onDrop: actions.moveProject,
   });
-  const isSnapping = isPhone && !isDragging;
+  const isSnapping = layoutSize === "phone" && !isDragging;
 
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">

@@ -47,6 +47,7 @@ export function BoardToolbar({ filters, onChange }: BoardToolbarProps): ReactNod
           <SearchField
             ref={searchRef}
             label={t("board.search")}
+            placeholder={t("board.searchPlaceholder")}
             maxLength={MAX_PROJECT_NAME_LENGTH}
             value={filters.q ?? ""}
             onChangeText={(q) => onChange({ ...filters, q })}

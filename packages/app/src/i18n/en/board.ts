@@ -2,6 +2,7 @@ export const board = {
   title: "Board",
   newProject: "New project",
   search: "Search by name or order number",
+  searchPlaceholder: "Name or order number",
   shortcuts: { search: "Search projects" },
   filters: {
     title: "Filter",

@@ -1,4 +1,4 @@
-import type { ProjectTab } from "@cropmark/contract/app-paths";
+import { getReportPath, type ProjectTab } from "@cropmark/contract/app-paths";
 import { type Project, projectSchema } from "@cropmark/contract/projects/schemas";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -14,6 +14,7 @@ import { ActivityTab } from "@/features/activity/activity-tab";
 import { ReviewersPanel } from "@/features/approvals/reviewers-panel";
 import { DiscussionTab } from "@/features/discussion/discussion-tab";
 import { FilesTab } from "@/features/files/files-tab";
+import { KeptReports } from "@/features/reports/kept-reports";
 import { ShareSheet } from "@/features/sharing/share-sheet";
 import { EditProjectSheet } from "../forms/edit-project-sheet";
 import { ProjectDetails } from "./project-details";
@@ -67,6 +68,11 @@ function ProjectView({
       {tab === "files" && (
         <FilesTab project={project}>
           <ReviewersPanel project={project} onInvite={inviteSheet.show} />
+          <KeptReports
+            projectId={project.id}
+            reportId={undefined}
+            onSelectReport={(reportId) => router.push(getReportPath(project.id, reportId))}
+          />
           <ProjectDetails project={project} onEdit={editSheet.show} />
         </FilesTab>
       )}
