@@ -1,7 +1,7 @@
 import type { ProjectStatus } from "../projects/schemas.ts";
 import type { Confirmation, DecisionKind, ReviewerProgress } from "./schemas.ts";
 
-export type ReviewStatus = Exclude<ProjectStatus, "archived">;
+type ReviewStatus = Exclude<ProjectStatus, "archived">;
 
 /** The facts that decide a status. Sequence values order uploads, decisions and reopenings. */
 export interface Review {
