@@ -7,7 +7,7 @@ import { projectSummarySchema } from "./schemas.ts";
 /** Counting stops here, so that a board with years of history opens as fast as a new one. */
 export const MAX_COUNTED_CARDS = 1_000;
 
-export const cardSchema = z
+const cardSchema = z
   .object({
     ...projectSummarySchema.shape,
     stageId: idSchema,
