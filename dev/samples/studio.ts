@@ -51,7 +51,7 @@ export function addMark(
 ): Promise<Annotation> {
   return api.call("createAnnotation", {
     params: { id: version.id },
-    body: { page: 1, color: "#e5322d", ...mark },
+    body: { page: 1, color: "#dc2626", ...mark },
   });
 }
 
