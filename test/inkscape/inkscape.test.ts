@@ -99,14 +99,18 @@ test("part of a project's name lists the choices and sends nothing", async () =>
   expect(await api.listAll("listAssets", { params: { id: project.id } })).toHaveLength(1);
 });
 
-test("applying New project twice does not duplicate the project", async () => {
-  const svgPath = await saveDrawing("sticker");
-  await extension.runScript(svgPath, { action: "new-project" });
+test.each(["new-project", "existing-project"])(
+  "a second %s send to the same project is refused",
+  async (action) => {
+    const name = `sticker for ${action}`;
+    const svgPath = await saveDrawing(name);
+    await extension.runScript(svgPath, { action: "new-project" });
 
-  expect(await extension.runScript(svgPath, { action: "new-project" })).toMatch(
-    /^This drawing is already in “sticker”/,
-  );
-});
+    expect(await extension.runScript(svgPath, { action, project: name })).toContain(
+      `already in “${name}”`,
+    );
+  },
+);
 
 test("the status names the reviewers and the open marks", async () => {
   const { project, version } = await createProof(team, { name: "Summer poster" });

@@ -62,6 +62,27 @@ test("a stage is added, moved and marked as final", { tag: "@desktop" }, async (
     ]);
 });
 
+test(
+  "saving again after a lost reply adds one stage",
+  { tag: "@desktop" },
+  async ({ page, team }) => {
+    await openSection(page, team, "stages");
+    await clickButton(page, "Add stage");
+    await fillField(page, "Stage name", "Legal");
+    await page.route("**/api/**/stages", (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+    const dialog = page.getByRole("dialog");
+
+    await clickButton(dialog, "Add stage");
+    await expect(dialog.getByRole("alert")).toHaveText("No connection — try again");
+    await clickButton(dialog, "Add stage");
+
+    await expect(dialog).toBeHidden();
+    expect((await listStageNames(team)).slice(4)).toEqual(["Legal"]);
+  },
+);
+
 test("a stage is dragged by its handle", { tag: "@desktop" }, async ({ page, team }) => {
   await openSection(page, team, "stages");
   const source = await page.getByText("Initiated").boundingBox();

@@ -16,10 +16,10 @@ export async function listActiveAssets({ api }: Connection, projectId: string): 
   return assets.filter(({ withdrawnAt }) => !withdrawnAt);
 }
 
-/** Covers the previous version too, because its marks are resolved after the fix has been sent. */
+/** Covers earlier versions too, because their marks are resolved after the fix has been sent. */
 export async function listOpenMarks({ api }: Connection, assetId: string): Promise<OpenMark[]> {
-  const versions = await api.call("listVersions", { params: { id: assetId }, query: { limit: 2 } });
-  const marksByVersion = versions.items.map(async ({ id, number }) => {
+  const versions = await api.listAll("listVersions", { params: { id: assetId } });
+  const marksByVersion = versions.map(async ({ id, number }) => {
     const annotations = await api.listAll("listAnnotations", { params: { id } });
     return annotations
       .filter(({ resolved, deletedAt }) => !resolved && !deletedAt)

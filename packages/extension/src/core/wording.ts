@@ -78,7 +78,7 @@ const en = {
     notSaved: "Save the drawing first, so that Cropmark can remember which file it belongs to.",
     notLinked: "This drawing hasn’t been sent from this computer yet. Choose a project for it.",
     alreadyInProject:
-      "This drawing is already in “{{name}}”. Send it as the next version, or give the new project another name.",
+      "This drawing is already in “{{name}}”. Use the “Next version” tab to send it again.",
     choose: {
       workspace: "Enter the name of one of your workspaces.",
       project: "Enter the whole name or the order number of one project.",

@@ -55,6 +55,11 @@ export async function requireFileLink(connection: Connection, svgPath: string): 
   return link;
 }
 
+/** The dialog reopens on its last tab, where Apply would duplicate the project or the file. */
+function createAlreadySentError(projectName: string): UserError {
+  return new UserError(t("inkscape.alreadyInProject", { name: projectName }));
+}
+
 async function resolveNewProject(
   connection: Connection,
   values: DialogValues,
@@ -63,13 +68,11 @@ async function resolveNewProject(
   const drawing = getDrawing(values.svgPath);
   const projectName = values.name || drawing.name;
 
-  // The dialog reopens on its last tab, so pressing Apply again would duplicate the project.
   const { link } = await loadDocumentRecord(connection, drawing.key);
   const linkedProject =
     link &&
     (await api.call("getProject", { params: { id: link.projectId } }).catch(ignoreNotFound));
-  if (linkedProject?.name === projectName)
-    throw new UserError(t("inkscape.alreadyInProject", { name: projectName }));
+  if (linkedProject?.name === projectName) throw createAlreadySentError(projectName);
 
   const workspaces = await api.listAll("listWorkspaces", {});
   const [firstWorkspace, ...otherWorkspaces] = workspaces;
@@ -81,13 +84,16 @@ async function resolveNewProject(
 
 async function resolveExistingProject(
   connection: Connection,
-  { project, file }: DialogValues,
+  { project, file, svgPath }: DialogValues,
 ): Promise<SendTarget> {
   const projectId = await findProjectId(connection, project);
-  if (!file) return { projectId };
   const assets = await listActiveAssets(connection, projectId);
   const choices = assets.map(({ id, title }) => ({ id, names: [title] }));
-  return { projectId, assetId: selectChoice("file", choices, file) };
+  if (file) return { projectId, assetId: selectChoice("file", choices, file) };
+
+  const { link } = await loadDocumentRecord(connection, getDrawing(svgPath).key);
+  if (assets.some(({ id }) => id === link?.assetId)) throw createAlreadySentError(project);
+  return { projectId };
 }
 
 export function resolveSendTarget(
