@@ -1,7 +1,7 @@
 import type { Point } from "@cropmark/contract/geometry/schemas";
 import type { Page } from "@playwright/test";
 
-const STEPS_PER_SEGMENT = 6;
+export const STEPS_PER_SEGMENT = 6;
 /** Longer than the delay after which the app treats a release as having no momentum. */
 const REST_DURATION_MS = 120;
 

@@ -1,5 +1,5 @@
-/** The relative luminance at which black and white text have the same contrast. */
-const LUMINANCE_MIDPOINT = 0.179;
+/** The highest relative luminance on which white text has a contrast of 4.5:1. */
+const MAX_LUMINANCE_FOR_WHITE = 0.1833;
 
 function getLinearChannel(color: string, index: number): number {
   const value = Number.parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
@@ -12,5 +12,5 @@ export function getLabelTextColor(color: string): string {
     0.2126 * getLinearChannel(color, 0) +
     0.7152 * getLinearChannel(color, 1) +
     0.0722 * getLinearChannel(color, 2);
-  return luminance > LUMINANCE_MIDPOINT ? "#000000" : "#ffffff";
+  return luminance > MAX_LUMINANCE_FOR_WHITE ? "#000000" : "#ffffff";
 }

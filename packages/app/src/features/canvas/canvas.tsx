@@ -29,7 +29,7 @@ interface CanvasProps {
 
 export function Canvas(props: CanvasProps): ReactNode {
   const { camera, bounds, tool = null, onTap, onSwipe, children } = props;
-  const { live, layout, zoomTo } = camera;
+  const { live, isTouched, layout, zoomTo } = camera;
   const surfaceRef = useRef<View>(null);
   useBrowserEvents(surfaceRef, camera);
 
@@ -44,6 +44,7 @@ export function Canvas(props: CanvasProps): ReactNode {
   const drawsStrokes = tool !== null && tool.shape !== "pin";
   const cameraGesture = useCameraGesture({
     live,
+    isTouched,
     layout,
     minTouchCount: drawsStrokes ? 2 : 1,
     onSwipe,

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { View, type ViewStyle } from "react-native";
+import type { ViewStyle } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import { InlineView } from "@/styles/inline-view";
 import type { Camera } from "./camera";
 
 /** `willChange` lets a browser move the layer on the GPU without painting it again. */
@@ -38,9 +39,9 @@ export function CameraLayer({ live, rendered, children }: CameraLayerProps): Rea
   ];
   return (
     <Animated.View style={[transformedLayerStyle, fillStyle, liveStyle]}>
-      <View style={[transformedLayerStyle, fillStyle, { transform: inverseTransform }]}>
+      <InlineView style={[transformedLayerStyle, fillStyle, { transform: inverseTransform }]}>
         {children}
-      </View>
+      </InlineView>
     </Animated.View>
   );
 }

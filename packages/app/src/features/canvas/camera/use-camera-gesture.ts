@@ -16,6 +16,7 @@ const MAX_RELEASE_DELAY_MS = 80;
 
 interface CameraGestureOptions {
   live: SharedValue<Camera>;
+  isTouched: SharedValue<boolean>;
   layout: CameraLayout;
   /** 2 while one finger draws. */
   minTouchCount: number;
@@ -47,14 +48,14 @@ export function useCameraGesture(options: CameraGestureOptions): CameraGesture {
  * before activation and, on the web, reports its focal point in window coordinates.
  */
 function createCameraGesture(
-  { live, layout, minTouchCount, onSwipe }: CameraGestureOptions,
+  { live, isTouched, layout, minTouchCount, onSwipe }: CameraGestureOptions,
   { baseline, hasPinched, lastMoveTime }: TouchState,
 ): PanGesture {
   return Gesture.Pan()
-    .minPointers(minTouchCount)
     .onTouchesDown(({ allTouches }) => {
       "worklet";
       cancelAnimation(live);
+      isTouched.set(true);
       baseline.set({ camera: live.get(), touches: allTouches });
       hasPinched.set(allTouches.length > 1);
     })
@@ -70,8 +71,9 @@ function createCameraGesture(
     })
     .onFinalize((event, isCompleted) => {
       "worklet";
+      isTouched.set(false);
       const camera = live.get();
-      const isPan = isCompleted && !hasPinched.get();
+      const isPan = isCompleted && minTouchCount === 1 && !hasPinched.get();
       const isMoving = Date.now() - lastMoveTime.get() < MAX_RELEASE_DELAY_MS;
       if (isPan && isMoving && isZoomedIn(camera, layout)) {
         const velocity = { x: event.velocityX, y: event.velocityY };

@@ -31,6 +31,7 @@ interface CameraOptions {
 export interface CameraController {
   /** Changes on every frame of a gesture. Its scale is 0 until the first layout. */
   live: SharedValue<Camera>;
+  isTouched: SharedValue<boolean>;
   /** The sample of `live` for which React renders tiles and outlines. */
   rendered: Camera | null;
   viewport: Size;
@@ -50,7 +51,8 @@ export function useCamera(options: CameraOptions): CameraController {
   const pixelRatio = useWindowDimensions().scale;
   const layout = createCameraLayout({ viewport, insets, content, pixelRatio });
   const live = useSharedValue<Camera>({ x: 0, y: 0, scale: 0 });
-  const rendered = useRenderedCamera(live);
+  const isTouched = useSharedValue(false);
+  const rendered = useRenderedCamera(live, isTouched);
   const applied = useRef<AppliedOptions>(null);
 
   useLayoutEffect(() => {
@@ -80,5 +82,5 @@ export function useCamera(options: CameraOptions): CameraController {
     live.set(animateCamera(constrainCamera(panCamera(live.get(), offset), layout)));
   }
 
-  return { live, rendered, viewport, layout, zoomTo, zoomBy, panBy };
+  return { live, isTouched, rendered, viewport, layout, zoomTo, zoomBy, panBy };
 }

@@ -1,6 +1,7 @@
 import { getLabelTextColor } from "@cropmark/contract/geometry/label-color";
 import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, Text, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, Text, type ViewStyle } from "react-native";
+import { InlineView } from "@/styles/inline-view";
 import { LABEL_SIZE } from "./canvas-mark";
 
 interface MarkBadgeProps {
@@ -14,11 +15,11 @@ interface MarkBadgeProps {
 /** A mark's number, identical on the page and in lists. It does not depend on the theme. */
 export function MarkBadge({ label, color, isPin, style }: MarkBadgeProps): ReactNode {
   return (
-    <View style={[styles.badge, isPin && styles.pin, { backgroundColor: color }, style]}>
+    <InlineView style={[styles.badge, isPin && styles.pin, { backgroundColor: color }, style]}>
       <Text allowFontScaling={false} style={[styles.text, { color: getLabelTextColor(color) }]}>
         {label}
       </Text>
-    </View>
+    </InlineView>
   );
 }
 

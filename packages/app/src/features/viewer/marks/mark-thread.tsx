@@ -4,13 +4,14 @@ import Link from "lucide-react-native/icons/link";
 import X from "lucide-react-native/icons/x";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "@/components/ui/icon-button";
 import { useServerUrl } from "@/data/server-url";
 import { copyText } from "@/device/clipboard";
 import type { LocalAnnotation } from "@/features/feedback/data/pending-messages";
 import { ResolveButton } from "@/features/feedback/resolve-button";
+import { ScrollingThread } from "@/features/feedback/scrolling-thread";
 import { ReplyComposer, Thread } from "@/features/feedback/thread";
 import { useDismissKey } from "@/keyboard/use-dismiss-key";
 import { useReview } from "../review/review-context";
@@ -87,16 +88,7 @@ export function DockedThread({ annotation, maxHeight }: DockedThreadProps): Reac
           />
         )}
       </ThreadHeading>
-      <ScrollView
-        key={annotation.id}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        style={{ flexGrow: 0, maxHeight }}
-      >
-        <View style={styles.messages}>
-          <Thread root={annotation} />
-        </View>
-      </ScrollView>
+      <ScrollingThread key={annotation.id} root={annotation} style={{ flexGrow: 0, maxHeight }} />
       <View style={styles.reply}>
         <ReplyComposer root={annotation} />
       </View>
