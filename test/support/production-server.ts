@@ -6,15 +6,22 @@ import { createScratchEnvironment } from "./scratch-environment.ts";
 import { startSmtpServer } from "./smtp-server.ts";
 
 /** Runs the output of `npm run build` as `npm start` does, on a free port. */
-export async function spawnServerProcess(environment: Record<string, string>) {
+export async function spawnServerProcess(environment: Record<string, string>, publicUrl?: string) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, ["--enable-source-maps", "packages/server/dist/main.js"], {
-    env: { PATH: process.env.PATH, ...environment, PORT: String(port), PUBLIC_URL: url },
+    env: {
+      PATH: process.env.PATH,
+      ...environment,
+      PORT: String(port),
+      PUBLIC_URL: publicUrl ?? url,
+    },
     stdio: ["ignore", "inherit", "inherit"],
   });
   const exited = once(child, "exit");
-  process.once("exit", () => child.kill());
+  const killChild = () => child.kill();
+  process.once("exit", killChild);
+  child.once("exit", () => process.off("exit", killChild));
   await waitUntil("the server to be ready", async () => {
     if (child.exitCode !== null) throw new Error(`The server exited with code ${child.exitCode}`);
     const response = await fetch(`${url}/api/v1/health`).catch(() => undefined);
@@ -23,6 +30,8 @@ export async function spawnServerProcess(environment: Record<string, string>) {
   return {
     url,
     pid: child.pid!,
+    /** Null while the process runs, and after a signal has killed it. */
+    getExitCode: () => child.exitCode,
     async stop(signal: NodeJS.Signals = "SIGTERM") {
       child.kill(signal);
       await exited;

@@ -1,19 +1,18 @@
 import { once } from "node:events";
-import http from "node:http";
-import { API_BASE_PATH } from "@cropmark/contract/http/route";
+import type http from "node:http";
 import { createRenderer, type Renderer } from "@cropmark/render/renderer";
-import express, { type Express, type RequestHandler } from "express";
+import type { RequestHandler } from "express";
 import type { Logger } from "pino";
+import { createExpressApp } from "./create-express-app.ts";
 import { createCipher } from "./crypto/cipher.ts";
+import { startConnectionMonitor } from "./database/connection-monitor.ts";
 import { createDatabase, createPool } from "./database/connection.ts";
 import { migrateDatabase } from "./database/migrate.ts";
 import { features } from "./features.ts";
 import { checkPressView } from "./files/rendering/press-view.ts";
-import { createApiRouter } from "./http/api-router.ts";
-import { sendError } from "./http/error-handler.ts";
-import { createRequestLogger } from "./http/request-logging.ts";
-import { createSecurityHeaders } from "./http/security-headers.ts";
-import { type JobTask, startJobRunner } from "./jobs/runner.ts";
+import { createHttpServer } from "./http/http-server.ts";
+import { startHeartbeat } from "./jobs/heartbeat.ts";
+import { type JobRunner, type JobTask, startJobRunner } from "./jobs/runner.ts";
 import type { MailSender } from "./mail/mail-sender.ts";
 import { createRateLimiter } from "./rate-limits/rate-limiter.ts";
 import { createBroadcaster } from "./realtime/broadcaster.ts";
@@ -21,14 +20,12 @@ import { createSocketServer } from "./realtime/socket-server.ts";
 import { serveSubscriptions } from "./realtime/subscriptions.ts";
 import type { Services } from "./services.ts";
 import type { Settings } from "./settings.ts";
-import { createFirstPaintRouter } from "./sharing/first-paint.ts";
 import type { SmsSender } from "./sms/sms-sender.ts";
-import { createDiskStorage } from "./storage/disk-storage.ts";
+import { createStorage } from "./storage/create-storage.ts";
 import type { Storage } from "./storage/storage.ts";
-import { createWebAppRouter } from "./web/web-app.ts";
+import { createMetrics } from "./system/metrics.ts";
 import { createDispatchTrigger } from "./writes/dispatch-trigger.ts";
-
-const SOCKET_IDLE_TIMEOUT_MS = 5 * 60 * 1_000;
+import { recoverUnannouncedWrites } from "./writes/run-write.ts";
 
 export interface ServerOptions {
   settings: Settings;
@@ -53,81 +50,71 @@ export interface Server {
   stop(): Promise<void>;
 }
 
-function createExpressApp(services: Services, webApp: RequestHandler): Express {
-  const handlers = features.flatMap((feature) => feature.routes ?? []);
-  const pageRouters = features.flatMap((feature) => feature.createPageRouter?.(services) ?? []);
-  return express()
-    .set("trust proxy", services.settings.trustProxy)
-    .set("etag", false)
-    .use(createRequestLogger(services.logger), createSecurityHeaders(services.settings))
-    .use(API_BASE_PATH, createApiRouter(services, handlers))
-    .use(...pageRouters, webApp)
-    .use(sendError);
-}
-
 function createJobTasks(services: Services): JobTask[] {
-  return features
-    .flatMap((feature) => feature.jobs ?? [])
-    .map((job) => ({ ...job, run: (payload, attempt) => job.run(services, payload, attempt) }));
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  return jobs.map((job) => ({
+    ...job,
+    run: (payload, attempt) =>
+      services.metrics.measureJob(job.definition.name, () => job.run(services, payload, attempt)),
+  }));
 }
 
 /** Builds the server. The production entry, the dev entry and the tests all call this. */
 export function createServer(options: ServerOptions): Server {
   const { settings, logger, mailSender, smsSender } = options;
-  const pool = createPool(settings.databaseUrl, logger);
+  const stopping = new AbortController();
+  const connectionMonitor = startConnectionMonitor(settings.databaseUrl, logger);
+  const pool = createPool(connectionMonitor.config, logger);
+  const database = createDatabase(connectionMonitor.config, logger);
   // Socket.IO wraps the listeners that exist when it attaches, so this one is added first.
-  const httpServer = http.createServer({ requestTimeout: 0 }, (request, response) =>
-    app(request, response),
-  );
-  // A large upload on a slow connection may take any time, as long as it does not stall.
-  httpServer.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
-  const socketServer = createSocketServer({ httpServer, pool, logger });
-  const database = createDatabase(settings.databaseUrl, logger);
-  const triggerDispatch = createDispatchTrigger(database, logger);
+  const { httpServer, drain } = createHttpServer((request, response) => app(request, response));
+  const socketServer = createSocketServer({ httpServer, config: connectionMonitor.config, logger });
   const services: Services = {
     settings,
     logger,
     mailSender,
     smsSender,
     database,
-    triggerDispatch,
+    triggerDispatch: createDispatchTrigger({ database, logger, signal: stopping.signal }),
+    metrics: createMetrics(socketServer.io),
     cipher: createCipher(settings.appSecret),
-    storage: options.storage ?? createDiskStorage(settings.storageDirectory),
+    storage: options.storage ?? createStorage(settings),
     renderer: options.renderer ?? createRenderer(),
     rateLimiter: createRateLimiter(pool),
-    broadcaster: createBroadcaster(socketServer.io),
+    broadcaster: createBroadcaster(socketServer),
   };
-  const webApp =
-    options.webApp ??
-    express
-      .Router()
-      .use(
-        createFirstPaintRouter(services),
-        createWebAppRouter({ directory: settings.webDirectory }),
-      );
-  const app = createExpressApp(services, webApp);
+  const app = createExpressApp(services, options.webApp);
   serveSubscriptions(services, socketServer.io);
 
-  let jobRunner: { stop(): Promise<void> } | undefined;
+  let jobRunner: JobRunner | undefined;
+  let heartbeat: { stop(): void } | undefined;
 
   async function start(): Promise<void> {
-    await migrateDatabase(services.database, pool);
+    await migrateDatabase(database, pool);
     await checkPressView(services);
-    triggerDispatch();
+    services.triggerDispatch();
     if (settings.role !== "api") {
       jobRunner = await startJobRunner({ pool, logger, tasks: createJobTasks(services) });
     }
-    if (settings.role !== "worker") {
-      await once(httpServer.listen(settings.port, settings.host), "listening");
-    }
+    heartbeat = await startHeartbeat({
+      pool,
+      logger,
+      getWorkerIds: () => jobRunner?.getWorkerIds() ?? [],
+      onProcessLost: () => recoverUnannouncedWrites(services),
+    });
+    await once(httpServer.listen(settings.port, settings.host), "listening");
   }
 
+  // A request may wait for a job, and both broadcast, which fixes this order.
   async function stop(): Promise<void> {
-    // Jobs broadcast their events, so they finish before the socket adapter closes.
+    socketServer.disconnectSockets();
+    await drain();
     await jobRunner?.stop();
     await socketServer.close();
-    triggerDispatch.cancel();
-    await Promise.all([services.renderer.close(), services.database.destroy(), pool.end()]);
+    heartbeat?.stop();
+    stopping.abort();
+    await Promise.all([services.renderer.close(), database.destroy(), pool.end()]);
+    await connectionMonitor.stop();
   }
 
   return { services, httpServer, start, stop };

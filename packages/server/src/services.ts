@@ -8,11 +8,13 @@ import type { Broadcaster } from "./realtime/broadcaster.ts";
 import type { Settings } from "./settings.ts";
 import type { SmsSender } from "./sms/sms-sender.ts";
 import type { Storage } from "./storage/storage.ts";
+import type { Metrics } from "./system/metrics.ts";
 
 /** Everything that an operation may depend on. `createServer` builds it once. */
 export interface Services {
   settings: Settings;
   logger: Logger;
+  metrics: Metrics;
   /** Inside a `Write` this is the write's transaction. */
   database: Knex;
   cipher: Cipher;

@@ -1,6 +1,7 @@
 import path from "node:path";
 import { z } from "zod";
 import { type PhoneAppSettings, phoneAppSettingsSchema } from "./phone-app-settings.ts";
+import { type S3Settings, s3SettingsSchema } from "./storage/s3/s3-settings.ts";
 
 export interface Settings {
   databaseUrl: string;
@@ -12,6 +13,8 @@ export interface Settings {
   host: string;
   port: number;
   storageDirectory: string;
+  /** When set, files go to this bucket and `storageDirectory` holds only a cache. */
+  s3?: S3Settings;
   /** Lower-case hosts, each with an optional port, that are exempt from the private address rule. */
   outboundAllow: string[];
   webDirectory: string;
@@ -22,6 +25,8 @@ export interface Settings {
   /** The number of reverse proxies in front of the server. */
   trustProxy: number;
   role: "all" | "api" | "worker";
+  /** Without it, metrics are not served. */
+  metricsToken?: string;
   phoneApp: PhoneAppSettings;
 }
 
@@ -81,6 +86,7 @@ const environmentSchema = z.object({
     .optional(),
   TRUST_PROXY: z.coerce.number("must be the number of reverse proxies").int().min(0).default(0),
   ROLE: z.enum(["all", "api", "worker"], "must be all, api or worker").default("all"),
+  METRICS_TOKEN: z.string().min(16, "must be at least 16 characters long").optional(),
 });
 
 function parseVariables<Values>(schema: z.ZodType<Values>, variables: Environment): Values {
@@ -101,6 +107,7 @@ export function parseSettings(environment: Environment): Settings {
     Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
   );
   const data = parseVariables(environmentSchema, variables);
+  const usesS3 = variables.S3_URL !== undefined || variables.S3_ACCESS_KEY_ID !== undefined;
   return {
     databaseUrl: data.DATABASE_URL,
     publicUrl: new URL(data.PUBLIC_URL).origin,
@@ -110,6 +117,7 @@ export function parseSettings(environment: Environment): Settings {
     host: data.HOST,
     port: data.PORT,
     storageDirectory: path.resolve(data.STORAGE_DIR),
+    s3: usesS3 ? parseVariables(s3SettingsSchema, variables) : undefined,
     outboundAllow: data.OUTBOUND_ALLOW,
     webDirectory: path.resolve(data.WEB_DIR),
     logLevel: data.LOG_LEVEL,
@@ -117,6 +125,7 @@ export function parseSettings(environment: Environment): Settings {
     smsGateway: data.SMS_GATEWAY,
     trustProxy: data.TRUST_PROXY,
     role: data.ROLE,
+    metricsToken: data.METRICS_TOKEN,
     phoneApp: parseVariables(phoneAppSettingsSchema, variables),
   };
 }

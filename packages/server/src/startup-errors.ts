@@ -1,5 +1,8 @@
 import pg from "pg";
+import type { Services } from "./services.ts";
 import { SettingsError } from "./settings.ts";
+import { probeStorage } from "./storage/create-storage.ts";
+import { StorageUnavailableError } from "./storage/storage.ts";
 
 const SETTING_BY_SYSTEM_CALL: Record<string, string> = {
   getaddrinfo: "HOST",
@@ -19,6 +22,18 @@ export async function checkDatabaseConnection(connectionString: string): Promise
     throw new SettingsError(
       `DATABASE_URL is not usable: ${cause instanceof Error ? cause.message : cause}`,
     );
+  }
+}
+
+/** A refusal means wrong settings. An outage is only logged, because comments work without files. */
+export async function checkStorage({ storage, logger }: Services): Promise<void> {
+  try {
+    await probeStorage(storage);
+  } catch (error) {
+    if (!(error instanceof StorageUnavailableError)) {
+      throw new SettingsError(`S3_URL, S3_REGION or the S3 access key is not usable: ${error}`);
+    }
+    logger.error({ err: error }, "S3_URL is unreachable");
   }
 }
 

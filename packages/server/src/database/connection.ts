@@ -2,6 +2,7 @@ import { isPlainObject, mapKeys, memoize } from "es-toolkit";
 import knex, { type Knex } from "knex";
 import pg from "pg";
 import type { Logger } from "pino";
+import type { ConnectionConfig } from "./connection-monitor.ts";
 
 const { builtins } = pg.types;
 
@@ -37,10 +38,10 @@ function convertColumnNames(result: unknown): unknown {
 }
 
 /** Identifiers are camelCase in code and snake_case in PostgreSQL. Raw SQL uses snake_case. */
-export function createDatabase(databaseUrl: string, logger: Logger): Knex {
+export function createDatabase(config: ConnectionConfig, logger: Logger): Knex {
   return knex({
     client: "pg",
-    connection: { connectionString: databaseUrl, types: { getTypeParser } },
+    connection: { ...config, types: { getTypeParser } },
     pool: { min: 0, max: 12 },
     acquireConnectionTimeout: 15_000,
     // Keeps users' text and credential hashes out of error messages, and so out of the logs.
@@ -52,12 +53,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Knex {
 }
 
 /** A plain pool for the libraries that take one: the job queue, socket adapter and rate limiter. */
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: 12,
-    connectionTimeoutMillis: 15_000,
-  });
+export function createPool(config: ConnectionConfig, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({ ...config, max: 12 });
   function logConnectionError(error: Error): void {
     logger.warn({ err: error }, "PostgreSQL connection failed");
   }

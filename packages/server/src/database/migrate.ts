@@ -46,6 +46,7 @@ const migrationSource: Knex.MigrationSource<NamedMigration> = {
 /** Applies pending migrations. Processes that start together wait on an advisory lock. */
 export async function migrateDatabase(database: Knex, pool: pg.Pool): Promise<void> {
   await database.transaction(async (lockTransaction) => {
+    await lockTransaction.raw("set local idle_in_transaction_session_timeout = 0");
     await lockTransaction.raw("select pg_advisory_xact_lock(hashtext('cropmark migrations'))");
     await migrateJobSchema(pool);
     await database.migrate.latest({ migrationSource });

@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { getTileUrl } from "@cropmark/contract/files/tiles";
 import contentDisposition from "content-disposition";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
@@ -76,7 +77,8 @@ describe("tiles", () => {
     await fetchPicture(getTileUrl(page, { level: 1, column: 2, row: 3 }));
 
     const key = `tiles/${version.id}/3-not_needed/1-2-3`;
-    await expect.poll(() => server.services.storage.exists(key)).toBe(true);
+    const filePath = await server.services.storage.getLocalPath(key);
+    await expect.poll(() => existsSync(filePath)).toBe(true);
   });
 
   test.each([

@@ -1,10 +1,11 @@
 import { ApiError, type ErrorResponse } from "@cropmark/contract/http/errors";
 import type { NextFunction, Request, Response } from "express";
 import { z } from "zod";
-import { isWriteConflict } from "../database/errors.ts";
-import { StorageFullError } from "../storage/storage.ts";
+import { isDatabaseUnavailable, isWriteConflict } from "../database/errors.ts";
+import { StorageFullError, StorageUnavailableError } from "../storage/storage.ts";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
+const OUTAGE_RETRY_SECONDS = 5;
 
 /** Express and its body parsers attach a 4xx status to errors caused by the request. */
 const requestErrorSchema = z.object({
@@ -33,6 +34,13 @@ export function toApiError(error: unknown): ApiError {
     return new ApiError({
       code: "storage_full",
       message: "The server is out of storage space. Nothing was saved. Tell its administrator.",
+    });
+  }
+  if (error instanceof StorageUnavailableError || isDatabaseUnavailable(error)) {
+    return new ApiError({
+      code: "unavailable",
+      message: "The server is unavailable for the moment. Try again shortly.",
+      retryAfterSeconds: OUTAGE_RETRY_SECONDS,
     });
   }
   if (isWriteConflict(error)) {

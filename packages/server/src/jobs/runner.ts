@@ -1,18 +1,9 @@
-import { EventEmitter } from "node:events";
-import {
-  Logger as WorkerLogger,
-  parseCronItems,
-  run,
-  runMigrations,
-  type Runner,
-  type Task,
-  type WorkerEvents,
-} from "graphile-worker";
+import { Logger as WorkerLogger, parseCronItems, runMigrations, type Task } from "graphile-worker";
 import type pg from "pg";
 import type { Logger } from "pino";
 import { waitForDatabase } from "../database/wait-for-database.ts";
-import { startHeartbeat } from "./heartbeat.ts";
 import type { JobAttempt, JobDefinition, JobPool } from "./job.ts";
+import { startSupervisedRunner, type SupervisedRunner } from "./supervised-runner.ts";
 
 export interface JobTask {
   definition: JobDefinition<unknown>;
@@ -27,6 +18,15 @@ interface JobRunnerOptions {
   logger: Logger;
   tasks: JobTask[];
 }
+
+export interface JobRunner {
+  getWorkerIds(): string[];
+  /** Takes no more jobs, and resolves once the running ones have finished. */
+  stop(): Promise<void>;
+}
+
+// Unbatched, a failure to record a job's outcome is an unhandled rejection that ends the process.
+const BATCHED_OUTCOMES = { completeJobBatchDelay: 0, failJobBatchDelay: 0 };
 
 const POOL_OPTIONS: Record<JobPool, GraphileConfig.WorkerOptions> = {
   default: { concurrentJobs: 8 },
@@ -54,45 +54,42 @@ function createWorkerTask(task: JobTask, pool: pg.Pool): Task {
     try {
       await task.run(task.definition.payload.parse(payload), attempt);
     } finally {
-      // graphile-worker crashes the process when it cannot record a job's outcome.
+      // A job whose outcome cannot be recorded would run a second time.
       await waitForDatabase(pool, abortSignal);
     }
   };
 }
 
-export async function startJobRunner(
-  options: JobRunnerOptions,
-): Promise<{ stop(): Promise<void> }> {
-  const { pool, logger, tasks } = options;
-  const workerIds: string[] = [];
-
-  function startPool(jobPool: JobPool): Promise<Runner> {
+export async function startJobRunner({
+  pool,
+  logger,
+  tasks,
+}: JobRunnerOptions): Promise<JobRunner> {
+  function startPool(jobPool: JobPool): Promise<SupervisedRunner> {
+    const poolLogger = logger.child({ jobPool });
     const poolTasks = tasks.filter((task) => task.definition.pool === jobPool);
     const cronItems = poolTasks.flatMap(({ definition, cron }) =>
       cron === undefined ? [] : [{ task: definition.name, match: cron }],
     );
-    const events: WorkerEvents = new EventEmitter();
-    events.on("pool:create", ({ workerPool }) => workerIds.push(workerPool.id));
-    return run({
+    const runnerOptions = {
       pgPool: pool,
-      logger: createWorkerLogger(logger.child({ jobPool })),
-      events,
-      preset: { worker: POOL_OPTIONS[jobPool] },
+      logger: createWorkerLogger(poolLogger),
+      preset: { worker: { ...BATCHED_OUTCOMES, ...POOL_OPTIONS[jobPool] } },
       noHandleSignals: true,
       parsedCronItems: parseCronItems(cronItems),
       taskList: Object.fromEntries(
         poolTasks.map((task) => [task.definition.name, createWorkerTask(task, pool)]),
       ),
-    });
+    };
+    return startSupervisedRunner({ pool, logger: poolLogger, runnerOptions });
   }
 
   const jobPools = new Set(tasks.map((task) => task.definition.pool));
   const runners = await Promise.all([...jobPools].map(startPool));
-  const heartbeat = await startHeartbeat({ pool, logger, workerIds });
   return {
+    getWorkerIds: () => runners.map((runner) => runner.getWorkerId()),
     async stop(): Promise<void> {
       await Promise.all(runners.map((runner) => runner.stop()));
-      heartbeat.stop();
     },
   };
 }

@@ -4,7 +4,8 @@ import type { Logger } from "pino";
 interface AdapterPoolOptions {
   config: pg.PoolConfig;
   logger: Logger;
-  onListenerLost(): void;
+  /** Called when notifications arrive again after the listening connection was lost. */
+  onListenerRestored: () => void;
 }
 
 /**
@@ -12,9 +13,14 @@ interface AdapterPoolOptions {
  * broadcasts in order. The adapter neither handles errors on its listening connection nor releases
  * it when it ends, so this pool does both.
  */
-export function createAdapterPool({ config, logger, onListenerLost }: AdapterPoolOptions): pg.Pool {
+export function createAdapterPool({
+  config,
+  logger,
+  onListenerRestored,
+}: AdapterPoolOptions): pg.Pool {
   const pool = new pg.Pool({ ...config, max: 2 });
   const acquiredClients = new Set<pg.PoolClient>();
+  let hasLostListener = false;
 
   function logError(error: Error): void {
     logger.warn({ err: error }, "realtime database connection failed");
@@ -28,7 +34,11 @@ export function createAdapterPool({ config, logger, onListenerLost }: AdapterPoo
     client.once("end", () => {
       if (!acquiredClients.has(client)) return;
       client.release(true);
-      onListenerLost();
+      hasLostListener = true;
+    });
+    // The adapter publishes a heartbeat every 5 s, and receives its own.
+    client.once("notification", () => {
+      if (hasLostListener) onListenerRestored();
     });
   });
   return pool;

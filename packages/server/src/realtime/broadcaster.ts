@@ -5,9 +5,9 @@ import {
   type RealtimeEvent,
   type UserMessage,
 } from "@cropmark/contract/realtime";
-import type { Server } from "socket.io";
+import type { SocketServer } from "./socket-server.ts";
 
-export interface Broadcaster {
+export interface Broadcaster extends Pick<SocketServer, "requestResync"> {
   broadcastEvent(event: ActivityEvent & Pick<EventDefinition, "audience">): void;
   sendToUser(userId: string, message: UserMessage): void;
 }
@@ -23,7 +23,7 @@ interface Emission {
   message: RealtimeEvent | UserMessage;
 }
 
-export function createBroadcaster(io: Server): Broadcaster {
+export function createBroadcaster({ io, requestResync }: SocketServer): Broadcaster {
   const unrelayed: Emission[] = [];
 
   function emitLocally({ rooms, message }: Emission): void {
@@ -43,6 +43,7 @@ export function createBroadcaster(io: Server): Broadcaster {
 
   io.on(RELAY_MESSAGE, (emissions: Emission[]) => emissions.forEach(emitLocally));
   return {
+    requestResync,
     broadcastEvent({ id, type, workspaceId, projectId, actorId, audience, payload }): void {
       const rooms = [getRoomName("workspace", workspaceId)];
       if (projectId) rooms.push(getRoomName("project", projectId));

@@ -1,6 +1,8 @@
 import type { Server as HttpServer } from "node:http";
+import { setImmediate, setTimeout as sleep } from "node:timers/promises";
 import { RESYNC_MESSAGE } from "@cropmark/contract/realtime";
 import { createAdapter } from "@socket.io/postgres-adapter";
+import { debounce, noop } from "es-toolkit";
 import type pg from "pg";
 import type { Logger } from "pino";
 import { Server } from "socket.io";
@@ -9,33 +11,36 @@ import { createAdapterPool } from "./adapter-pool.ts";
 
 interface SocketServerOptions {
   httpServer: HttpServer;
-  pool: pg.Pool;
+  config: pg.PoolConfig;
   logger: Logger;
 }
 
-interface SocketServer {
+export interface SocketServer {
   io: Server;
-  /** Disconnects every socket, and closes `httpServer` once its requests have finished. */
+  /** Has every server's sockets refetch, because a broadcast may have been lost. */
+  requestResync: () => void;
+  /** Closes the transports, which makes the clients reconnect to another server. */
+  disconnectSockets(): void;
+  /** Publishes the remaining broadcasts, then releases the connections. */
   close(): Promise<void>;
 }
 
 // NOTIFY refuses a payload of exactly the adapter's default threshold of 8,000 bytes.
 const PAYLOAD_THRESHOLD_BYTES = 7500;
-// The adapter retries LISTEN at most 3 s after its last failed attempt.
-const ADAPTER_RECONNECT_MS = 3500;
+// After an outage every server asks for a resync, and one is enough.
+const RESYNC_DEBOUNCE_MS = 1000;
 
 export function createSocketServer({
   httpServer,
-  pool,
+  config,
   logger,
 }: SocketServerOptions): SocketServer {
   const closing = new AbortController();
-  const adapterPool = createAdapterPool({
-    config: pool.options,
-    logger,
-    onListenerLost: () => void scheduleResync(),
+  const resyncLocalSockets = debounce(() => io.local.emit(RESYNC_MESSAGE), RESYNC_DEBOUNCE_MS, {
+    signal: closing.signal,
   });
-  const io = new Server(httpServer, {
+  const adapterPool = createAdapterPool({ config, logger, onListenerRestored: resyncLocalSockets });
+  const io: Server = new Server(httpServer, {
     serveClient: false,
     cors: { origin: "*" },
     maxHttpBufferSize: 16_384,
@@ -43,21 +48,34 @@ export function createSocketServer({
     destroyUpgrade: false,
     adapter: createAdapter(adapterPool, {
       payloadThreshold: PAYLOAD_THRESHOLD_BYTES,
-      errorHandler: (error) => logger.warn({ err: error }, "realtime fan-out failed"),
+      errorHandler(error) {
+        logger.warn({ err: error }, "realtime fan-out failed");
+        void requestResync();
+      },
     }),
   });
+  io.on(RESYNC_MESSAGE, resyncLocalSockets);
+  let isResyncPending = false;
 
-  // Sockets stay connected through a database outage and miss the other servers' events.
-  async function scheduleResync(): Promise<void> {
+  async function requestResync(): Promise<void> {
+    if (isResyncPending) return;
+    isResyncPending = true;
+    await sleep(RESYNC_DEBOUNCE_MS);
     await waitForDatabase(adapterPool, closing.signal);
-    setTimeout(() => io.local.emit(RESYNC_MESSAGE), ADAPTER_RECONNECT_MS).unref();
+    isResyncPending = false;
+    if (closing.signal.aborted) return;
+    resyncLocalSockets();
+    io.serverSideEmit(RESYNC_MESSAGE);
   }
 
   async function close(): Promise<void> {
     closing.abort();
+    // The broadcaster relays on the next turn, and the pool runs its queries in order.
+    await setImmediate();
+    await adapterPool.query("select 1").catch(noop);
     await io.close();
     await adapterPool.end();
   }
 
-  return { io, close };
+  return { io, requestResync, close, disconnectSockets: () => void io.engine.close() };
 }

@@ -33,7 +33,10 @@ function handleMessage(
     try {
       await handle(parseInput(subscriptionSchema, input));
     } catch (error) {
-      reply = toErrorResponse(toApiError(error));
+      const apiError = toApiError(error);
+      // The client would stay connected and miss the room's events. A reconnection subscribes again.
+      if (apiError.status >= 500) socket.conn.close();
+      reply = toErrorResponse(apiError);
     }
     if (typeof acknowledge === "function") acknowledge(reply);
   });

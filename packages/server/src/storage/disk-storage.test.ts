@@ -37,12 +37,12 @@ test("a missing key reads as null", async () => {
   expect(await storage.read("missing")).toBeNull();
 });
 
-test("removePrefix removes only the keys under that prefix", async () => {
-  const keys = ["pages/1/tile", "pages/10/tile"];
-  await Promise.all(keys.map((key) => storage.write(key, Buffer.from(key))));
-  await storage.removePrefix("pages/1");
+test("list gives only the keys under the prefix", async () => {
+  for (const key of ["pages/1/a/tile", "pages/10/tile"]) await storage.write(key, Buffer.from(key));
 
-  expect(await Promise.all(keys.map(storage.exists))).toEqual([false, true]);
+  const entries = await Readable.from(storage.list("pages/1")).toArray();
+
+  expect(entries).toMatchObject([{ key: "pages/1/a/tile", sizeBytes: 14 }]);
 });
 
 test.each(["", "../outside", "a/../../outside", "/absolute", ".partial/a"])(

@@ -1,17 +1,24 @@
 import { randomUUID } from "node:crypto";
 import { createWriteStream, mkdirSync } from "node:fs";
-import { access, mkdir, open, rename, rm } from "node:fs/promises";
+import { mkdir, open, opendir, rename, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import type { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
-import { StorageFullError, type Storage, type StoredFile } from "./storage.ts";
+import { hasErrorCode, ignoreMissingFile } from "../error-codes.ts";
+import { StorageFullError, type Storage, type StorageEntry, type StoredFile } from "./storage.ts";
 
 // No segment starts with a dot, so a key can neither leave the directory nor name a partial file.
 const KEY_PATTERN = /^\w[\w.@-]*(\/\w[\w.@-]*)*\/?$/;
 const WRITE_BUFFER_BYTES = 1024 * 1024;
 
-function hasErrorCode(error: unknown, codes: string[]): boolean {
-  return error instanceof Error && "code" in error && codes.includes(String(error.code));
+async function* listFiles(rootDirectory: string, prefix: string): AsyncIterable<StorageEntry> {
+  const entries = await opendir(path.join(rootDirectory, prefix)).catch(ignoreMissingFile);
+  for await (const { name } of entries ?? []) {
+    const key = `${prefix}/${name}`;
+    const stats = await stat(path.join(rootDirectory, key)).catch(ignoreMissingFile);
+    if (stats?.isDirectory()) yield* listFiles(rootDirectory, key);
+    else if (stats) yield { key, sizeBytes: stats.size, modifiedAt: stats.mtime };
+  }
 }
 
 export function createDiskStorage(directory: string): Storage {
@@ -45,32 +52,24 @@ export function createDiskStorage(directory: string): Storage {
   }
 
   async function read(key: string): Promise<StoredFile | null> {
-    try {
-      const handle = await open(resolveKey(key));
-      const { size } = await handle.stat();
-      return { stream: handle.createReadStream(), sizeBytes: size };
-    } catch (error) {
-      if (hasErrorCode(error, ["ENOENT"])) return null;
-      throw error;
-    }
+    const handle = await open(resolveKey(key)).catch(ignoreMissingFile);
+    if (!handle) return null;
+    const { size } = await handle.stat();
+    return { stream: handle.createReadStream(), sizeBytes: size };
   }
 
-  async function exists(key: string): Promise<boolean> {
-    try {
-      await access(resolveKey(key));
-      return true;
-    } catch (error) {
-      if (hasErrorCode(error, ["ENOENT"])) return false;
-      throw error;
+  async function removePartialWrites(cutoff: Date): Promise<void> {
+    for await (const { key, modifiedAt } of listFiles(partialDirectory, ".")) {
+      if (modifiedAt < cutoff) await rm(path.join(partialDirectory, key), { force: true });
     }
   }
 
   return {
     write,
     read,
-    exists,
+    removePartialWrites,
+    list: (prefix) => listFiles(directory, prefix),
     remove: async (key) => rm(resolveKey(key), { force: true }),
-    removePrefix: async (prefix) => rm(resolveKey(prefix), { force: true, recursive: true }),
     getLocalPath: async (key) => resolveKey(key),
   };
 }

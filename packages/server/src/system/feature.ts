@@ -2,6 +2,7 @@ import { ApiError } from "@cropmark/contract/http/errors";
 import type { Feature } from "../feature.ts";
 import { handleRead } from "../http/handlers.ts";
 import type { Services } from "../services.ts";
+import { createMetricsRouter } from "./metrics-router.ts";
 
 async function getHealth({ database }: Services): Promise<{ status: "ready" }> {
   await database.raw("select 1").catch(() => {
@@ -10,4 +11,7 @@ async function getHealth({ database }: Services): Promise<{ status: "ready" }> {
   return { status: "ready" };
 }
 
-export const systemFeature: Feature = { routes: [handleRead("getHealth", getHealth)] };
+export const systemFeature: Feature = {
+  routes: [handleRead("getHealth", getHealth)],
+  createPageRouter: createMetricsRouter,
+};

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Knex } from "knex";
 import { type Actor, SYSTEM_ACTOR } from "../access/callers.ts";
+import { isConnectionLost } from "../database/errors.ts";
 import type { Services } from "../services.ts";
 import { createReceipt, type Idempotency, runOrReplay } from "./receipts.ts";
 import { storeEffects } from "./store-effects.ts";
@@ -18,6 +19,12 @@ interface WriteOptions {
    * statement, which is atomic without the two round trips of BEGIN and COMMIT.
    */
   appendOnly?: boolean;
+}
+
+/** Makes up for writes that may have committed without their broadcast and dispatch. */
+export function recoverUnannouncedWrites({ broadcaster, triggerDispatch }: Services): void {
+  broadcaster.requestResync();
+  triggerDispatch();
 }
 
 /**
@@ -40,9 +47,16 @@ export async function runWrite<Result>(
     return result;
   }
 
-  const committedResult = await (appendOnly
+  function handleFailure(error: unknown): never {
+    const mayHaveCommitted = effects.events.length > 0 && isConnectionLost(error);
+    if (mayHaveCommitted) recoverUnannouncedWrites(services);
+    throw error;
+  }
+
+  const commit = appendOnly
     ? runOperation(services.database)
-    : services.database.transaction(runOperation));
+    : services.database.transaction(runOperation);
+  const committedResult = await commit.catch(handleFailure);
   for (const event of effects.events) services.broadcaster.broadcastEvent(event);
   if (effects.events.length > 0) services.triggerDispatch();
   for (const callback of effects.commitCallbacks) callback();
