@@ -28,7 +28,7 @@ const passwordTextSchema = z
 
 const currentPasswordSchema = passwordTextSchema.min(1, "Enter your password");
 
-export const newPasswordSchema = passwordTextSchema.min(
+const newPasswordSchema = passwordTextSchema.min(
   MIN_PASSWORD_LENGTH,
   `Use at least ${MIN_PASSWORD_LENGTH} characters`,
 );
