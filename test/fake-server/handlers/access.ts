@@ -85,7 +85,15 @@ export const accessHandlers = {
 
   enterAsGuest({ shareLinks, sessions }, { key, body: { token, name, email } }) {
     const link = requireActiveLink(shareLinks.find({ token }));
-    const guest = { kind: "guest", id: key, name, email, isConfirmed: false, link };
+    const guest = {
+      kind: "guest",
+      id: key,
+      shareLinkId: link.id,
+      name,
+      email,
+      isConfirmed: false,
+      link,
+    };
     return { ...link, ...sessions.insert({ token: randomUUID(), caller: guest }), guest };
   },
 };

@@ -59,7 +59,13 @@ export const invitationInputSchema = z.object({
 export type InvitationInput = z.output<typeof invitationInputSchema>;
 
 export const guestSchema = z
-  .object({ id: idSchema, name: z.string(), email: z.string(), isConfirmed: z.boolean() })
+  .object({
+    id: idSchema,
+    shareLinkId: idSchema,
+    name: z.string(),
+    email: z.string(),
+    isConfirmed: z.boolean(),
+  })
   .meta({ id: "Guest" });
 
 export type Guest = z.infer<typeof guestSchema>;

@@ -20,8 +20,14 @@ interface SignedUrlTarget {
   caller: CallerReference;
 }
 
-function buildSignedMessage(caller: CallerReference, resourceId: string): string {
-  return `${caller.kind}.${caller.id}.${resourceId}`;
+interface SignedScope {
+  route: Route;
+  resourceId: string;
+}
+
+/** Signing the response type keeps a forwarded picture's URL from unlocking the original. */
+function buildSignedMessage(caller: CallerReference, { route, resourceId }: SignedScope): string {
+  return `${caller.kind}.${caller.id}.${resourceId}.${route.rawResponseType}`;
 }
 
 /**
@@ -32,7 +38,8 @@ export function createSignedUrl(
   { settings, cipher }: Services,
   { route, params, query, caller }: SignedUrlTarget,
 ): string {
-  const signature = cipher.sign(SIGNATURE_PURPOSE, buildSignedMessage(caller, params.id));
+  const message = buildSignedMessage(caller, { route, resourceId: params.id });
+  const signature = cipher.sign(SIGNATURE_PURPOSE, message);
   const search = new URLSearchParams({
     ...query,
     grant: `${caller.kind}.${caller.id}.${signature}`,
@@ -42,12 +49,12 @@ export function createSignedUrl(
 
 export async function authenticateSignedUrl(
   { database, cipher }: Services,
-  { grant, resourceId }: { grant: string; resourceId: string },
+  { grant, ...scope }: SignedScope & { grant: string },
 ): Promise<Caller> {
   const parts = grantPartsSchema.safeParse(grant.split("."));
   if (!parts.success) throw createUnauthenticatedError();
   const [kind, id, signature] = parts.data;
-  const message = buildSignedMessage({ kind, id }, resourceId);
+  const message = buildSignedMessage({ kind, id }, scope);
   if (!cipher.verify({ purpose: SIGNATURE_PURPOSE, message, signature }))
     throw createUnauthenticatedError();
   return reloadCaller(database, { kind, id });

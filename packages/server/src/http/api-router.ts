@@ -1,8 +1,10 @@
 import { ApiError } from "@cropmark/contract/http/errors";
 import { getSuccessStatus, type Route } from "@cropmark/contract/http/route";
 import { routes } from "@cropmark/contract/route-table";
+import { attemptAsync } from "es-toolkit";
 import { type RequestHandler, Router } from "express";
 import type { Knex } from "knex";
+import { reloadCaller } from "../access/authenticate.ts";
 import { SYSTEM_ACTOR } from "../access/callers.ts";
 import { type AccessMode, authorizeCaller } from "../access/policy.ts";
 import type { Services } from "../services.ts";
@@ -10,9 +12,11 @@ import { runOrReplay } from "../writes/receipts.ts";
 import { runWrite } from "../writes/run-write.ts";
 import type { Write } from "../writes/write.ts";
 import { authenticateRequest } from "./authenticate-request.ts";
+import { limitGuestWrites } from "./guest-write-limit.ts";
 import type { RouteHandler, WriteRouteOptions } from "./handlers.ts";
 import { readIdempotency } from "./idempotency.ts";
 import { parseRequest } from "./parse-request.ts";
+import { readJsonBody } from "./read-json-body.ts";
 
 const ROUTER_METHODS = {
   GET: "get",
@@ -28,9 +32,15 @@ function createRequestHandler(services: Services, handler: RouteHandler): Reques
 
   return async (httpRequest, httpResponse) => {
     httpResponse.setHeader("Cache-Control", "no-store");
-    const caller = await authenticateRequest(services, httpRequest, access);
-    const input = await parseRequest(route, httpRequest, httpResponse);
+    // The body is read first, so that a slow one cannot outlast its caller's access.
+    const [bodyError] = route.body
+      ? await attemptAsync(() => readJsonBody(httpRequest, httpResponse))
+      : [];
+    const caller = await authenticateRequest(services, httpRequest, route);
+    if (bodyError) throw bodyError;
+    const input = parseRequest(route, httpRequest);
     const idempotency = readIdempotency(services, { route, request: httpRequest, caller });
+    const clientAddress = httpRequest.ip ?? "";
 
     async function authorize(database: Knex, mode: AccessMode): Promise<unknown> {
       const isResourceRoute = caller !== null && typeof access === "object";
@@ -38,13 +48,22 @@ function createRequestHandler(services: Services, handler: RouteHandler): Reques
       const grant = isResourceRoute
         ? await authorizeCaller(database, { caller, access, id, mode })
         : null;
-      return { caller, grant, clientAddress: httpRequest.ip ?? "", ...input };
+      return { caller, grant, clientAddress, ...input };
     }
 
-    function runAuthorizedWrite(
+    /** An empty response reveals nothing, and its own write may have ended the caller's access. */
+    async function authorizeReplay(failure: unknown): Promise<void> {
+      if (!caller && failure instanceof ApiError && failure.code === "link_inactive") throw failure;
+      if (route.response) await authorize(services.database, "read");
+    }
+
+    async function runAuthorizedWrite(
       operation: (write: Write, request: unknown) => Promise<unknown>,
       { appendOnly = false, lockProject = !appendOnly }: WriteRouteOptions = {},
     ): Promise<unknown> {
+      // An upload can take minutes, during which its credential may end.
+      if (caller && route.rawBodyType) await reloadCaller(services.database, caller);
+      if (caller?.kind === "guest") await limitGuestWrites(services, { caller, clientAddress });
       const mode = lockProject ? "lockingWrite" : "write";
       return runWrite(
         services,
@@ -60,8 +79,10 @@ function createRequestHandler(services: Services, handler: RouteHandler): Reques
       runWrite: runAuthorizedWrite,
     };
     // The route's own schemas produced the input, so it has the types that the handler declares.
-    const result = await runOrReplay(services, idempotency, () =>
-      handler.handle(services, exchange as never),
+    const result = await runOrReplay(
+      services,
+      idempotency && { ...idempotency, authorizeReplay },
+      () => handler.handle(services, exchange as never),
     );
 
     if (route.rawResponseType) return;

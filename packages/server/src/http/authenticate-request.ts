@@ -1,5 +1,5 @@
 import { createForbiddenError } from "@cropmark/contract/http/errors";
-import type { Access } from "@cropmark/contract/http/route";
+import type { Route } from "@cropmark/contract/http/route";
 import type { Request } from "express";
 import { authenticateToken, createUnauthenticatedError } from "../access/authenticate.ts";
 import type { Caller } from "../access/callers.ts";
@@ -11,11 +11,13 @@ const CALLER_KIND_BY_ACCESS = { account: "user", guest: "guest", integration: "i
 export async function authenticateRequest(
   services: Services,
   request: Request,
-  access: Access,
+  route: Route,
 ): Promise<Caller | null> {
+  const { access } = route;
   if (access === "public") return null;
   if (typeof access === "object" && access.signedUrl) {
     return authenticateSignedUrl(services, {
+      route,
       grant: String(request.query.grant),
       resourceId: String(request.params.id),
     });

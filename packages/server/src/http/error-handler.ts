@@ -7,10 +7,16 @@ import { StorageFullError, StorageUnavailableError } from "../storage/storage.ts
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const OUTAGE_RETRY_SECONDS = 5;
 
+const MESSAGES_BY_ERROR_TYPE: Record<string, string> = {
+  "entity.parse.failed": "The request body is not valid JSON",
+  "entity.verify.failed": "Encode the request body as UTF-8",
+  "charset.unsupported": "Encode the request body as UTF-8",
+};
+
 /** Express and its body parsers attach a 4xx status to errors caused by the request. */
 const requestErrorSchema = z.object({
   status: z.int().min(400).max(499),
-  type: z.string().optional(),
+  type: z.string().default(""),
   limit: z.number().optional(),
 });
 
@@ -21,10 +27,7 @@ function convertRequestError({ type, limit = 0 }: z.infer<typeof requestErrorSch
       message: `The request body is over the limit of ${limit / BYTES_PER_MEGABYTE} MB`,
     });
   }
-  const message =
-    type === "entity.parse.failed"
-      ? "The request body is not valid JSON"
-      : "The request is malformed";
+  const message = MESSAGES_BY_ERROR_TYPE[type] ?? "The request is malformed";
   return new ApiError({ code: "invalid", message });
 }
 

@@ -26,12 +26,12 @@ export function readIdempotency(
     throw new ApiError({ code: "invalid", message: `${IDEMPOTENCY_HEADER} must be a UUID` });
 
   // A key can be public as a record's id, so an anonymous caller must also repeat its credentials.
-  const sender =
-    caller?.id ?? cipher.sign("idempotency", JSON.stringify([request.params, request.body]));
+  const sender = caller?.id ?? request.body;
+  const identity = JSON.stringify([sender, route.method, route.path, request.params]);
   const holdsSecret = route.returnsSecret || route.access === "public";
   return {
     key: key.data,
-    fingerprint: `${sender} ${route.method} ${route.path} ${request.params.id ?? ""}`,
+    fingerprint: cipher.sign("idempotency", identity),
     retentionMs: holdsSecret ? SECRET_RETENTION_MS : RECEIPT_RETENTION_MS,
   };
 }

@@ -1,11 +1,7 @@
-import { promisify } from "node:util";
 import { ApiError, createNotFoundError } from "@cropmark/contract/http/errors";
 import type { Route } from "@cropmark/contract/http/route";
-import express, { type Request, type Response } from "express";
+import type { Request } from "express";
 import type { z } from "zod";
-
-// Any Content-Type is read as JSON, because curl and automation tools often send a default one.
-const readJsonBody = promisify(express.json({ limit: "1mb", type: () => true }));
 
 export interface RequestInput {
   params: Record<string, unknown> | undefined;
@@ -30,14 +26,9 @@ export function parseInput<Schema extends z.ZodType>(
   });
 }
 
-export async function parseRequest(
-  route: Route,
-  request: Request,
-  response: Response,
-): Promise<RequestInput> {
+export function parseRequest(route: Route, request: Request): RequestInput {
   const params = route.params?.safeParse(request.params);
   if (params?.error) throw createNotFoundError();
-  if (route.body) await readJsonBody(request, response);
   return {
     params: params?.data,
     query: route.query && parseInput(route.query, request.query),

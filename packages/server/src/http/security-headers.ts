@@ -32,6 +32,12 @@ export function createSecurityHeaders({ publicUrl }: Pick<Settings, "publicUrl">
       originAgentCluster: isHttps,
     }),
   );
+  // A link that someone pastes on a public page must not put its proof into a search engine.
+  router.use((_request, response, next) => {
+    response.setHeader("X-Robots-Tag", "noindex");
+    next();
+  });
+
   // The API takes bearer tokens and no cookies, so any origin may call it.
   router.use(
     "/api",

@@ -20,8 +20,11 @@ const ENTRIES_PER_LINK_AND_CLIENT: RateLimit = {
 type Entry = Partial<GuestDetails> & { link: Link };
 
 function recordFirstVisit(write: Write, link: Link, guest: GuestRow): void {
-  const { id, ...details } = toGuest(guest);
-  write.recordEvent(link, { type: "guest.entered", payload: { guestId: id, ...details } });
+  const { id: guestId, name, email, isConfirmed } = toGuest(guest);
+  write.recordEvent(link, {
+    type: "guest.entered",
+    payload: { guestId, name, email, isConfirmed },
+  });
 }
 
 /** Typed details prove nothing, so each entry is a new guest who inherits nothing. */

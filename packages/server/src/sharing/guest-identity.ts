@@ -10,11 +10,20 @@ import type { ApiRequest } from "../http/api-request.ts";
 import { composeMail } from "../mail/layout.ts";
 import { queueMail } from "../mail/queue-mail.ts";
 import { loadProject } from "../projects/project-rows.ts";
+import type { RateLimit } from "../rate-limits/rate-limiter.ts";
 import type { Write } from "../writes/write.ts";
 import type { GuestRow } from "./tables.ts";
 
-export function toGuest({ id, name, email, confirmedAt }: GuestRow): Guest {
-  return { id, name, email, isConfirmed: confirmedAt !== null };
+// A guest types any address, so the limit for each address alone would not stop a flood of mail.
+const CODES_PER_LINK_AND_CLIENT: RateLimit = {
+  name: "guest-codes",
+  points: 200,
+  durationSeconds: 60 * 60,
+  message: "This link has sent 200 codes for your network in an hour. Try again later.",
+};
+
+export function toGuest({ id, shareLinkId, name, email, confirmedAt }: GuestRow): Guest {
+  return { id, shareLinkId, name, email, isConfirmed: confirmedAt !== null };
 }
 
 function getCodeTarget(guest: GuestCaller): { purpose: string; address: string } {
@@ -23,8 +32,10 @@ function getCodeTarget(guest: GuestCaller): { purpose: string; address: string }
 
 export async function requestGuestCode(
   write: Write,
-  { caller }: ApiRequest<"requestGuestCode">,
+  { caller, clientAddress }: ApiRequest<"requestGuestCode">,
 ): Promise<void> {
+  const limitKey = `${caller.shareLinkId} ${clientAddress}`;
+  await write.rateLimiter.consume(CODES_PER_LINK_AND_CLIENT, limitKey);
   const project = await loadProject(write.database, caller.projectId);
   const code = await issueCode(write, getCodeTarget(caller));
   const subject = "Confirm your address";

@@ -7,6 +7,8 @@ export interface Idempotency {
   /** Who sent the key and for what. The same key with another fingerprint is a conflict. */
   fingerprint: string;
   retentionMs: number;
+  /** Throws when the sender may no longer read the first result. `failure` ended the repeat. */
+  authorizeReplay?(failure: unknown): Promise<void>;
 }
 
 export interface WriteReceiptRow {
@@ -53,6 +55,7 @@ export async function runOrReplay<Result>(
         message: "This Idempotency-Key was already used for a different request",
       });
     }
+    await idempotency.authorizeReplay?.(error);
     return JSON.parse(cipher.decrypt(receipt.encryptedResult)).result;
   }
 }
