@@ -1,5 +1,6 @@
 import type { ActivityEvent } from "@cropmark/contract/activity/schemas";
 import type { AnnotationSubject } from "@cropmark/contract/feedback/events";
+import type { ReportInput } from "@cropmark/contract/reports/schemas";
 
 const FIELD_NAMES = {
   name: "name",
@@ -47,7 +48,10 @@ function describeFeedback({ type, payload }: ActivityEvent<keyof typeof FEEDBACK
  * The report log's allow-list: any other event gives null. No sentence quotes a comment, so text
  * that its author edited or deleted stays out of the report.
  */
-export function composeLogSentence(event: ActivityEvent): string | null {
+export function composeLogSentence(
+  event: ActivityEvent,
+  { includeInternal }: Pick<ReportInput, "includeInternal">,
+): string | null {
   const { actor } = event;
   if (hasTypeIn(event, FEEDBACK_VERBS))
     return `${actor} ${FEEDBACK_VERBS[event.type]} ${describeFeedback(event)}`;
@@ -68,8 +72,10 @@ export function composeLogSentence(event: ActivityEvent): string | null {
       const verb = event.payload.kind === "approved" ? "approved" : "requested changes to";
       return `${actor} ${verb} ${describeVersion(event.payload)}`;
     }
-    case "reviewer.removed":
-      return `${actor} removed ${event.payload.reviewerName} as a reviewer. Reason: ${event.payload.reason}`;
+    case "reviewer.removed": {
+      const removal = `${actor} removed ${event.payload.reviewerName} as a reviewer`;
+      return includeInternal ? `${removal}. Reason: ${event.payload.reason}` : removal;
+    }
     case "project.approved":
       return "The project was approved";
     case "project.approval_lost":

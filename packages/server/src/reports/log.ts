@@ -47,7 +47,7 @@ export async function loadLog(
     const actor = unconfirmedGuestIds.has(event.actorId)
       ? `${event.actor} (unconfirmed)`
       : event.actor;
-    return composeLogSentence({ ...event, actor });
+    return composeLogSentence({ ...event, actor }, snapshot);
   }
 
   const entries: LogEntry[] = [];

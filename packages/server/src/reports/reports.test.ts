@@ -2,6 +2,7 @@ import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { createProject, createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
+import { addComment } from "../../../../test/support/feedback.ts";
 import { generateReport, readReport } from "../../../../test/support/reports.ts";
 import { startTestServer } from "../../../../test/support/test-server.ts";
 
@@ -55,7 +56,9 @@ describe("an approved project", () => {
       params,
       body: { annotationId: teamMark.id, body: "Secret reply" },
     });
-    await api.call("createComment", { params, body: { body: "Secret discussion" } });
+    const topic = await addComment(team.owner, project.id, { body: "Secret discussion" });
+    const answer = await addComment(team.owner, project.id, { parentId: topic.id });
+    await addComment(team.owner, project.id, { parentId: answer.id, body: "Secret rejoinder" });
     const deletedMark = await createPin(team.owner, firstVersion, { body: "Regretted remark" });
     await api.call("deleteAnnotation", { params: { id: deletedMark.id } });
     const { assetId } = await uploadVersion(team.owner, { projectId: project.id });
@@ -72,7 +75,7 @@ describe("an approved project", () => {
     const sid = (await api.listAll("listReviewers", { params })).find(
       ({ name }) => name === "Silent Sid",
     );
-    await api.call("removeReviewer", { params: { id: sid.id }, body: { reason: "On leave" } });
+    await api.call("removeReviewer", { params: { id: sid.id }, body: { reason: "Secret reason" } });
     report = await generateReport(team, project.id, { timeZone: "Asia/Tokyo" });
   });
 
@@ -108,7 +111,7 @@ describe("an approved project", () => {
   });
 
   test("says that a reviewer was removed", () => {
-    expect(report.text).toContain("removed Silent Sid as a reviewer. Reason: On leave");
+    expect(report.text).toContain("removed Silent Sid as a reviewer");
   });
 
   test("keeps the trace of a deleted mark without its text", () => {
@@ -123,7 +126,15 @@ describe("an approved project", () => {
   test("holds internal content when asked to", async () => {
     const { text } = await generateReport(team, project.id, { includeInternal: true });
     expect(new Set(text.match(/Secret \w+/g))).toEqual(
-      new Set(["Secret brief", "Secret mark", "Secret reply", "Secret discussion", "Secret file"]),
+      new Set([
+        "Secret brief",
+        "Secret mark",
+        "Secret reply",
+        "Secret discussion",
+        "Secret rejoinder",
+        "Secret file",
+        "Secret reason",
+      ]),
     );
   });
 });

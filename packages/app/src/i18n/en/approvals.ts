@@ -113,7 +113,7 @@ export const approvals = {
       title: "Remove {{name}}?",
       message: "Their decisions stop counting, and their link stops working. Their comments stay.",
       reason: "Reason",
-      reasonHint: "It appears in the log and in the proof report.",
+      reasonHint: "Only the team sees it, in Activity and in internal reports.",
       wouldApproveTitle: "This approves the project",
       wouldApprove: "Everyone else has approved. Without {{name}}, the project is signed off.",
       removeAndApprove: "Remove and approve",

@@ -1,5 +1,5 @@
 import { formatAnnotationLabel } from "@cropmark/contract/feedback/labels";
-import { groupBy } from "es-toolkit";
+import { groupBy, partition } from "es-toolkit";
 import type { AnnotationRow, CommentRow, MessageRow } from "../../../feedback/tables.ts";
 import { type Column } from "../layout.ts";
 import { COLORS, TEXT_STYLES } from "../styles.ts";
@@ -74,11 +74,12 @@ export function addAnnotation(context: ReportContext, thread: Thread<AnnotationR
 export function addDiscussion(context: ReportContext): void {
   const messages = context.content.comments.filter((comment) => comment.annotationId === null);
   if (messages.length === 0) return;
-  const repliesByParentId = groupBy(messages, (message) => String(message.parentId));
+  const [roots, replies] = partition(messages, (message) => message.parentId === null);
+  const repliesByThreadId = groupBy(replies, (reply) => reply.threadId);
   addSectionTitle(context.layout, "Discussion");
-  for (const root of messages.filter((message) => message.parentId === null)) {
+  for (const root of roots) {
     addRuledRow(context.layout, () =>
-      addThread(context, { root, replies: repliesByParentId[root.id] }, { indent: 0 }),
+      addThread(context, { root, replies: repliesByThreadId[root.id] }, { indent: 0 }),
     );
   }
 }
