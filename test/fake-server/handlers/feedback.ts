@@ -96,6 +96,7 @@ export const feedbackHandlers = {
 
   // The fake tracks neither mentions nor unread messages.
   listMentionCandidates: () => [],
+  markVersionRead: () => undefined,
   getUnreadCounts: () => ({ discussionCount: 0, versions: [] }),
 
   listNotifications: ({ notifications }) => notifications.list(),

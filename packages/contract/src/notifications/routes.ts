@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idSchema } from "../http/fields.ts";
+import { idParamsSchema, idSchema } from "../http/fields.ts";
 import { createListSchema, listQuerySchema, MAX_LIST_LIMIT } from "../http/pagination.ts";
 import { defineRoute } from "../http/route.ts";
 import {
@@ -34,6 +34,13 @@ export const notificationRoutes = {
     summary: "Mark the notifications in `ids` as read, or all of them",
     access: "account",
     body: z.object({ ids: z.array(idSchema).max(MAX_LIST_LIMIT).optional() }),
+  }),
+  markVersionRead: defineRoute({
+    method: "POST",
+    path: "/versions/:id/read-marks",
+    summary: "Mark your notifications about a version's upload and decisions as read",
+    access: { resource: "version", permission: "proof.read", allowArchived: true },
+    params: idParamsSchema,
   }),
   getMailPreferences: defineRoute({
     method: "GET",

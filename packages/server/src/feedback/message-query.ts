@@ -25,7 +25,8 @@ const STATE_COLUMNS_SQL = `
   array[message.author_id, guests.id, ${GUEST_PERSON_ID_SQL}] && :personIds as is_own,
   (
     select count(*) from comments as reply
-    where reply.thread_id = message.id and reply.thread_id <> reply.id and reply.deleted_at is null
+    where reply.thread_id = message.id and reply.thread_id <> reply.id
+      and reply.project_id = message.project_id and reply.deleted_at is null
   ) as reply_count,
   (
     select count(*) > 0 from ${UNREAD_ROWS_SQL}

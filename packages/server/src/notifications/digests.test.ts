@@ -5,6 +5,7 @@ import { extractLink } from "../../../../dev/scenario/mail.ts";
 import { uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { addComment, addPin, createReview, markRead } from "../../../../test/support/feedback.ts";
+import { requestChanges } from "../../../../test/support/reviews.ts";
 import { startTestServer, type TestServer } from "../../../../test/support/test-server.ts";
 
 let server: TestServer;
@@ -66,6 +67,18 @@ describe("members", () => {
     await markRead(owner, readComment);
     await sam.api.call("deleteComment", { params: { id: deletedComment.id } });
     expect(await collectDigests(owner.user.email)).toEqual([]);
+  });
+
+  test("opening a version leaves only its unread messages to be mailed", async () => {
+    const { owner, sam, project } = await createReview(server);
+    const version = await uploadVersion(sam, { projectId: project.id });
+    await requestChanges(sam, version);
+    await addPin(sam, version.id);
+    await server.waitForJobs();
+    await owner.api.call("markVersionRead", { params: { id: version.id } });
+    expect(await collectDigests(owner.user.email)).toMatchObject([
+      { subject: "Sam Okafor commented in “Spring label”" },
+    ]);
   });
 
   test("a muted topic is not mailed", async () => {

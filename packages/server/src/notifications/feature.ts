@@ -16,6 +16,11 @@ export const notificationsFeature: Feature = {
     handleWrite("markNotificationsRead", (write, { caller, body }) =>
       markNotificationsRead(write, { caller, ids: body.ids }),
     ),
+    handleWrite(
+      "markVersionRead",
+      (write, { caller, params }) => markNotificationsRead(write, { caller, versionId: params.id }),
+      { lockProject: false },
+    ),
     handleRead("getMailPreferences", (services, { caller }) =>
       loadMailPreferences(services, caller.email),
     ),

@@ -24,6 +24,14 @@ const IS_STILL_VISIBLE_SQL = `
     else annotations.team_only is not true and assets.withdrawn_at is null
   end`;
 
+/** Callers choose ids, so another project's record of another kind can have the target's id. */
+function buildTargetJoin(table: "comments" | "decisions"): Record<string, string> {
+  return {
+    [`${table}.id`]: "notifications.targetId",
+    [`${table}.projectId`]: "notifications.projectId",
+  };
+}
+
 /**
  * Selects notifications with their targets as they are now. It leaves out deleted messages, and
  * whatever the recipient can no longer see.
@@ -35,8 +43,8 @@ export function selectNotifications(database: Knex): Knex.QueryBuilder {
     .leftJoin("versions", "versions.id", "notifications.versionId")
     .leftJoin("assets", "assets.id", "versions.assetId")
     .leftJoin("annotations", "annotations.id", "notifications.annotationId")
-    .leftJoin("comments", "comments.id", "notifications.targetId")
-    .leftJoin("decisions", "decisions.id", "notifications.targetId")
+    .leftJoin("comments", buildTargetJoin("comments"))
+    .leftJoin("decisions", buildTargetJoin("decisions"))
     .leftJoin("users", "users.id", "notifications.actorId")
     .leftJoin("guests", "guests.id", "notifications.actorId")
     .whereRaw(IS_STILL_VISIBLE_SQL)

@@ -1,11 +1,10 @@
 import type { Annotation, Comment } from "@cropmark/contract/feedback/schemas";
 import { MAX_LIST_LIMIT } from "@cropmark/contract/http/pagination";
-import { focusManager, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 import { chunk } from "es-toolkit/array";
-import { useIsFocused } from "expo-router";
-import { useEffect, useRef, useSyncExternalStore } from "react";
+import { useEffect, useRef } from "react";
 import { useApi } from "@/data/data-context";
-import { useIsOnline } from "@/features/offline/use-is-online";
+import { useCanMarkRead } from "@/features/notifications/use-can-mark-read";
 import { storeReadMarks } from "./feedback-cache";
 
 /** Records the unread ones among `visibleMessages` as read, while their screen is in front. */
@@ -15,9 +14,7 @@ export function useMarkRead(
 ): void {
   const api = useApi();
   const queryClient = useQueryClient();
-  const isScreenFocused = useIsFocused();
-  const isAppVisible = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isEnabled = useIsOnline() && isScreenFocused && isAppVisible;
+  const isEnabled = useCanMarkRead();
   // A refetch that still says "unread" yields a new object, so that message is reported again.
   const reportedMessages = useRef(new WeakSet<Annotation | Comment>());
 
