@@ -7,6 +7,7 @@ const REVIEWER_DEFAULTS = {
   invitedAt: null,
   openedAt: null,
   decidedAt: null,
+  note: null,
   lastMail: null,
   isHeld: false,
   isConfirmed: false,
