@@ -14,8 +14,12 @@ export function useScrollToIndex<Item>(index: number): ScrollingListProps<Item> 
   const ref = useRef<FlashListRef<Item>>(null);
   const [loadCount, setLoadCount] = useState(0);
   useEffect(() => {
-    if (loadCount > 0 && index >= 0)
-      void ref.current?.scrollToIndex({ index, viewOffset: -CONTEXT_LENGTH });
+    const list = ref.current;
+    if (!list || loadCount === 0 || index < 0) return;
+    // The first and last visible items may be cut off.
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    if (index > startIndex && index < endIndex) return;
+    void list.scrollToIndex({ index, viewOffset: -CONTEXT_LENGTH });
   }, [loadCount, index]);
   return { ref, onLoad: () => setLoadCount((count) => count + 1) };
 }

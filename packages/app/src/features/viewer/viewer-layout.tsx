@@ -23,6 +23,7 @@ import { useHasSidePanel } from "./use-has-side-panel";
 
 /** The share of the height that a thread's messages may take before they scroll. */
 const THREAD_HEIGHT_RATIO = 0.36;
+const MIN_HEIGHT_FOR_MARK_AND_TOOLBAR = 400;
 
 export function ViewerLayout({ menuItems }: { menuItems?: readonly MenuItem[] }): ReactNode {
   const { version } = useReview().proof;
@@ -46,7 +47,11 @@ function ViewerBody({ size }: { size: Size }): ReactNode {
   const hasSidePanel = useHasSidePanel();
   const bottomInset = useSafeAreaInsets().bottom;
   const sheetHeights = getSheetHeights(size.height, bottomInset);
-  const isDocked = !hasSidePanel && (draft !== null || selected !== undefined);
+  const hasFocusedMark = draft !== null || selected !== undefined;
+  const isDocked = !hasSidePanel && hasFocusedMark;
+  const needsRoom = hasSidePanel
+    ? hasFocusedMark && size.height < MIN_HEIGHT_FOR_MARK_AND_TOOLBAR
+    : hasFocusedMark || isListOpen;
 
   function getBottomOffset(): number {
     if (hasSidePanel) return bottomInset;
@@ -85,10 +90,7 @@ function ViewerBody({ size }: { size: Size }): ReactNode {
     <View style={hasSidePanel ? styles.row : styles.column}>
       {isPageStripOpen && !isDocked && <PageStrip horizontal={!hasSidePanel} />}
       <View style={styles.stage}>
-        <Stage
-          bottomOffset={getBottomOffset()}
-          showsToolbar={hasSidePanel || !(isDocked || isListOpen)}
-        />
+        <Stage bottomOffset={getBottomOffset()} showsToolbar={!needsRoom} />
       </View>
       {hasSidePanel ? renderSidePanel() : renderBottomPanel()}
     </View>

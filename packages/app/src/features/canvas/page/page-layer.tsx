@@ -27,7 +27,8 @@ export function PageLayer(props: PageLayerProps): ReactNode {
   const { t } = useTranslation();
   if (!camera.rendered) return null;
   const frame = toViewportBox(camera.rendered, bounds);
-  const backdropColor = BACKDROP_COLORS[(page.backdrop && (backdrop ?? page.backdrop)) ?? "light"];
+  // Under an opaque page, a backdrop would show as a hairline along the anti-aliased edge.
+  const backdropColor = page.backdrop ? BACKDROP_COLORS[backdrop ?? page.backdrop] : "transparent";
   const { width, height } = page.previewSize;
   return (
     <CameraLayer key={page.previewUrl} live={camera.live} rendered={camera.rendered}>

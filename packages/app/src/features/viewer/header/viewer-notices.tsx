@@ -11,8 +11,8 @@ import { isOpen } from "@/features/canvas/marks/canvas-mark";
 import { useAnnotations } from "@/features/feedback/data/use-annotations";
 import { useReview } from "../review/review-context";
 
-/** Below this height, as above a keyboard, the notices give way to the comment being written. */
-const MIN_HEIGHT_FOR_NOTICES = 560;
+/** Below this height, as above a keyboard, only warnings show, and none beside an open comment. */
+const MIN_HEIGHT_FOR_NOTICES = 520;
 
 export function ViewerNotices(): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function ViewerNotices(): ReactNode {
     if (project.status === "archived") {
       return <Banner fullBleed icon={Archive} message={t("viewer.notices.archived")} />;
     }
-    if (isFeedbackDismissed || version.renderState !== "ready") return null;
+    if (isFeedbackDismissed || isShort || version.renderState !== "ready") return null;
     return (
       <OpenFeedbackNotice
         olderVersions={versions.filter((other) => other.number < version.number)}

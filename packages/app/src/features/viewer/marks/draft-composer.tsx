@@ -16,7 +16,7 @@ import { PAGE_REGIONS } from "./page-regions";
 /** Asks for the comment without which a drawn mark is not saved. */
 export function DraftComposer(): ReactNode {
   const { t } = useTranslation();
-  const { proof, draft, setDraft, placeMark, finishDraft } = useReview();
+  const { proof, draft, setDraft, placeMark, closeDraft } = useReview();
   const { id: versionId, projectId } = proof.version;
   const createAnnotation = useCreateAnnotation(versionId);
   const isMember = useIdentity().kind === "user";
@@ -25,7 +25,7 @@ export function DraftComposer(): ReactNode {
   const { mark, ...details } = draft;
 
   async function submitDraft(input: MessageInput): Promise<void> {
-    finishDraft(await createAnnotation({ ...input, ...mark, ...details }));
+    closeDraft(await createAnnotation({ ...input, ...mark, ...details }));
     AccessibilityInfo.announceForAccessibility(t("viewer.draft.added"));
   }
 
@@ -66,7 +66,7 @@ export function DraftComposer(): ReactNode {
           autoFocus
           onTeamOnlyChange={isMember ? (teamOnly) => setDraft({ ...draft, teamOnly }) : undefined}
           onSubmit={submitDraft}
-          onCancel={() => setDraft(null)}
+          onCancel={() => closeDraft()}
         />
       </View>
     </ScrollView>

@@ -36,7 +36,7 @@ function ThreadHeading({ annotation, children }: PropsWithChildren<MarkThreadPro
   useDismissKey(closeThread, useIsFocused());
   return (
     <>
-      <MarkHeading title={t("viewer.thread.title", { label })} mark={annotation}>
+      <MarkHeading autoFocus title={t("viewer.thread.title", { label })} mark={annotation}>
         <ResolveButton annotation={annotation} iconOnly />
         {path && (
           <IconButton
@@ -57,6 +57,7 @@ function ThreadHeading({ annotation, children }: PropsWithChildren<MarkThreadPro
 export function InlineThread({ annotation }: MarkThreadProps): ReactNode {
   return (
     <View style={styles.inline}>
+      <View style={styles.selectionBar} />
       <ThreadHeading annotation={annotation} />
       <View style={styles.messages}>
         <Thread root={annotation} />
@@ -101,6 +102,13 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 1,
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.surface,
+  },
+  selectionBar: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    width: 3,
+    backgroundColor: theme.colors.accentText,
   },
   messages: { paddingHorizontal: theme.spacing[4] },
   reply: {

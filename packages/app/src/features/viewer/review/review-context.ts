@@ -47,7 +47,8 @@ export interface Review extends MarkDraftControls {
   setColor: (color: string) => void;
   /** Starts a draft on the current page, or replaces the open draft's mark. */
   placeMark: (mark: Mark) => void;
-  finishDraft: (annotationId: string) => void;
+  /** `annotationId` is the annotation that the draft became, unless it was cancelled. */
+  closeDraft: (annotationId?: string) => void;
 }
 
 export const ReviewContext = createContext<Review | null>(null);

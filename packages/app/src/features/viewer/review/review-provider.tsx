@@ -99,12 +99,14 @@ export function ReviewProvider(props: ReviewProviderProps): ReactNode {
       setDraft({ mark, page: pageNumber, color, teamOnly: draft?.teamOnly ?? false });
       if (selected) selectAnnotation(undefined);
     },
-    finishDraft: (annotationId) => {
+    closeDraft: (annotationId) => {
       setDraft(null);
+      // A restored draft may be all that has selected this page.
+      if (target.page === undefined && pageNumber > 1) selectAnnotation(undefined);
+      if (!annotationId) return;
       setRecentId(annotationId);
       setFilter("all");
       setAreMarksHidden(false);
-      navigation.setTarget({ versionId: version.id, page: pageNumber });
     },
   };
   return <ReviewContext value={review}>{children}</ReviewContext>;

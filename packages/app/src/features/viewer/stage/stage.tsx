@@ -25,6 +25,7 @@ import { useStageMarks } from "./use-stage-marks";
 
 /** A selected mark that is smaller than this on screen is zoomed in on. */
 const MIN_SELECTED_LENGTH = 32;
+const MIN_WIDTH_FOR_ZOOM_CONTROL = 356;
 
 interface StageProps {
   /** The height of the sheet or the system bar that covers the stage's bottom edge. */
@@ -91,7 +92,9 @@ function PageStage({ page, viewport, bottomOffset, showsToolbar }: PageStageProp
     <>
       {hasTools && <ToolHint activeShape={activeShape} />}
       {hasTools && <Toolbar activeShape={activeShape} onChange={setActiveShape} />}
-      {showsToolbar && <ZoomControl camera={camera} />}
+      {showsToolbar && viewport.width >= MIN_WIDTH_FOR_ZOOM_CONTROL && (
+        <ZoomControl camera={camera} />
+      )}
     </>
   );
 

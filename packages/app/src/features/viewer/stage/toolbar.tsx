@@ -4,12 +4,14 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import MoveUpRight from "lucide-react-native/icons/move-up-right";
 import Pencil from "lucide-react-native/icons/pencil";
 import Square from "lucide-react-native/icons/square";
+import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
-import { Touchable, type TouchableProps } from "@/components/ui/touchable";
+import { Touchable } from "@/components/ui/touchable";
 import { FloatingBar } from "@/features/canvas/controls/floating-bar";
 import { MARK_COLORS } from "@/features/canvas/marks/mark-colors";
 import { useDismissKey } from "@/keyboard/use-dismiss-key";
@@ -29,7 +31,7 @@ interface ToolbarProps {
   onChange: (shape: Shape | null) => void;
 }
 
-/** The drawing tools. Pressing the active one puts it down, and the swatch swaps them for colours. */
+/** The drawing tools. Pressing the active one deselects it, and the swatch swaps them for colours. */
 export function Toolbar({ activeShape, onChange }: ToolbarProps): ReactNode {
   const { t } = useTranslation();
   const { color, setColor } = useReview();
@@ -59,13 +61,16 @@ export function Toolbar({ activeShape, onChange }: ToolbarProps): ReactNode {
     <FloatingBar role="toolbar" aria-label={t("viewer.tools.title")}>
       {isChoosingColor
         ? MARK_COLORS.map(({ name, value }) => (
-            <Swatch
+            <Touchable
               key={name}
-              color={value}
               aria-label={t(`viewer.colors.${name}`)}
               aria-pressed={value === color}
+              accessibilityState={{ selected: value === color }}
               onPress={() => chooseColor(value)}
-            />
+              style={[styles.swatch, value === color && styles.selected]}
+            >
+              <View style={styles.dot(value)} />
+            </Touchable>
           ))
         : TOOLS.map(({ shape, icon, shortcut }) => (
             <IconButton
@@ -78,21 +83,15 @@ export function Toolbar({ activeShape, onChange }: ToolbarProps): ReactNode {
             />
           ))}
       <View style={styles.divider} />
-      <Swatch
-        color={color}
+      <Touchable
         aria-label={t("viewer.tools.color")}
         aria-expanded={isChoosingColor}
         onPress={() => setIsChoosingColor(!isChoosingColor)}
-      />
+        style={styles.swatch}
+      >
+        {isChoosingColor ? <Icon icon={X} size={18} /> : <View style={styles.dot(color)} />}
+      </Touchable>
     </FloatingBar>
-  );
-}
-
-function Swatch({ color, ...props }: TouchableProps & { color: string }): ReactNode {
-  return (
-    <Touchable {...props} style={[styles.swatch, props["aria-pressed"] && styles.selected]}>
-      <View style={styles.dot(color)} />
-    </Touchable>
   );
 }
 
