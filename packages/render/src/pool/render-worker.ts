@@ -1,8 +1,8 @@
 // The entry point of a render process. It runs one task at a time.
-import { rmSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import sharp from "sharp";
 import { RenderError } from "../render-error.ts";
+import { exitWithParent } from "./exit-with-parent.ts";
 import { executeTask, type TaskReply, type TaskRequest, type TaskResult } from "./tasks.ts";
 import { getScratchDirectory } from "./worker-settings.ts";
 
@@ -39,8 +39,5 @@ sharp.concurrency(Math.min(availableParallelism(), MAX_THREAD_COUNT));
 sharp.cache(false);
 
 process.on("message", handleRequest);
-process.on("disconnect", () => {
-  rmSync(getScratchDirectory(), { recursive: true, force: true });
-  process.exit();
-});
+exitWithParent(getScratchDirectory());
 process.send?.("ready");
