@@ -1,6 +1,7 @@
 import { accountsFeature } from "./accounts/feature.ts";
 import { activityFeature } from "./activity/feature.ts";
 import { approvalsFeature } from "./approvals/feature.ts";
+import { cleanupFeature } from "./cleanup/feature.ts";
 import { comparisonsFeature } from "./comparisons/feature.ts";
 import type { Feature } from "./feature.ts";
 import { feedbackFeature } from "./feedback/feature.ts";
@@ -31,6 +32,7 @@ const productFeatures: Feature[] = [
   reportsFeature,
   integrationsFeature,
   mailFeature,
+  cleanupFeature,
   systemFeature,
 ];
 

@@ -3,6 +3,7 @@ import { buffer } from "node:stream/consumers";
 import type { Profile } from "@cropmark/contract/accounts/schemas";
 import { createNotFoundError } from "@cropmark/contract/http/errors";
 import { z } from "zod";
+import { withStrayFileCheck } from "../cleanup/stray-files.ts";
 import { rethrowAsApiError } from "../files/rendering/error-messages.ts";
 import { readUpload } from "../files/uploads/read-upload.ts";
 import { type StoredOriginal, withStoredOriginal } from "../files/uploads/store-original.ts";
@@ -55,13 +56,11 @@ export function uploadAvatar(
     const { thumbnail } = await renderer
       .runTask({ name: "renderPreview", input })
       .catch(rethrowAsApiError);
-    await storage.write(getAvatarKey(avatarId), thumbnail);
-    try {
-      return await exchange.runWrite((write, { caller }) => setAvatar(write, caller.id, avatarId));
-    } catch (error) {
-      await deleteAvatar(services, { avatarId });
-      throw error;
-    }
+    const key = getAvatarKey(avatarId);
+    return withStrayFileCheck(services, key, async () => {
+      await storage.write(key, thumbnail);
+      return exchange.runWrite((write, { caller }) => setAvatar(write, caller.id, avatarId));
+    });
   }
 
   return withStoredOriginal(services, {

@@ -1,6 +1,7 @@
 import { fork } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import path from "node:path";
+import { withStrayFileCheck } from "../cleanup/stray-files.ts";
 import { requireRow } from "../database/rows.ts";
 import type { Services } from "../services.ts";
 import { loadLog } from "./log.ts";
@@ -48,10 +49,12 @@ export async function buildReport(
     });
     // A random key, so that a job that runs twice cannot replace a finished report.
     const storagePath = `reports/${randomUUID()}`;
-    await storage.write(storagePath, bytes);
-    await unfinishedReport
-      .clone()
-      .update({ state: "ready", storagePath, pageCount, snapshot: null });
+    await withStrayFileCheck(services, storagePath, async () => {
+      await storage.write(storagePath, bytes);
+      await unfinishedReport
+        .clone()
+        .update({ state: "ready", storagePath, pageCount, snapshot: null });
+    });
   } catch (error) {
     // Whoever waits learns of the failure now. The job is still retried.
     await unfinishedReport.clone().update({ state: "failed" });

@@ -11,7 +11,7 @@ export async function up(knex: Knex): Promise<void> {
     table.text("fileName").notNullable();
     // The project as JSON at the time of the request. It is dropped once the PDF exists.
     table.text("snapshot");
-    table.text("storagePath");
+    table.text("storagePath").unique();
     table.integer("pageCount").notNullable().defaultTo(0);
     addCreationTimeColumn(table);
   });

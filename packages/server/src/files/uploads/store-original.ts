@@ -3,6 +3,7 @@ import { Readable } from "node:stream";
 import { MAX_FILE_BYTES } from "@cropmark/contract/files/schemas";
 import { ApiError } from "@cropmark/contract/http/errors";
 import { DETECTION_BYTE_COUNT, detectMimeType } from "@cropmark/render/file-format";
+import { withStrayFileCheck } from "../../cleanup/stray-files.ts";
 import type { Services } from "../../services.ts";
 import { generateOriginalKey } from "../storage-keys.ts";
 import type { VersionRow } from "../tables.ts";
@@ -29,8 +30,10 @@ async function requireSupportedType(headChunks: Uint8Array[]): Promise<string> {
 }
 
 /** Streams `content` to storage, and stops as soon as it proves too large or unsupported. */
-async function storeOriginal({ storage }: Services, content: Content): Promise<StoredOriginal> {
-  const storagePath = generateOriginalKey();
+async function storeOriginal(
+  { storage }: Services,
+  { storagePath, content }: { storagePath: string; content: Content },
+): Promise<StoredOriginal> {
   const hash = createHash("sha256");
   const headChunks: Uint8Array[] = [];
   let sizeBytes = 0;
@@ -52,28 +55,16 @@ async function storeOriginal({ storage }: Services, content: Content): Promise<S
   return { storagePath, mimeType, sizeBytes, sha256: hash.digest("hex") };
 }
 
-/** Asks the database, because a write that reports an error may still have committed. */
-async function removeIfUnreferenced(services: Services, storagePath: string): Promise<void> {
-  try {
-    const version = await services.database("versions").where({ storagePath }).first("id");
-    if (!version) await services.storage.remove(storagePath);
-  } catch (error) {
-    services.logger.warn({ err: error, storagePath }, "could not clean up after an upload");
-  }
-}
-
 /**
  * Stores `content` outside any transaction and passes it to `commit`, which calls `addVersion` in
  * a write. The file is removed again if no version refers to it afterwards.
  */
-export async function withStoredOriginal<Result>(
+export function withStoredOriginal<Result>(
   services: Services,
   upload: { content: Content; commit(original: StoredOriginal): Promise<Result> },
 ): Promise<Result> {
-  const original = await storeOriginal(services, upload.content);
-  try {
-    return await upload.commit(original);
-  } finally {
-    await removeIfUnreferenced(services, original.storagePath);
-  }
+  const storagePath = generateOriginalKey();
+  return withStrayFileCheck(services, storagePath, async () =>
+    upload.commit(await storeOriginal(services, { storagePath, content: upload.content })),
+  );
 }
