@@ -4,6 +4,7 @@ import { createLogger } from "@cropmark/server/logger";
 import type { MailMessage } from "@cropmark/server/mail/mail-sender";
 import { parseSettings } from "@cropmark/server/settings";
 import { waitUntil } from "../../dev/scenario/wait-until.ts";
+import { sharedRenderer } from "./render/shared-renderer.ts";
 import { createScratchEnvironment } from "./scratch-environment.ts";
 
 interface TestServerOptions extends Partial<ServerOptions> {
@@ -19,6 +20,7 @@ export async function startTestServer({ environment, ...overrides }: TestServerO
     settings,
     logger: createLogger(settings),
     mailSender: { send: async (message) => void sentMail.push(message) },
+    renderer: sharedRenderer,
     ...overrides,
   });
   await server.start();

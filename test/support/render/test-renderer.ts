@@ -6,11 +6,12 @@ import type { Region } from "@cropmark/render/readers/reader";
 import { createRenderer } from "@cropmark/render/renderer";
 import { afterAll } from "vitest";
 import { decodePicture } from "./picture.ts";
+import { sharedRenderer } from "./shared-renderer.ts";
 
 /** A renderer that takes file contents instead of paths, and closes after the test file. */
 export function setUpRenderer(options?: Parameters<typeof createRenderer>[0]) {
   const directory = mkdtempSync(path.join(tmpdir(), "cropmark-test-"));
-  const renderer = createRenderer(options);
+  const renderer = options ? createRenderer(options) : sharedRenderer;
   afterAll(async () => {
     await renderer.close();
     rmSync(directory, { recursive: true });
