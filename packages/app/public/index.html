@@ -52,7 +52,7 @@
         inset: 0;
         display: grid;
         place-content: center;
-        padding: 72px 16px 148px;
+        padding: 69px 12px 113px;
         container-type: size;
         background: light-dark(#d9d9d9, #2b2b2b);
       }

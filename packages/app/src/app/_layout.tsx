@@ -1,2 +1,2 @@
-export { CrashScreen as ErrorBoundary } from "@/shell/crash-screen";
-export { RootLayout as default } from "@/shell/root-layout";
+export { CrashScreen as ErrorBoundary } from "@/shell/root/crash-screen";
+export { RootLayout as default } from "@/shell/root/root-layout";

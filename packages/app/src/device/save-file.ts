@@ -27,4 +27,6 @@ export async function saveFile({ url, name, mimeType }: RemoteFile): Promise<voi
 export function deleteDownloadedFiles(): void {
   const directory = getDownloadDirectory();
   if (directory.exists) directory.delete();
+  // react-native-pdf downloads each previewed report into the cache directory itself.
+  for (const entry of Paths.cache.list()) if (entry.name.endsWith(".pdf")) entry.delete();
 }

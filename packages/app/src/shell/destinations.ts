@@ -50,6 +50,8 @@ export function useDestinations(): Destination[] {
   return definitions.map(({ name, icon, path, count }) => {
     const label = t(`shell.${name}`);
     const isActive = name === activeName;
+    // The board stays below the other destinations, so that going back returns to it.
+    const navigate = activeName === "board" && !isActive ? router.push : openDestination;
     return {
       label,
       icon,
@@ -60,7 +62,7 @@ export function useDestinations(): Destination[] {
         "aria-label": count > 0 ? t("shell.unreadLabel", { label, count }) : label,
         "aria-current": isActive ? "page" : undefined,
         accessibilityState: { selected: isActive },
-        onPress: () => openDestination(path ?? "/workspaces"),
+        onPress: () => navigate(path ?? "/workspaces"),
       },
     };
   });

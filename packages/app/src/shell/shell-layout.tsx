@@ -4,10 +4,15 @@ import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useLayoutSize } from "@/styles/use-layout-size";
-import { Sidebar } from "./sidebar";
-import { TabBar } from "./tab-bar";
+import { Sidebar } from "./navigation/sidebar";
+import { TabBar } from "./navigation/tab-bar";
 import { ThemedStack } from "./themed-stack";
 
+const TOP_LEVEL_ROUTES = [
+  "notifications",
+  "workspaces/[workspaceId]/index",
+  "workspaces/[workspaceId]/settings/index",
+];
 const TOP_LEVEL_PATH = /^\/(notifications|workspaces\/[^/]+(\/settings)?)$/;
 
 /** Frames its screens with a sidebar on desktop, and a tab bar on top-level screens otherwise. */
@@ -26,7 +31,7 @@ export function ShellLayout(): ReactNode {
       {hasSidebar && <Sidebar />}
       <View style={styles.fill}>
         <SafeAreaInsetsContext value={remainingInsets}>
-          <ThemedStack />
+          <ThemedStack instantRoutes={TOP_LEVEL_ROUTES} />
         </SafeAreaInsetsContext>
       </View>
       {hasTabBar && <TabBar bottomInset={insets.bottom} />}

@@ -1,7 +1,19 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
+interface ThemedStackProps {
+  /** The names of routes that appear without a transition, as tabs do. */
+  instantRoutes?: readonly string[];
+}
+
 /** The navigator of every layout. Screens draw their own Header. */
-export function ThemedStack(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }} />;
+export function ThemedStack({ instantRoutes }: ThemedStackProps): ReactNode {
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        animation: instantRoutes?.includes(route.name) ? "none" : "default",
+      })}
+    />
+  );
 }

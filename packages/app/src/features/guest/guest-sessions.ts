@@ -1,5 +1,5 @@
 import type { GuestSession, LinkPreview } from "@cropmark/contract/sharing/schemas";
-import { memoize } from "es-toolkit";
+import { memoize } from "es-toolkit/function";
 import { createContext, use } from "react";
 import { createStore, useStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";

@@ -22,6 +22,7 @@ import { NextPageStatus } from "@/data/next-page-status";
 import { useInfiniteList, useWholeList } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
 import { useApiMutation } from "@/data/use-api-mutation";
+import { PushPrompt } from "@/features/push/push-prompt";
 import { NOTIFICATION_QUERY_KEYS } from "./cache-rules";
 import { NotificationRow } from "./notification-row";
 import { useUnreadNotificationCount } from "./use-unread-count";
@@ -46,6 +47,7 @@ export function NotificationsScreen(): ReactNode {
   return (
     <Screen>
       <Header title={t("notifications.title")} actions={markAllButton} />
+      <PushPrompt />
       <Tabs
         label={t("notifications.filters.label")}
         options={NOTIFICATION_FILTERS.map((value) => ({

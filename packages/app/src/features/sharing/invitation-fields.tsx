@@ -1,6 +1,6 @@
 import { parseRecipient, splitRecipientList } from "@cropmark/contract/sharing/recipients";
 import { MAX_INVITATIONS_PER_SEND } from "@cropmark/contract/sharing/schemas";
-import { compact, uniqBy } from "es-toolkit";
+import { compact, uniqBy } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

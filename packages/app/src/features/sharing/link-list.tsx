@@ -1,6 +1,6 @@
 import type { Project } from "@cropmark/contract/projects/schemas";
 import type { ShareLink } from "@cropmark/contract/sharing/schemas";
-import { compact, partition } from "es-toolkit";
+import { compact, partition } from "es-toolkit/array";
 import Copy from "lucide-react-native/icons/copy";
 import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";

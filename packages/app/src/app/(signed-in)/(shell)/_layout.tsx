@@ -1,1 +1,1 @@
-export { ShellLayout as default } from "@/shell/shell-layout";
+export { ShellLayout as default } from "@/shell/team-screens/screens";

@@ -1,1 +1,1 @@
-export { WorkspacePickerScreen as default } from "@/features/workspaces/workspace-picker-screen";
+export { WorkspacePickerScreen as default } from "@/shell/team-screens/screens";

@@ -1,7 +1,7 @@
 import { flip, offset, type Placement, shift, useFloating } from "@floating-ui/react-native";
-import { type ReactNode, type RefObject, useLayoutEffect, useState } from "react";
-import { Dimensions, type LayoutRectangle, View, type ViewProps } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { type ReactNode, type RefObject, useLayoutEffect, useRef, useState } from "react";
+import { Dimensions, type LayoutRectangle, StyleSheet, View, type ViewProps } from "react-native";
+import Animated from "react-native-reanimated";
 
 const WINDOW_PADDING = 8;
 const middleware = [
@@ -21,6 +21,7 @@ export function FloatingView({
   placement,
   ...props
 }: AnchorProps & Omit<ViewProps, "style">): ReactNode {
+  const originRef = useRef<View>(null);
   const [reference, setReference] = useState<{ getBoundingClientRect: () => LayoutRectangle }>();
   const {
     x,
@@ -29,11 +30,15 @@ export function FloatingView({
     refs: { setFloating },
   } = useFloating({ placement, middleware, elements: { reference } });
 
-  // Floating UI's own measurement adds Android's status bar, which an edge-to-edge window includes.
+  // Measuring relative to the overlay cancels any offset between the window and the app's root,
+  // such as Android's status bar.
   useLayoutEffect(() => {
     function measureAnchor(): void {
-      anchorRef.current?.measure((_x, _y, width, height, pageX, pageY) => {
-        setReference({ getBoundingClientRect: () => ({ x: pageX, y: pageY, width, height }) });
+      originRef.current?.measureInWindow((originX, originY) => {
+        anchorRef.current?.measureInWindow((anchorX, anchorY, width, height) => {
+          const rectangle = { x: anchorX - originX, y: anchorY - originY, width, height };
+          setReference({ getBoundingClientRect: () => rectangle });
+        });
       });
     }
     measureAnchor();
@@ -42,25 +47,22 @@ export function FloatingView({
   }, [anchorRef]);
 
   // The coordinates are 0 until the first layout, and at least WINDOW_PADDING afterwards.
-  const isPositioned = y > 0;
-  const anchorWidth = reference?.getBoundingClientRect().width ?? 0;
+  const opacity = y > 0 ? 1 : 0;
+  const minWidth = reference?.getBoundingClientRect().width;
   return (
     <View
-      {...props}
-      ref={setFloating}
+      ref={originRef}
       collapsable={false}
-      onLayout={update}
-      style={[
-        styles.floating(Math.round(x), Math.round(y)),
-        styles.minWidth(anchorWidth),
-        !isPositioned && styles.hidden,
-      ]}
-    />
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      {/* An animated view keeps its style inline. On a View, each position would add a CSS rule. */}
+      <Animated.View
+        pointerEvents="box-none"
+        style={{ position: "absolute", left: x, top: y, minWidth, opacity }}
+      >
+        <View {...props} ref={setFloating} collapsable={false} onLayout={update} />
+      </Animated.View>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  floating: (left: number, top: number) => ({ position: "absolute", left, top }),
-  minWidth: (minWidth: number) => ({ minWidth }),
-  hidden: { opacity: 0 },
-});

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { hasFinePointer } from "@/device/pointer";
 import { formatKeys } from "@/keyboard/format-keys";
 import { Text } from "../text";
 import type { TouchableProps } from "../touchable";
@@ -22,7 +23,7 @@ export function useTooltip(label: string, shortcut?: string): TooltipBinding {
   return {
     anchorProps: {
       ref: anchorRef,
-      onHoverIn: () => setIsHovered(true),
+      onHoverIn: () => setIsHovered(hasFinePointer),
       onHoverOut: () => setIsHovered(false),
       onPressIn: () => setIsHovered(false),
     },

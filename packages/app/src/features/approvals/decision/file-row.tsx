@@ -1,6 +1,6 @@
 import type { DecisionSummary } from "@cropmark/contract/approvals/schemas";
 import type { Asset, Version } from "@cropmark/contract/files/schemas";
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array";
 import { t } from "i18next";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";

@@ -1,5 +1,5 @@
 import type { Reviewer } from "@cropmark/contract/approvals/schemas";
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array";
 import { t } from "i18next";
 import { formatRelativeTime } from "@/i18n/format";
 

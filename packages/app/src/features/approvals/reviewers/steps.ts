@@ -1,5 +1,5 @@
 import type { Reviewer } from "@cropmark/contract/approvals/schemas";
-import { groupBy, uniq } from "es-toolkit";
+import { groupBy, uniq } from "es-toolkit/array";
 
 /** The steps in use, in order. They can have gaps, so the app numbers them by index. */
 export function listSteps(reviewers: Reviewer[]): number[] {

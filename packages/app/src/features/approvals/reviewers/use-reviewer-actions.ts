@@ -1,5 +1,5 @@
 import type { Reviewer } from "@cropmark/contract/approvals/schemas";
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
 import Mail from "lucide-react-native/icons/mail";

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ProjectScreen } from "@/features/projects/screen/project-screen";
 import { parseProjectTab } from "@/features/projects/screen/project-tabs";
+import { ProjectScreen } from "@/shell/team-screens/screens";
 
 export default function ProjectRoute(): ReactNode {
   const { projectId, tab, comment } = useLocalSearchParams<{

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ReportScreen } from "@/features/reports/report-screen";
+import { ReportScreen } from "@/shell/team-screens/screens";
 
 export default function ReportRoute(): ReactNode {
   const { projectId, report } = useLocalSearchParams<{ projectId: string; report?: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { BoardScreen } from "@/features/board/board-screen";
+import { BoardScreen } from "@/shell/team-screens/screens";
 
 export default function BoardRoute(): ReactNode {
   const { workspaceId } = useLocalSearchParams<{ workspaceId: string }>();

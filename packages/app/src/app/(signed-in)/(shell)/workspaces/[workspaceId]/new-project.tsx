@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { NewProjectScreen } from "@/features/projects/forms/new-project-screen";
+import { NewProjectScreen } from "@/shell/team-screens/screens";
 
 export default function NewProjectRoute(): ReactNode {
   const { workspaceId } = useLocalSearchParams<{ workspaceId: string }>();

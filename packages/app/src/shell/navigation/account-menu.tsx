@@ -14,8 +14,8 @@ import { useUser } from "@/data/session-store";
 import { hasFinePointer } from "@/device/pointer";
 import { useSignOut } from "@/features/accounts/use-sign-out";
 import { openShortcutHelp } from "@/keyboard/shortcut-help";
-import { openDestination } from "./destinations";
-import { useCurrentWorkspace } from "./use-current-workspace";
+import { openDestination } from "../destinations";
+import { useCurrentWorkspace } from "../use-current-workspace";
 
 export function AccountMenu(): ReactNode {
   const { t } = useTranslation();

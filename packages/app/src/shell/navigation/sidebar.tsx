@@ -8,10 +8,10 @@ import { Badge } from "@/components/ui/status/badge";
 import { hasFinePointer } from "@/device/pointer";
 import { openCommandPalette } from "@/features/command-palette/command-palette";
 import { KeyCap } from "@/keyboard/key-cap";
+import { useDestinations } from "../destinations";
+import { SidebarItem } from "../sidebar-item";
+import { WorkspaceSwitcher } from "../workspace-switcher";
 import { AccountMenu } from "./account-menu";
-import { useDestinations } from "./destinations";
-import { SidebarItem } from "./sidebar-item";
-import { WorkspaceSwitcher } from "./workspace-switcher";
 
 export function Sidebar(): ReactNode {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { useConnectivity } from "@/features/offline/use-connectivity";
 import { KeyboardHost } from "@/keyboard/keyboard-host";
 import { useThemePreference } from "@/styles/theme-preference";
 import { useThemeColors, useThemeName } from "@/styles/use-theme-colors";
+import { ThemedStack } from "../themed-stack";
 import { ConfirmHost } from "./confirm-host";
-import { ThemedStack } from "./themed-stack";
 import { ToastHost } from "./toast-host";
 import { usePlatformSetup } from "./use-platform-setup";
 

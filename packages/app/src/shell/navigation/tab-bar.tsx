@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { Badge } from "@/components/ui/status/badge";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useDestinations } from "./destinations";
+import { useDestinations } from "../destinations";
 
 export function TabBar({ bottomInset }: { bottomInset: number }): ReactNode {
   const { t } = useTranslation();

@@ -1,0 +1,2 @@
+// iOS and Android ship a single bundle, so they load nothing on demand.
+export * from "./chunk";
