@@ -37,6 +37,13 @@ function matchRoute(method, pathname) {
   throw new Error(`The route table has no ${method} ${pathname}`);
 }
 
+/** A list that the fake does not model is empty. */
+function getHandler(name) {
+  if (name in handlers) return handlers[name];
+  if (name.startsWith("list")) return () => [];
+  throw new Error(`test/fake-server/handlers has no handler for ${name}`);
+}
+
 function parseInput(schema, value) {
   const { data, error } = schema?.safeParse(value) ?? {};
   if (!error) return data;
@@ -73,7 +80,7 @@ export function createFakeServer() {
     const key = headers[IDEMPOTENCY_HEADER];
     if (responsesByKey.has(key)) return responsesByKey.get(key);
 
-    const output = handlers[name](records, {
+    const output = getHandler(name)(records, {
       key,
       caller,
       fields,

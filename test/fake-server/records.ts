@@ -19,6 +19,7 @@ const TABLE_NAMES = [
   "decisions",
   "events",
   "notifications",
+  "reports",
 ];
 
 function createTable() {

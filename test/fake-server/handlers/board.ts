@@ -32,8 +32,6 @@ export const boardHandlers = {
   },
   listWorkspaces: ({ workspaces }) => workspaces.list(),
   getWorkspace: ({ workspaces }, { params }) => workspaces.get(params.id),
-  listOwnInvitations: () => [],
-  listIntegrations: () => [],
   listStages: ({ stages }, { params }) => stages.list({ workspaceId: params.id }),
 
   deleteStage({ stages, projects }, { params, query: { targetStageId } }) {

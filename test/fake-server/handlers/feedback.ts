@@ -95,7 +95,6 @@ export const feedbackHandlers = {
     ),
 
   // The fake tracks neither mentions nor unread messages.
-  listMentionCandidates: () => [],
   markVersionRead: () => undefined,
   getUnreadCounts: () => ({ discussionCount: 0, versions: [] }),
 

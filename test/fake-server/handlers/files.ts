@@ -64,4 +64,18 @@ export const fileHandlers = {
   getVersion: ({ versions }, { params }) => versions.get(params.id),
   listPages: () => [PAGE],
   getPage: () => PAGE,
+
+  createReport: ({ reports }, { key, params, body }) =>
+    reports.insert({
+      ...body,
+      id: key,
+      projectId: params.id,
+      trigger: "request",
+      state: "ready",
+      fileName: "report.pdf",
+      pageCount: 1,
+      url: `${FAKE_SERVER_URL}/${key}.pdf`,
+      pageUrlTemplate: IMAGE_URL,
+    }),
+  getReport: ({ reports }, { params }) => reports.get(params.id),
 };

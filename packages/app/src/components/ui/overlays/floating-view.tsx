@@ -1,7 +1,7 @@
 import { flip, offset, type Placement, shift, useFloating } from "@floating-ui/react-native";
 import { type ReactNode, type RefObject, useLayoutEffect, useRef, useState } from "react";
 import { Dimensions, type LayoutRectangle, StyleSheet, View, type ViewProps } from "react-native";
-import Animated from "react-native-reanimated";
+import { InlineView } from "@/styles/inline-view";
 
 const WINDOW_PADDING = 8;
 const middleware = [
@@ -56,13 +56,12 @@ export function FloatingView({
       pointerEvents="box-none"
       style={StyleSheet.absoluteFill}
     >
-      {/* An animated view keeps its style inline. On a View, each position would add a CSS rule. */}
-      <Animated.View
+      <InlineView
         pointerEvents="box-none"
         style={{ position: "absolute", left: x, top: y, minWidth, opacity }}
       >
         <View {...props} ref={setFloating} collapsable={false} onLayout={update} />
-      </Animated.View>
+      </InlineView>
     </View>
   );
 }

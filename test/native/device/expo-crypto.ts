@@ -1,0 +1,1 @@
+export { getRandomValues, randomBytes as getRandomBytes } from "node:crypto";
