@@ -13,6 +13,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     locale: "en-GB",
     timezoneId: "UTC",
+    // Installing the worker compiles the whole bundle. The offline journeys allow it.
+    serviceWorkers: "block",
     screenshot: "only-on-failure",
   },
   // A journey runs at both sizes unless it is tagged for one.

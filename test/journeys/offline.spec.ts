@@ -7,6 +7,8 @@ import { test } from "../support/browser/fixtures.ts";
 import { signIn } from "../support/browser/sign-in.ts";
 import { addPin, openCommentList } from "../support/browser/viewer.ts";
 
+test.use({ serviceWorkers: "allow" });
+
 function readStoredText(page) {
   return page.evaluate(() => JSON.stringify(localStorage));
 }
