@@ -1,11 +1,9 @@
 import type { Feature } from "../feature.ts";
 import { handleExchange, handleRead, handleWrite } from "../http/handlers.ts";
-import { INVITATIONS_PER_WORKSPACE } from "../workspaces/invitation-limit.ts";
 import { enterAsGuest } from "./enter-as-guest.ts";
 import { confirmGuest, renameGuest, requestGuestCode, toGuest } from "./guest-identity.ts";
 import { inviteReviewers, sendHeldInvitations } from "./invite-reviewers.ts";
 import { sendLinkPreview } from "./link-preview.ts";
-import { linkReviewersToNewMember, revokeLinksOfFormerMember } from "./member-reviewers.ts";
 import { getReviewLink } from "./review-link.ts";
 import { createShareLink, listShareLinks, revokeShareLink } from "./share-links.ts";
 
@@ -14,10 +12,10 @@ export const sharingFeature: Feature = {
     handleWrite("createShareLink", createShareLink),
     handleRead("listShareLinks", listShareLinks),
     handleWrite("revokeShareLink", revokeShareLink),
-    handleWrite("inviteReviewers", async (write, { grant: { workspaceId, projectId }, body }) => {
-      await write.rateLimiter.consume(INVITATIONS_PER_WORKSPACE, workspaceId, body.emails.length);
-      return { items: await inviteReviewers(write, { ...body, projectId }), nextCursor: null };
-    }),
+    handleWrite("inviteReviewers", async (write, { grant: { projectId }, body }) => ({
+      items: await inviteReviewers(write, { ...body, projectId }),
+      nextCursor: null,
+    })),
     handleWrite("sendHeldInvitations", (write, { grant }) =>
       sendHeldInvitations(write, grant.projectId),
     ),
@@ -30,5 +28,4 @@ export const sharingFeature: Feature = {
     handleWrite("requestGuestCode", requestGuestCode),
     handleWrite("confirmGuest", confirmGuest),
   ],
-  subscribers: [linkReviewersToNewMember, revokeLinksOfFormerMember],
 };

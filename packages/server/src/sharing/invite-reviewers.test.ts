@@ -1,10 +1,13 @@
 import { afterAll, describe, expect, test } from "vitest";
 import { createProject, createProof } from "../../../../dev/scenario/proofs.ts";
-import { createTeam, generateEmail } from "../../../../dev/scenario/team.ts";
+import { addMember, createTeam, generateEmail } from "../../../../dev/scenario/team.ts";
 import { inviteByMail, listReviewers } from "../../../../test/support/reviews.ts";
 import { startTestServer } from "../../../../test/support/test-server.ts";
 import { type MailMessage, MailRejectedError } from "../mail/mail-sender.ts";
 import { INVITATIONS_PER_WORKSPACE } from "../workspaces/invitation-limit.ts";
+import { removeMember } from "../workspaces/members.ts";
+import { runJobWrite } from "../writes/run-write.ts";
+import { findLinkByToken } from "./links.ts";
 
 const errorsByAddress = new Map<string, Error>();
 
@@ -59,14 +62,46 @@ test("a send takes 20 addresses and refuses 21", async () => {
   expect((await sendInvitations(project.id, { emails: emails.slice(1) })).items).toHaveLength(20);
 });
 
-test("a workspace past its daily limit is refused", async () => {
+test("a workspace sends 2,000 invitations a day and no more", async () => {
   const busyTeam = await createTeam(server);
   const project = await createProject(busyTeam);
-  const limit = INVITATIONS_PER_WORKSPACE;
-  await server.services.rateLimiter.consume(limit, busyTeam.workspace.id, limit.points);
+  await server.services.rateLimiter.consume(
+    INVITATIONS_PER_WORKSPACE,
+    busyTeam.workspace.id,
+    1_999,
+  );
+  await inviteByMail(busyTeam, project.id, generateEmail());
   await expect(inviteByMail(busyTeam, project.id, generateEmail())).rejects.toMatchObject({
     status: 429,
   });
+});
+
+test("held invitations count towards the daily limit when they are sent", async () => {
+  const busyTeam = await createTeam(server);
+  const { owner } = busyTeam;
+  const params = { id: (await createProof(busyTeam)).project.id };
+  await server.services.rateLimiter.consume(
+    INVITATIONS_PER_WORKSPACE,
+    busyTeam.workspace.id,
+    2_000,
+  );
+  await owner.api.call("inviteReviewers", {
+    params,
+    body: { emails: [generateEmail()], hold: true },
+  });
+  await expect(owner.api.call("sendHeldInvitations", { params })).rejects.toMatchObject({
+    status: 429,
+  });
+});
+
+test("a member's personal link ends with their removal", async () => {
+  const { user } = await addMember(team);
+  const token = await inviteByMail(team, (await createProject(team)).id, user.email);
+  const link = await runJobWrite(server.services, async (write) => {
+    await removeMember(write, { workspaceId: team.workspace.id, userId: user.id });
+    return findLinkByToken(write.database, token);
+  });
+  expect(link.isActive).toBe(false);
 });
 
 test("the mail carries the message as text, and no member's address", async () => {

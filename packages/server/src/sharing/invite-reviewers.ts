@@ -15,6 +15,7 @@ import {
 } from "../approvals/reviewer-rows.ts";
 import { requireRow } from "../database/rows.ts";
 import { loadProject } from "../projects/project-rows.ts";
+import { INVITATIONS_PER_WORKSPACE } from "../workspaces/invitation-limit.ts";
 import type { Write } from "../writes/write.ts";
 import { ensurePersonalLink } from "./personal-links.ts";
 import type { ReviewerRow } from "./tables.ts";
@@ -90,9 +91,13 @@ export async function inviteReviewers(
   { projectId, emails, ...options }: InvitationInput & { projectId: string },
 ): Promise<Reviewer[]> {
   const { workspaceId } = await loadProject(write.database, projectId);
+  const recipients = uniqBy(emails, ({ email }) => email);
+  // A held invitation counts on the day when it is sent.
+  if (!options.hold)
+    await write.rateLimiter.consume(INVITATIONS_PER_WORKSPACE, workspaceId, recipients.length);
   const firstStep = await loadFirstStep(write, projectId);
   const reviewerIds: string[] = [];
-  for (const recipient of uniqBy(emails, ({ email }) => email)) {
+  for (const recipient of recipients) {
     const invitation = { ...options, ...recipient, workspaceId, projectId, firstStep };
     reviewerIds.push(await inviteReviewer(write, invitation));
   }
@@ -101,12 +106,18 @@ export async function inviteReviewers(
   return loadReviewers(write.database, { projectId, reviewerIds });
 }
 
-/** Releases the invitations that were made with `hold`. Hold the project's row lock. */
+/** Releases the held invitations, or throws a 429 before any change. Hold the project's row lock. */
 export async function sendHeldInvitations(write: Write, projectId: string): Promise<void> {
   const files = await loadCurrentVersions(write.database, projectId);
   if (files.length === 0) {
     throw new ApiError({ code: "conflict", message: "Upload a file before you send the proof" });
   }
-  await write.database("reviewers").where({ projectId, isHeld: true }).update({ isHeld: false });
+  const { workspaceId } = await loadProject(write.database, projectId);
+  const heldReviewers = write
+    .database("reviewers")
+    .where({ projectId, isHeld: true, removedAt: null });
+  const { length: heldCount } = await heldReviewers.clone().select("id");
+  await write.rateLimiter.consume(INVITATIONS_PER_WORKSPACE, workspaceId, heldCount);
+  await heldReviewers.update({ isHeld: false });
   await sendDueInvitations(write, { projectId });
 }

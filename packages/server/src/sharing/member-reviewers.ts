@@ -1,26 +1,25 @@
-import { subscribeToEvents } from "../writes/subscribers.ts";
+import type { Knex } from "knex";
+
+interface Member {
+  workspaceId: string;
+  userId: string;
+  email: string;
+}
+
+function selectReviewers(database: Knex, { workspaceId, email }: Member): Knex.QueryBuilder {
+  const projectIds = database("projects").where({ workspaceId }).select("id");
+  return database("reviewers").where({ email }).whereIn("projectId", projectIds);
+}
 
 /** Someone who joins the workspace decides from their account from then on. */
-export const linkReviewersToNewMember = subscribeToEvents(
-  ["member.joined"],
-  async ({ database }, { workspaceId, payload: { userId } }) => {
-    await database("reviewers")
-      .whereIn("email", database("users").where({ id: userId }).select("email"))
-      .whereIn("projectId", database("projects").where({ workspaceId }).select("id"))
-      .update({ userId });
-  },
-);
+export async function linkReviewersToMember(database: Knex, member: Member): Promise<void> {
+  await selectReviewers(database, member).update({ userId: member.userId });
+}
 
 /** A former member stays a required reviewer, so that leaving approves nothing, but loses access. */
-export const revokeLinksOfFormerMember = subscribeToEvents(
-  ["member.removed"],
-  async ({ database }, { workspaceId, payload: { userId } }) => {
-    const reviewers = database("reviewers")
-      .where({ userId })
-      .whereIn("projectId", database("projects").where({ workspaceId }).select("id"));
-    await database("shareLinks")
-      .whereIn("reviewerId", reviewers.clone().select("id"))
-      .update({ revoked: true });
-    await reviewers.update({ userId: null });
-  },
-);
+export async function revokePersonalLinks(database: Knex, member: Member): Promise<void> {
+  await database("shareLinks")
+    .whereIn("reviewerId", selectReviewers(database, member).select("id"))
+    .update({ revoked: true });
+  await selectReviewers(database, member).update({ userId: null });
+}

@@ -6,6 +6,7 @@ import type { ApiRequest } from "../http/api-request.ts";
 import { composeMail } from "../mail/layout.ts";
 import type { MailMessage } from "../mail/mail-sender.ts";
 import { queueMail } from "../mail/queue-mail.ts";
+import { linkReviewersToMember } from "../sharing/member-reviewers.ts";
 import type { Write } from "../writes/write.ts";
 import { INVITATIONS_PER_WORKSPACE } from "./invitation-limit.ts";
 import { createInvitationEndedError, getInvitation } from "./invitation-queries.ts";
@@ -102,6 +103,7 @@ export async function acceptInvitation(
   if (!accepted) throw createInvitationEndedError();
   const membership = { userId: caller.id, role: accepted.role };
   await database("memberships").insert({ ...membership, workspaceId });
+  await linkReviewersToMember(database, { workspaceId, userId: caller.id, email });
 
   write.recordEvent(
     { workspaceId, projectId: null },

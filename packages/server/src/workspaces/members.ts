@@ -8,6 +8,7 @@ import { paginateQuery } from "../database/pagination.ts";
 import { requireRow } from "../database/rows.ts";
 import type { ApiRequest } from "../http/api-request.ts";
 import type { Services } from "../services.ts";
+import { revokePersonalLinks } from "../sharing/member-reviewers.ts";
 import type { Write } from "../writes/write.ts";
 import { lockWorkspace } from "./lock-workspace.ts";
 
@@ -73,6 +74,7 @@ export async function removeMember(write: Write, key: MemberKey): Promise<void> 
   const member = await lockMember(write, key);
   assertNotOwner(member);
   await write.database("memberships").where(key).delete();
+  await revokePersonalLinks(write.database, member);
   write.recordEvent(
     { workspaceId: key.workspaceId, projectId: null },
     { type: "member.removed", payload: { userId: key.userId, displayName: member.displayName } },

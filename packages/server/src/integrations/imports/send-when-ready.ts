@@ -1,7 +1,16 @@
+import { ApiError } from "@cropmark/contract/http/errors";
 import type { Knex } from "knex";
+import { z } from "zod";
 import { lockProject } from "../../approvals/lock-project.ts";
+import { defineJob } from "../../jobs/job.ts";
 import { sendHeldInvitations } from "../../sharing/invite-reviewers.ts";
 import type { Write } from "../../writes/write.ts";
+
+/** Runs once the workspace's daily limit of invitations allows more. */
+export const sendDeferredProofJob = defineJob({
+  name: "send-deferred-proof",
+  payload: z.object({ projectId: z.string() }),
+});
 
 async function areFilesReady(database: Knex, projectId: string): Promise<boolean> {
   const unfinishedImport = await database("importedFiles")
@@ -23,8 +32,14 @@ export async function sendProofIfReady(write: Write, projectId: string): Promise
   if (!(await database("pendingProofs").where({ projectId }).first())) return;
   const project = await lockProject(write, projectId);
   if (project.status === "archived" || !(await areFilesReady(database, projectId))) return;
-  const deletedCount = await database("pendingProofs").where({ projectId }).delete();
-  if (deletedCount > 0) await sendHeldInvitations(write, projectId);
+  try {
+    await sendHeldInvitations(write, projectId);
+    await database("pendingProofs").where({ projectId }).delete();
+  } catch (error) {
+    if (!(error instanceof ApiError && error.retryAfterSeconds)) throw error;
+    const runAt = new Date(Date.now() + error.retryAfterSeconds * 1_000);
+    write.queueJob(sendDeferredProofJob, { projectId }, { runAt });
+  }
 }
 
 /** Mails the held invitations once every file has been imported and has a preview. */

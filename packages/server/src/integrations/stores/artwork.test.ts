@@ -14,6 +14,7 @@ import {
   createShopifyOrder,
   signShopifyWebhook,
 } from "../../../../../test/support/stand-ins/shopify-store.ts";
+import { INVITATIONS_PER_WORKSPACE } from "../../workspaces/invitation-limit.ts";
 
 const server = await startIntegrationServer();
 const [RED, BLUE] = [await createPng({ color: "#ff0000" }), await createPng({ color: "#0000ff" })];
@@ -135,4 +136,16 @@ test("automatic sending leaves out a project that a person made", async () => {
   await createProject(shop.team, { orderNumber: "#1001" });
 
   expect((await shop.sendOrder()).reviewers).toMatchObject([{ isHeld: true }]);
+});
+
+test("automatic sending waits while the workspace is at its daily limit of invitations", async () => {
+  await using shop = await openShop({ autoSend: true });
+  const { rateLimiter } = server.services;
+  await rateLimiter.consume(INVITATIONS_PER_WORKSPACE, shop.team.workspace.id, 2_000);
+  await shop.sendOrder();
+  expect(shop.listInvitations()).toEqual([]);
+
+  await rateLimiter.refund(INVITATIONS_PER_WORKSPACE, shop.team.workspace.id);
+  await server.runScheduledJobs();
+  expect(shop.listInvitations()).toHaveLength(1);
 });
