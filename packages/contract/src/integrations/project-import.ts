@@ -6,6 +6,8 @@ import { MAX_INVITATIONS_PER_SEND } from "../sharing/schemas.ts";
 import { httpUrlSchema } from "./configs.ts";
 
 export const MAX_IMPORTED_FILES = 50;
+/** Longer text is not split, which would be slow, and fails validation as one address. */
+const MAX_REVIEWER_LIST_LENGTH = 10_000;
 
 function isPresent(value: unknown): boolean {
   return typeof value === "string" ? value.trim() !== "" : value !== null && value !== undefined;
@@ -26,7 +28,8 @@ function normalizeFiles(files: unknown): unknown[] {
 }
 
 function normalizeReviewers(reviewers: unknown): unknown[] {
-  if (typeof reviewers === "string") return splitRecipientList(reviewers);
+  if (typeof reviewers === "string" && reviewers.length <= MAX_REVIEWER_LIST_LENGTH)
+    return splitRecipientList(reviewers);
   return [reviewers].flat().filter(isPresent);
 }
 

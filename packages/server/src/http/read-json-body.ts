@@ -2,9 +2,7 @@ import { isUtf8 } from "node:buffer";
 import { promisify } from "node:util";
 import { ApiError } from "@cropmark/contract/http/errors";
 import express, { type Request, type Response } from "express";
-
-/** JSON.parse takes any depth, but JSON.stringify and templates would overflow the stack. */
-const MAX_NESTING_DEPTH = 100;
+import { isNestedTooDeeply, MAX_JSON_DEPTH } from "./json-depth.ts";
 
 const parseJson = promisify(
   express.json({
@@ -18,23 +16,11 @@ const parseJson = promisify(
   }),
 );
 
-function isContainer(value: unknown): value is object {
-  return typeof value === "object" && value !== null;
-}
-
-function checkNestingDepth(body: unknown): void {
-  let containers = [body].filter(isContainer);
-  for (let depth = 1; containers.length > 0; depth++) {
-    if (depth > MAX_NESTING_DEPTH) {
-      const message = `The request body is nested deeper than the limit of ${MAX_NESTING_DEPTH} levels`;
-      throw new ApiError({ code: "invalid", message });
-    }
-    containers = containers.flatMap((container) => Object.values(container).filter(isContainer));
-  }
-}
-
 /** Sets `request.body`. */
 export async function readJsonBody(request: Request, response: Response): Promise<void> {
   await parseJson(request, response);
-  checkNestingDepth(request.body);
+  if (isNestedTooDeeply(request.body)) {
+    const message = `The request body is nested deeper than the limit of ${MAX_JSON_DEPTH} levels`;
+    throw new ApiError({ code: "invalid", message });
+  }
 }

@@ -1,12 +1,13 @@
 import { handleJob, type Feature } from "../feature.ts";
 import { handleExchange, handleRead, handleWrite } from "../http/handlers.ts";
+import { runJobWrite } from "../writes/run-write.ts";
 import { subscribeToEvents } from "../writes/subscribers.ts";
 import { listWorkspaceEvents } from "./api/event-feed.ts";
 import { getOpenApiDocument } from "./api/openapi.ts";
 import { getProjectByOrderNumber } from "./api/order-lookup.ts";
 import { createReferenceRouter } from "./api/reference-page.ts";
 import { listHookSamples, subscribeHook, unsubscribeHook } from "./automation/hooks.ts";
-import { previewTemplate } from "./automation/preview-template.ts";
+import { checkTemplate, previewTemplate } from "./automation/preview-template.ts";
 import { receiveImport } from "./automation/receive-import.ts";
 import { loadConnection } from "./connections/connection.ts";
 import { createIntegration } from "./connections/create-integration.ts";
@@ -27,7 +28,7 @@ import { drainDeliveriesJob } from "./deliveries/queue-delivery.ts";
 import { publishEvents } from "./events/publish-event.ts";
 import { importFile } from "./imports/import-file.ts";
 import { importFileJob } from "./imports/queue-file-imports.ts";
-import { sendProofIfReady } from "./imports/send-when-ready.ts";
+import { sendDeferredProofJob, sendProofIfReady } from "./imports/send-when-ready.ts";
 import {
   createUrlUpload,
   getUrlUpload,
@@ -38,13 +39,17 @@ import { receiveStoreOrder } from "./stores/receive-order.ts";
 
 export const integrationsFeature: Feature = {
   routes: [
-    handleWrite("createIntegration", (write, { params, body }) =>
-      createIntegration(write, { workspaceId: params.id, input: body }),
-    ),
+    handleExchange("createIntegration", async (services, exchange) => {
+      const { grant, body: input } = await exchange.authorize();
+      const { workspaceId } = grant;
+      if (input.kind === "automation")
+        await checkTemplate(services, { ...input.config, workspaceId });
+      return exchange.runWrite((write) => createIntegration(write, { workspaceId, input }));
+    }),
     handleRead("listIntegrations", (services, { params, query }) =>
       listIntegrations(services, { ...query, workspaceId: params.id }),
     ),
-    handleWrite("updateIntegration", updateIntegration),
+    handleExchange("updateIntegration", updateIntegration),
     handleWrite("revokeIntegration", (write, { params, grant }) =>
       revokeIntegration(write, { id: params.id, workspaceId: grant.workspaceId }),
     ),
@@ -62,7 +67,7 @@ export const integrationsFeature: Feature = {
     handleRead("listWorkspaceEvents", listWorkspaceEvents),
     handleWrite("createUrlUpload", createUrlUpload),
     handleRead("getUrlUpload", getUrlUpload),
-    handleWrite("subscribeHook", subscribeHook),
+    handleExchange("subscribeHook", subscribeHook),
     handleRead("listHooks", (services, { caller, query }) =>
       listIntegrations(services, {
         ...query,
@@ -77,6 +82,9 @@ export const integrationsFeature: Feature = {
     handleJob(drainDeliveriesJob, drainDeliveries),
     handleJob(importFileJob, importFile),
     handleJob(uploadFromUrlJob, uploadFromUrl),
+    handleJob(sendDeferredProofJob, (services, { projectId }) =>
+      runJobWrite(services, (write) => sendProofIfReady(write, projectId)),
+    ),
     handleJob(resumeDeliveriesJob, resumeDeliveries, { cron: "* * * * *" }),
     handleJob(deleteOldDeliveriesJob, deleteOldDeliveries, { cron: "20 3 * * *" }),
   ],

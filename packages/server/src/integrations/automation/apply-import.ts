@@ -7,7 +7,6 @@ import type { ProjectRow } from "../../projects/tables.ts";
 import { updateProjectDetails } from "../../projects/update-details.ts";
 import type { Services } from "../../services.ts";
 import { inviteReviewers } from "../../sharing/invite-reviewers.ts";
-import { INVITATIONS_PER_WORKSPACE } from "../../workspaces/invitation-limit.ts";
 import { runJobWrite } from "../../writes/run-write.ts";
 import type { Write } from "../../writes/write.ts";
 import { toCaller } from "../connections/connection.ts";
@@ -68,7 +67,7 @@ async function upsertProject(
 
 async function importProject(write: Write, attempt: ImportAttempt): Promise<DeliveryResult> {
   const { files, reviewers } = attempt.input;
-  const { id: projectId, workspaceId, name } = await upsertProject(write, attempt);
+  const { id: projectId, name } = await upsertProject(write, attempt);
   await queueFileImports(write, { projectId, attempt, sources: files.map(toFileSource) });
 
   const mailedReviewers = await write
@@ -78,7 +77,6 @@ async function importProject(write: Write, attempt: ImportAttempt): Promise<Deli
     .select("email");
   const emails = differenceBy(reviewers, mailedReviewers, ({ email }) => email);
   if (emails.length > 0) {
-    await write.rateLimiter.consume(INVITATIONS_PER_WORKSPACE, workspaceId, emails.length);
     const hold = files.length > 0;
     await inviteReviewers(write, { projectId, emails, hold });
     if (hold) await sendProofWhenReady(write, projectId);
@@ -88,11 +86,12 @@ async function importProject(write: Write, attempt: ImportAttempt): Promise<Deli
   };
 }
 
-export function applyImport(
+export async function applyImport(
   services: Services,
   attempt: DeliveryAttempt<"automation">,
 ): Promise<DeliveryResult> {
-  const input = parseImport(attempt.payload, attempt.connection.config.template);
+  const { workspaceId, config } = attempt.connection;
+  const input = await parseImport(attempt.payload, { workspaceId, template: config.template });
   return runJobWrite(services, (write) => importProject(write, { ...attempt, input }), {
     actor: toCaller(attempt.connection),
   });

@@ -4,25 +4,28 @@ import type { Integration } from "@cropmark/contract/integrations/schemas";
 import type { WebhookEvent } from "@cropmark/contract/integrations/webhook-event";
 import { requireRow } from "../../database/rows.ts";
 import type { ApiRequest } from "../../http/api-request.ts";
+import type { Exchange } from "../../http/handlers.ts";
 import { parseInput } from "../../http/parse-request.ts";
 import type { Services } from "../../services.ts";
 import type { Write } from "../../writes/write.ts";
 import { createIntegration } from "../connections/create-integration.ts";
 import { revokeIntegration } from "../connections/revoke-integration.ts";
 import { buildWebhookEvent, type ProjectEvent } from "../events/webhook-event.ts";
+import { checkTemplate } from "./preview-template.ts";
 
 const SAMPLE_COUNT = 3;
 
-export function subscribeHook(
-  write: Write,
-  { caller, body }: ApiRequest<"subscribeHook">,
+export async function subscribeHook(
+  services: Services,
+  exchange: Exchange<"subscribeHook">,
 ): Promise<Integration> {
+  const { caller, body } = await exchange.authorize();
+  const { id: apiKeyId, workspaceId } = caller;
   const config = { ...parseInput(automationConfigSchema, body), name: body.name ?? caller.name };
-  return createIntegration(write, {
-    workspaceId: caller.workspaceId,
-    apiKeyId: caller.id,
-    input: { kind: "automation", config },
-  });
+  await checkTemplate(services, { ...config, workspaceId });
+  return exchange.runWrite((write) =>
+    createIntegration(write, { workspaceId, apiKeyId, input: { kind: "automation", config } }),
+  );
 }
 
 export async function unsubscribeHook(

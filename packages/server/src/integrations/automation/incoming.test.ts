@@ -110,3 +110,13 @@ test.each(READY_TEMPLATES)("the ready template $name previews on its sample", as
     error: null,
   });
 });
+
+test("a NUL character in refused data does not hold up later imports", async () => {
+  const { team, automation, postJson } = await createIncomingAutomation();
+  await postJson({ name: "First", reviewers: ["a\0"] });
+  await postJson({ name: "Second" });
+  expect(await listDeliveries(team, automation)).toMatchObject([
+    { state: "succeeded" },
+    { state: "failed" },
+  ]);
+});

@@ -5,11 +5,15 @@ import {
 import { isPlainObject } from "es-toolkit";
 import { parseInput } from "../../http/parse-request.ts";
 import { parseJsonPayload } from "../deliveries/parse-payload.ts";
-import { renderTemplate } from "./templates.ts";
+import { runTemplate } from "./template-process.ts";
 
 /** A template sees the payload's fields by name, and the whole payload as `body`. */
-export function parseImport(payload: string, template: string | null | undefined): ProjectImport {
+export async function parseImport(
+  payload: string,
+  { workspaceId, template }: { workspaceId: string; template?: string | null },
+): Promise<ProjectImport> {
   const body = parseJsonPayload(payload);
   const variables = { body, ...(isPlainObject(body) && body) };
-  return parseInput(projectImportSchema, template ? renderTemplate(template, variables) : body);
+  const fields = template ? await runTemplate({ workspaceId, template, variables }) : body;
+  return parseInput(projectImportSchema, fields);
 }

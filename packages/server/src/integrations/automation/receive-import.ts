@@ -38,6 +38,6 @@ export async function receiveImport(
     deduplicationKey: idempotencyKey ? hashToken(idempotencyKey + payload) : undefined,
   });
   // Invalid data is queued before it is refused, so an admin can mend the template and retry it.
-  parseImport(payload, connection.config.template);
+  await parseImport(payload, { workspaceId: connection.workspaceId, ...connection.config });
   return { received: true };
 }

@@ -2,7 +2,7 @@ import { Webhook } from "standardwebhooks";
 import { requireSuccess, sendRequest } from "../../outbound/send-request.ts";
 import type { Services } from "../../services.ts";
 import type { DeliveryAttempt, DeliveryResult } from "../deliveries/delivery-attempt.ts";
-import { renderTemplate } from "./templates.ts";
+import { runTemplate } from "./template-process.ts";
 
 /** Sends an event as a Standard Webhook: only 2xx succeeds, and only 410 stops the retries. */
 export async function sendWebhook(
@@ -12,7 +12,10 @@ export async function sendWebhook(
   const { url, template, headerName, headerValue } = connection.config;
   if (!url || !connection.signingSecret)
     throw new Error(`Integration ${connection.id} is not an outgoing automation`);
-  const body = template ? JSON.stringify(renderTemplate(template, JSON.parse(payload))) : payload;
+  const { workspaceId } = connection;
+  const body = template
+    ? JSON.stringify(await runTemplate({ workspaceId, template, variables: JSON.parse(payload) }))
+    : payload;
   const sentAt = new Date();
   const headers = {
     ...(headerName && headerValue && { [headerName.toLowerCase()]: headerValue }),

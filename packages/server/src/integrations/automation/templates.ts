@@ -1,5 +1,6 @@
 import { ApiError } from "@cropmark/contract/http/errors";
 import { Liquid, toValue, type Context } from "liquidjs";
+import { isNestedTooDeeply } from "../../http/json-depth.ts";
 
 const MAX_OUTPUT_LENGTH = 256 * 1024;
 // Liquid counts one unit for each character or array item that a template creates.
@@ -68,6 +69,8 @@ export function renderTemplate(template: string, variables: object): unknown {
   return runEngine(() => {
     const output: string = engine.parseAndRenderSync(template, variables);
     if (output.length > MAX_OUTPUT_LENGTH) throw createTemplateError("produces more than 256 kB");
-    return JSON.parse(output);
+    const value: unknown = JSON.parse(output);
+    if (isNestedTooDeeply(value)) throw createTemplateError("nests its output too deeply");
+    return value;
   });
 }

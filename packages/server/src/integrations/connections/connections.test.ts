@@ -150,3 +150,13 @@ test("a private address that the operator has not listed is refused beside its f
     fields: { "config.url": expect.stringContaining("OUTBOUND_ALLOW") },
   });
 });
+
+test("an API key cannot take a person's id, and with it their comments", async () => {
+  const { owner, workspace } = await createTeam(server);
+  const creation = owner.api.call(
+    "createIntegration",
+    { params: { id: workspace.id }, body: { kind: "api_key", config: { name: "Orders" } } },
+    { idempotencyKey: owner.user.id },
+  );
+  await expect(creation).rejects.toMatchObject({ status: 409 });
+});

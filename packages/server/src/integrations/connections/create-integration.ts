@@ -3,9 +3,9 @@ import { ApiError } from "@cropmark/contract/http/errors";
 import type { IntegrationInput } from "@cropmark/contract/integrations/configs";
 import { integrationRoutes } from "@cropmark/contract/integrations/routes";
 import type { Integration } from "@cropmark/contract/integrations/schemas";
+import type { Knex } from "knex";
 import { generateToken, hashToken, TOKEN_PREFIXES } from "../../crypto/tokens.ts";
 import type { Write } from "../../writes/write.ts";
-import { checkTemplate } from "../automation/preview-template.ts";
 import { chooseOrderPrefix } from "../stores/order-prefix.ts";
 import { findConnections, loadConnection, type Setup } from "./connection.ts";
 import { buildWebhookUrl, maskSecret, presentIntegration } from "./present-integration.ts";
@@ -44,12 +44,21 @@ function generateCredential(write: Write, { kind, config }: IntegrationInput): C
   return { token, shownOnce: { webhookUrl } };
 }
 
+/** The caller chooses the id, and authorship is stored as an id alone. */
+async function assertNotPersonId(database: Knex, id: string): Promise<void> {
+  for (const table of ["users", "guests", "reviewers"]) {
+    if (await database(table).where({ id }).first("id")) {
+      throw new ApiError({ code: "conflict", message: "This Idempotency-Key is already in use" });
+    }
+  }
+}
+
 export async function createIntegration(
   write: Write,
   { workspaceId, input, apiKeyId }: NewIntegration,
 ): Promise<Integration> {
   const { database, key: id } = write;
-  if (input.kind === "automation") checkTemplate(write, input.config);
+  await assertNotPersonId(database, id);
   // Serialises creation, so that the count and the order prefixes are checked against every row.
   await database("workspaces").where({ id: workspaceId }).forNoKeyUpdate();
   const siblings = await findConnections(write, { workspaceId });

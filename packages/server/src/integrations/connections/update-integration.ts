@@ -4,10 +4,12 @@ import type { Integration } from "@cropmark/contract/integrations/schemas";
 import { omit } from "es-toolkit";
 import { requireRow } from "../../database/rows.ts";
 import type { ApiRequest } from "../../http/api-request.ts";
+import type { Exchange } from "../../http/handlers.ts";
 import { parseInput } from "../../http/parse-request.ts";
+import type { Services } from "../../services.ts";
 import type { Write } from "../../writes/write.ts";
 import { checkTemplate } from "../automation/preview-template.ts";
-import { decryptConnection, loadConnection, queryConnections } from "./connection.ts";
+import { decryptConnection, loadConnection, queryConnections, type Setup } from "./connection.ts";
 import { presentIntegration } from "./present-integration.ts";
 import { buildSetupColumns } from "./setup-columns.ts";
 
@@ -29,18 +31,18 @@ function mergeConfig(current: Config, changes: Config): Config {
   return isSameReceiver ? merged : { ...omit(current, RECEIVER_CREDENTIAL_FIELDS), ...changes };
 }
 
-export async function updateIntegration(
+function applyChanges({ kind, config, signingSecret, tokenHint }: Setup, changes: Config): Setup {
+  const input = parseInput(integrationInputSchema, { kind, config: mergeConfig(config, changes) });
+  return { ...input, signingSecret, tokenHint };
+}
+
+async function saveChanges(
   write: Write,
   { params, body, grant }: ApiRequest<"updateIntegration">,
 ): Promise<Integration> {
   const row = requireRow(await queryConnections(write.database, params).forNoKeyUpdate());
-  const { kind, config, signingSecret, tokenHint } = decryptConnection(write, row);
-  const input = parseInput(integrationInputSchema, {
-    kind,
-    config: mergeConfig(config, body.config),
-  });
-  if (input.kind === "automation") checkTemplate(write, input.config);
-  const columns = buildSetupColumns(write, { ...input, signingSecret, tokenHint });
+  const setup = applyChanges(decryptConnection(write, row), body.config);
+  const columns = buildSetupColumns(write, setup);
   await write
     .database("integrations")
     .where(params)
@@ -50,4 +52,15 @@ export async function updateIntegration(
     payload: { integrationId: params.id, name: columns.name },
   });
   return presentIntegration(write, await loadConnection(write, params));
+}
+
+export async function updateIntegration(
+  services: Services,
+  exchange: Exchange<"updateIntegration">,
+): Promise<Integration> {
+  const { params, body, grant } = await exchange.authorize();
+  const { kind, config } = applyChanges(await loadConnection(services, params), body.config);
+  if (kind === "automation")
+    await checkTemplate(services, { ...config, workspaceId: grant.workspaceId });
+  return exchange.runWrite(saveChanges);
 }

@@ -2,10 +2,12 @@ import { toApiError } from "../../http/error-handler.ts";
 import { OutboundError } from "../../outbound/errors.ts";
 import { classifyStatus } from "../../outbound/send-request.ts";
 import type { Services } from "../../services.ts";
+import { fitText } from "../fit-text.ts";
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const MAX_JITTER = 0.1;
+const MAX_MESSAGE_LENGTH = 1_000;
 
 /** The schedule that Standard Webhooks suggests. */
 const RETRY_DELAYS_MS = [
@@ -17,13 +19,19 @@ const RETRY_DELAYS_MS = [
 
 export type Failure = Pick<OutboundError, "kind" | "message" | "retryAfterMs">;
 
-/** Reduces any error to a message for the admin, and whether a retry could help. */
-export function toFailure({ logger }: Services, error: unknown): Failure {
+function classifyError({ logger }: Services, error: unknown): Failure {
   if (error instanceof OutboundError) return error;
   const { code, status, message, retryAfterSeconds } = toApiError(error);
   if (status >= 500) logger.error({ err: error }, "integration failed");
   const kind = code === "conflict" ? "temporary" : classifyStatus(status);
   return { kind, message, retryAfterMs: retryAfterSeconds && retryAfterSeconds * 1000 };
+}
+
+/** Reduces any error to a message for the admin, and whether a retry could help. */
+export function toFailure(services: Services, error: unknown): Failure {
+  const { kind, message, retryAfterMs } = classifyError(services, error);
+  // The message can quote outside text. One that could not be stored would block its queue.
+  return { kind, retryAfterMs, message: fitText(message, MAX_MESSAGE_LENGTH) };
 }
 
 /** Gives undefined when the delivery is not to be attempted again. */

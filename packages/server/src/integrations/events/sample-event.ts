@@ -9,7 +9,7 @@ const NIL_ID = "00000000-0000-0000-0000-000000000000";
  * Fills every field, because Make and Zapier learn an event's shape from a sample. Its own type
  * and status keep a receiver from taking it for a real approval.
  */
-export function createSampleEvent({ settings }: Services, workspaceId = NIL_ID): WebhookEvent {
+export function createSampleEvent({ settings }: Services, workspaceId: string): WebhookEvent {
   const url = settings.publicUrl + getBoardPath(workspaceId);
   const imageUrl = `${settings.publicUrl}/icons/icon-192.png`;
   return {

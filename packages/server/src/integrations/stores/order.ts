@@ -1,5 +1,8 @@
 import { z } from "zod";
 
+export const MAX_ORDER_ITEMS = 1_000;
+export const MAX_ITEM_PROPERTIES = 250;
+
 interface ItemProperty {
   name: string;
   value: unknown;
@@ -38,7 +41,11 @@ export type StoreNotice =
 export const looseTextSchema = z
   .union([z.string(), z.number()])
   .nullish()
-  .transform((value) => String(value ?? "").trim());
+  .transform((value) =>
+    String(value ?? "")
+      .replaceAll("\0", "")
+      .trim(),
+  );
 
 /** Sorts snapshots. Stores give times in whole seconds, so ties go by the order's life cycle. */
 export function getRevision({ updatedAt, isFirstSnapshot, isCancelled }: Order): number {

@@ -1,10 +1,15 @@
 import { z } from "zod";
 import { parseInput } from "../../../http/parse-request.ts";
-import { looseTextSchema as text, type StoreNotice } from "../order.ts";
+import {
+  looseTextSchema as text,
+  MAX_ITEM_PROPERTIES,
+  MAX_ORDER_ITEMS,
+  type StoreNotice,
+} from "../order.ts";
 
 // Some apps send properties as an object instead of a list.
 const propertiesSchema = z.union([
-  z.array(z.object({ name: text, value: z.unknown().default(null) })),
+  z.array(z.object({ name: text, value: z.unknown().default(null) })).max(MAX_ITEM_PROPERTIES),
   z
     .record(z.string(), z.unknown())
     .transform((values) => Object.entries(values).map(([name, value]) => ({ name, value }))),
@@ -31,7 +36,7 @@ const orderSchema = z.object({
   contact_email: text,
   note: text,
   customer: z.object({ first_name: text, last_name: text, email: text }).nullish(),
-  line_items: z.array(itemSchema).nullish(),
+  line_items: z.array(itemSchema).max(MAX_ORDER_ITEMS).nullish(),
 });
 
 const ORDER_TOPIC_PATTERN = /^(orders\/(create|updated|paid|cancelled|(partially_)?fulfilled))?$/;

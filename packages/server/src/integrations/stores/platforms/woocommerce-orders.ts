@@ -1,12 +1,20 @@
 import { z } from "zod";
 import { parseInput } from "../../../http/parse-request.ts";
-import { looseTextSchema as text, type StoreNotice } from "../order.ts";
+import {
+  looseTextSchema as text,
+  MAX_ITEM_PROPERTIES,
+  MAX_ORDER_ITEMS,
+  type StoreNotice,
+} from "../order.ts";
 
 const itemSchema = z.object({
   id: text,
   name: text,
   quantity: z.coerce.number().default(1),
-  meta_data: z.array(z.object({ key: text, value: z.unknown().default(null) })).nullish(),
+  meta_data: z
+    .array(z.object({ key: text, value: z.unknown().default(null) }))
+    .max(MAX_ITEM_PROPERTIES)
+    .nullish(),
 });
 
 const orderSchema = z.object({
@@ -16,7 +24,7 @@ const orderSchema = z.object({
   date_modified_gmt: text,
   customer_note: text,
   billing: z.object({ first_name: text, last_name: text, email: text }).nullish(),
-  line_items: z.array(itemSchema).nullish(),
+  line_items: z.array(itemSchema).max(MAX_ORDER_ITEMS).nullish(),
 });
 
 export function parseWooCommerceNotice(topic: string, body: unknown): StoreNotice {
