@@ -22,6 +22,8 @@ const VERSION_DEFAULTS = {
   mimeType: "image/png",
   sizeBytes: 1_000,
   sha256: "",
+  storagePath: "",
+  previewPaths: [],
   pageCount: 1,
   renderState: "ready",
   renderError: null,

@@ -8,6 +8,7 @@ import {
   pageSchema,
   pageSummarySchema,
   uploadInputSchema,
+  versionDetailsSchema,
   versionSchema,
 } from "./schemas.ts";
 
@@ -26,7 +27,7 @@ export const fileRoutes = {
     params: idParamsSchema,
     query: uploadInputSchema.partial(),
     rawBodyType: "multipart/form-data",
-    response: versionSchema,
+    response: versionDetailsSchema,
     status: 201,
   }),
   listAssets: defineRoute({
@@ -69,7 +70,7 @@ export const fileRoutes = {
     summary: "Get a version",
     access: { resource: "version", permission: "proof.read" },
     params: idParamsSchema,
-    response: versionSchema,
+    response: versionDetailsSchema,
   }),
   listPages: defineRoute({
     method: "GET",

@@ -27,6 +27,15 @@ export const versionSchema = z
 
 export type Version = z.infer<typeof versionSchema>;
 
+/** Lists leave these fields out, because a version can have 2,000 pages. */
+export const versionDetailsSchema = versionSchema
+  .extend({
+    storagePath: z.string().describe("The original's key in the server's storage"),
+    previewPaths: z.array(z.string()).describe("Each page's route, which gives its `previewUrl`"),
+  })
+  .meta({ id: "VersionDetails" });
+export type VersionDetails = z.infer<typeof versionDetailsSchema>;
+
 export const assetSchema = z
   .object({
     id: idSchema,

@@ -1,9 +1,9 @@
-import { uploadInputSchema, type Version } from "@cropmark/contract/files/schemas";
+import { uploadInputSchema, type VersionDetails } from "@cropmark/contract/files/schemas";
 import type { Exchange } from "../../http/handlers.ts";
 import { parseInput } from "../../http/parse-request.ts";
 import type { Services } from "../../services.ts";
 import { addVersion } from "../add-version.ts";
-import { addVersionUrls } from "../media-urls.ts";
+import { addVersionDetails } from "../versions.ts";
 import { readUpload } from "./read-upload.ts";
 import { checkFileSize, withStoredOriginal, type StoredOriginal } from "./store-original.ts";
 
@@ -13,13 +13,13 @@ const MULTIPART_OVERHEAD_BYTES = 128 * 1024;
 export async function uploadVersion(
   services: Services,
   exchange: Exchange<"uploadVersion">,
-): Promise<Version> {
+): Promise<VersionDetails> {
   const { httpRequest } = exchange;
   await exchange.authorize();
   checkFileSize(Number(httpRequest.get("Content-Length") ?? 0) - MULTIPART_OVERHEAD_BYTES);
   const { content, fields } = readUpload(httpRequest);
 
-  function commit(original: StoredOriginal): Promise<Version> {
+  function commit(original: StoredOriginal): Promise<VersionDetails> {
     return exchange.runWrite(async (write, { caller, grant, query }) => {
       const version = await addVersion(write, {
         ...parseInput(uploadInputSchema, { ...fields, ...query }),
@@ -29,7 +29,7 @@ export async function uploadVersion(
         original,
         uploader: caller,
       });
-      return addVersionUrls(write, { caller, version });
+      return addVersionDetails(write, { caller, version });
     });
   }
 
