@@ -1,35 +1,11 @@
-import { fork } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import path from "node:path";
 import { withStrayFileCheck } from "../cleanup/stray-files.ts";
 import { requireRow } from "../database/rows.ts";
 import type { Services } from "../services.ts";
 import { loadLog } from "./log.ts";
 import { loadPageImages } from "./page-images.ts";
-import type { ReportContent } from "./pdf/content.ts";
-import type { ReportPdf } from "./pdf/typeset-report.ts";
 import type { ReportSnapshot } from "./snapshot.ts";
-
-const WORKER_TIMEOUT_MS = 10 * 60_000;
-
-/** Typesetting is synchronous, so it runs in a child process. */
-function runReportWorker(content: ReportContent): Promise<ReportPdf> {
-  const extension = path.extname(import.meta.filename);
-  const worker = fork(path.join(import.meta.dirname, `report-worker${extension}`), {
-    execArgv: extension === ".ts" ? ["--import", "tsx"] : [],
-    env: {},
-    serialization: "advanced",
-    timeout: WORKER_TIMEOUT_MS,
-  });
-  return new Promise((resolve, reject) => {
-    worker.once("message", (pdf: ReportPdf) => resolve(pdf));
-    worker.on("error", reject);
-    worker.once("close", (exitCode, signal) => {
-      reject(new Error(`Report worker ended with ${signal ?? `exit code ${exitCode}`}`));
-    });
-    worker.send(content);
-  });
-}
+import { typesetInChildProcess } from "./typeset-in-child-process.ts";
 
 export async function buildReport(
   services: Services,
@@ -42,7 +18,7 @@ export async function buildReport(
   const unfinishedReport = database("reports").where({ id: reportId }).whereNot({ state: "ready" });
 
   try {
-    const { bytes, pageCount } = await runReportWorker({
+    const { bytes, pageCount } = await typesetInChildProcess({
       ...snapshot,
       log: await loadLog(database, reportId, snapshot),
       pageImages: await loadPageImages(services, snapshot),

@@ -1,10 +1,12 @@
-import { once } from "node:events";
 import { constants, getPriority, setPriority } from "node:os";
 import { exitWithParent } from "@cropmark/render/pool/exit-with-parent";
+import type { ReportContent } from "./pdf/content.ts";
 import { typesetReport } from "./pdf/typeset-report.ts";
 
 exitWithParent();
 setPriority(Math.max(constants.priority.PRIORITY_BELOW_NORMAL, getPriority()));
 
-const [content] = await once(process, "message");
-process.send?.(await typesetReport(content), () => process.disconnect());
+// A rejection ends this process, which fails the report's job.
+process.on("message", async (content: ReportContent) => {
+  process.send?.(await typesetReport(content));
+});
