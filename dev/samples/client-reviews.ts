@@ -4,8 +4,8 @@ import { encodePdf } from "../artwork/encode-pdf.ts";
 import { encodePng } from "../artwork/encode-png.ts";
 import { drawFestivalPoster } from "../artwork/festival-poster.ts";
 import { uploadVersion } from "../scenario/proofs.ts";
-import { enterAsGuest, inviteReviewer } from "../scenario/reviewers.ts";
-import { addDecision, addMark, addProject, addReply, type Studio } from "./studio.ts";
+import { createDecision, enterAsGuest, inviteReviewer } from "../scenario/reviewers.ts";
+import { addMark, addProject, addReply, type Studio } from "./studio.ts";
 
 /** A second version that awaits two invited reviewers. Gives their personal links. */
 export async function seedCoffeeLabel(studio: Studio): Promise<[string, string]> {
@@ -49,7 +49,7 @@ export async function seedCoffeeLabel(studio: Studio): Promise<[string, string]>
     color: "#1d6fe0",
     body: "Do we need the weight in ounces too, for export?",
   });
-  await addDecision(maya, version, {
+  await createDecision(maya, version, {
     kind: "changes_requested",
     note: "Nearly there. We love the illustration.",
   });
@@ -108,7 +108,7 @@ export async function seedFestivalPoster(studio: Studio): Promise<string> {
     },
     body: "Please add the year here.",
   });
-  await addDecision(guest, version, {
+  await createDecision(guest, version, {
     kind: "changes_requested",
     note: "Two small fixes and we can print.",
   });
@@ -139,6 +139,6 @@ export async function seedBusinessCard(studio: Studio): Promise<void> {
     page: 2,
     body: "These opening hours are right.",
   });
-  await addDecision(hana, version, { kind: "approved", note: "Perfect. Please print 500." });
-  await addDecision(owen, version, { kind: "approved" });
+  await createDecision(hana, version, { kind: "approved", note: "Perfect. Please print 500." });
+  await createDecision(owen, version, { kind: "approved" });
 }

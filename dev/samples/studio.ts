@@ -1,12 +1,10 @@
 import type { ApiClient } from "@cropmark/client/api-client";
-import type { RouteInput } from "@cropmark/client/route-types";
 import type { Annotation } from "@cropmark/contract/feedback/schemas";
 import type { Version } from "@cropmark/contract/files/schemas";
 import type { Mark } from "@cropmark/contract/geometry/schemas";
+import { DAY_MS } from "@cropmark/server/durations";
 import { createProof, type ProofFile } from "../scenario/proofs.ts";
 import type { Account, Team } from "../scenario/team.ts";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface Studio extends Team {
   priya: Account;
@@ -63,16 +61,5 @@ export async function addReply(
   await api.call("createComment", {
     params: { id: annotation.projectId },
     body: { body, annotationId: annotation.id },
-  });
-}
-
-export async function addDecision(
-  { api }: Participant,
-  version: Version,
-  decision: Omit<RouteInput<"createDecision">["body"], "versionId">,
-): Promise<void> {
-  await api.call("createDecision", {
-    params: { id: version.projectId },
-    body: { ...decision, versionId: version.id },
   });
 }

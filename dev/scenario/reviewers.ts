@@ -1,5 +1,8 @@
 import type { ApiClient } from "@cropmark/client/api-client";
+import type { RouteInput } from "@cropmark/client/route-types";
 import { getReviewPath } from "@cropmark/contract/app-paths";
+import type { Decision } from "@cropmark/contract/approvals/schemas";
+import type { Version } from "@cropmark/contract/files/schemas";
 import { createNodeClient } from "./client.ts";
 import { extractLink, waitForMail } from "./mail.ts";
 import { generateEmail, type Team } from "./team.ts";
@@ -59,4 +62,15 @@ export async function enterAsGuest(
     body: { permission },
   });
   return enterWithLink(team, { token, email, name });
+}
+
+export function createDecision(
+  { api }: { api: ApiClient },
+  version: Version,
+  details: Omit<RouteInput<"createDecision">["body"], "versionId">,
+): Promise<Decision> {
+  return api.call("createDecision", {
+    params: { id: version.projectId },
+    body: { ...details, versionId: version.id },
+  });
 }

@@ -6,11 +6,12 @@ import { promisify } from "node:util";
 import { expect, onTestFinished, test } from "vitest";
 import { createTeam } from "../../dev/scenario/team.ts";
 import { createPng } from "../support/artwork.ts";
-import { startIntegrationServer } from "../support/integration-server.ts";
 import { createApiKey } from "../support/integrations.ts";
 import { startFileHost } from "../support/stand-ins/file-host.ts";
+import { STAND_IN_ENVIRONMENT } from "../support/stand-ins/http-stand-in.ts";
+import { setUpTestServer } from "../support/test-server.ts";
 
-const server = await startIntegrationServer();
+const server = await setUpTestServer({ environment: STAND_IN_ENVIRONMENT });
 
 test("the API guide's examples print what their comments say", async () => {
   const guide = await readFile("docs/api.md", "utf8");

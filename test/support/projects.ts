@@ -3,7 +3,7 @@ import type { RouteInput } from "@cropmark/client/route-types";
 import type { DecisionKind } from "@cropmark/contract/approvals/schemas";
 import type { ProjectFilters } from "@cropmark/contract/projects/schemas";
 import { createProject, createProof } from "../../dev/scenario/proofs.ts";
-import { inviteReviewer } from "../../dev/scenario/reviewers.ts";
+import { createDecision, inviteReviewer } from "../../dev/scenario/reviewers.ts";
 import type { Team } from "../../dev/scenario/team.ts";
 
 /** Creates projects so that the first stage lists them in the order of `names`. */
@@ -17,8 +17,7 @@ export async function createProjects(team: Team, names: string[]) {
 export async function createDecidedProof(team: Team, kind: DecisionKind) {
   const { project, version } = await createProof(team);
   const reviewer = await inviteReviewer(team, project.id);
-  const body = { versionId: version.id, kind };
-  await reviewer.api.call("createDecision", { params: { id: project.id }, body });
+  await createDecision(reviewer, version, { kind });
   return { project, version, reviewer };
 }
 

@@ -1,21 +1,19 @@
 import type { ApiClient } from "@cropmark/client/api-client";
 import type { Version } from "@cropmark/contract/files/schemas";
 import { CODE_PATTERN, extractCode, extractLink, waitForMail } from "../../dev/scenario/mail.ts";
-import type { GuestAccess } from "../../dev/scenario/reviewers.ts";
+import { createDecision, type GuestAccess } from "../../dev/scenario/reviewers.ts";
 import type { Team } from "../../dev/scenario/team.ts";
 
 interface Decider {
   api: ApiClient;
 }
 
-export function approveVersion({ api }: Decider, { id, projectId }: Version) {
-  const body = { versionId: id, kind: "approved" } as const;
-  return api.call("createDecision", { params: { id: projectId }, body });
+export function approveVersion(decider: Decider, version: Version) {
+  return createDecision(decider, version, { kind: "approved" });
 }
 
-export function requestChanges({ api }: Decider, { id, projectId }: Version) {
-  const body = { versionId: id, kind: "changes_requested" } as const;
-  return api.call("createDecision", { params: { id: projectId }, body });
+export function requestChanges(decider: Decider, version: Version) {
+  return createDecision(decider, version, { kind: "changes_requested" });
 }
 
 /** Invites `email` and returns the token of the mailed link, without opening it. */

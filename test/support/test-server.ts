@@ -3,6 +3,7 @@ import { createServer, type ServerOptions } from "@cropmark/server/create-server
 import { createLogger } from "@cropmark/server/logger";
 import type { MailMessage } from "@cropmark/server/mail/mail-sender";
 import { parseSettings } from "@cropmark/server/settings";
+import { afterAll } from "vitest";
 import { waitUntil } from "../../dev/scenario/wait-until.ts";
 import { sharedRenderer } from "./render/shared-renderer.ts";
 import { createScratchEnvironment } from "./scratch-environment.ts";
@@ -54,6 +55,13 @@ export async function startTestServer({ environment, ...overrides }: TestServerO
       await scratch.remove();
     },
   };
+}
+
+/** Starts a server that stops after the current test file or suite. */
+export async function setUpTestServer(options?: TestServerOptions) {
+  const server = await startTestServer(options);
+  afterAll(() => server.stop());
+  return server;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -1,11 +1,10 @@
-import { afterAll, expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { createProject } from "../../../dev/scenario/proofs.ts";
 import { createTeam } from "../../../dev/scenario/team.ts";
-import { startTestServer } from "../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../test/support/test-server.ts";
 import { createSocketRealtime } from "./socket-realtime.ts";
 
-const server = await startTestServer();
-afterAll(() => server.stop());
+const server = await setUpTestServer();
 
 function connectToWorkspace({ owner, workspace }, getToken = () => owner.token) {
   const received = { resyncCount: 0, types: [] };

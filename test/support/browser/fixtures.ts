@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
 import { createTeam, type Account, type Team } from "../../../dev/scenario/team.ts";
 import { startProductionServer, type ProductionServer } from "../production-server.ts";
+import { STAND_IN_ENVIRONMENT } from "../stand-ins/http-stand-in.ts";
 import { collectPageProblems } from "./page-problems.ts";
 import { signIn } from "./sign-in.ts";
 
@@ -15,8 +16,7 @@ export const test = base.extend<
   JourneyFixtures,
   { server: ProductionServer; serverEnvironment: Record<string, string> }
 >({
-  // Stand-ins for outside services listen on loopback.
-  serverEnvironment: [{ OUTBOUND_ALLOW: "127.0.0.1" }, { scope: "worker", option: true }],
+  serverEnvironment: [STAND_IN_ENVIRONMENT, { scope: "worker", option: true }],
 
   server: [
     async ({ serverEnvironment }, provide) => {

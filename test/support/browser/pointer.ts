@@ -22,21 +22,21 @@ export function hasTouchScreen(page: Page) {
 /** Sends real touch events through the DevTools protocol. Each call lists every finger that is down. */
 export async function createTouchScreen(page: Page) {
   const session = await page.context().newCDPSession(page);
-  function dispatch(type: "touchStart" | "touchMove" | "touchEnd", fingers: Point[]) {
+  function dispatchTouchEvent(type: "touchStart" | "touchMove" | "touchEnd", fingers: Point[]) {
     const touchPoints = fingers.map(({ x, y }, id) => ({ x, y, id }));
     return session.send("Input.dispatchTouchEvent", { type, touchPoints });
   }
   return {
-    pressFingers: (...fingers: Point[]) => dispatch("touchStart", fingers),
+    pressFingers: (...fingers: Point[]) => dispatchTouchEvent("touchStart", fingers),
     /** Takes one path per finger, all of the same length. */
     async moveFingers(...paths: Point[][]) {
       const tracks = paths.map(interpolatePath);
       for (const index of tracks[0].keys()) {
         const fingers = tracks.map((track) => track[index]);
-        await dispatch("touchMove", fingers);
+        await dispatchTouchEvent("touchMove", fingers);
       }
     },
-    liftFingers: () => dispatch("touchEnd", []),
+    liftFingers: () => dispatchTouchEvent("touchEnd", []),
   };
 }
 

@@ -3,6 +3,9 @@ import http from "node:http";
 import { buffer } from "node:stream/consumers";
 import { listenOnFreePort } from "../../../dev/free-port.ts";
 
+/** Lets a server call the stand-ins, which listen on loopback. */
+export const STAND_IN_ENVIRONMENT = { OUTBOUND_ALLOW: "127.0.0.1" };
+
 export interface ReceivedRequest {
   method: string;
   url: URL;

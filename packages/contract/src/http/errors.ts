@@ -71,6 +71,10 @@ export function createForbiddenError(): ApiError {
   return new ApiError({ code: "forbidden", message: "You don't have permission to do this" });
 }
 
+export function createConflictError(message: string): ApiError {
+  return new ApiError({ code: "conflict", message });
+}
+
 export function createLinkInactiveError(): ApiError {
   return new ApiError({ code: "link_inactive", message: "This link is no longer active" });
 }

@@ -1,16 +1,15 @@
 import { sendWithFetch } from "@cropmark/client/transport";
 import { MAX_FILE_BYTES } from "@cropmark/contract/files/schemas";
-import { afterAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { createTeam } from "../../../../dev/scenario/team.ts";
 import { createPdf } from "../../../../test/support/artwork.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { createConnection, loadAccount } from "./account.ts";
 import { loadDocumentRecord } from "./document-records.ts";
 import { getErrorMessage } from "./errors.ts";
 import { sendDocument } from "./send-document.ts";
 
-const server = await startTestServer();
-afterAll(() => server.stop());
+const server = await setUpTestServer();
 
 const PDF = new Uint8Array(await createPdf()).buffer;
 
@@ -44,7 +43,7 @@ async function createDesigner(sessionOverrides = {}) {
   const newProject = { workspaceId: workspace.id, projectName: "Spring label" };
 
   /** Resolves to the message that the designer sees. */
-  function send({ target = newProject, exportContent = async () => PDF } = {}) {
+  function sendLabel({ target = newProject, exportContent = async () => PDF } = {}) {
     const document = { key: "/artwork/label", name: "label", exportFormat: "pdf", exportContent };
     return sendDocument(connection, { document, target }).then(
       ({ message }) => message,
@@ -55,7 +54,7 @@ async function createDesigner(sessionOverrides = {}) {
   return {
     runtime,
     network,
-    send,
+    sendLabel,
     getLink: async () => (await loadDocumentRecord(connection, "/artwork/label")).link,
     listProjects: () => owner.api.listAll("listProjects", { params: { id: workspace.id } }),
     listVersions: ({ assetId }) => owner.api.listAll("listVersions", { params: { id: assetId } }),
@@ -67,9 +66,9 @@ test.each(["request", "reply"])(
   async (fault) => {
     const designer = await createDesigner();
     designer.network.fault = fault;
-    expect(await designer.send()).toMatch(/^Can’t reach/);
+    expect(await designer.sendLabel()).toMatch(/^Can’t reach/);
 
-    await designer.send();
+    await designer.sendLabel();
 
     expect(await designer.listProjects()).toHaveLength(1);
     expect(await designer.listVersions(await designer.getLink())).toHaveLength(1);
@@ -78,13 +77,13 @@ test.each(["request", "reply"])(
 
 test("a retry says that the earlier export arrived, and the next send is a new version", async () => {
   const designer = await createDesigner();
-  await designer.send();
+  await designer.sendLabel();
   const target = await designer.getLink();
   designer.network.fault = "reply";
-  await designer.send({ target });
+  await designer.sendLabel({ target });
 
-  expect(await designer.send({ target })).toMatch(/^Your last try did arrive, as v2/);
-  expect(await designer.send({ target })).toBe("Sent as v3.");
+  expect(await designer.sendLabel({ target })).toMatch(/^Your last try did arrive, as v2/);
+  expect(await designer.sendLabel({ target })).toBe("Sent as v3.");
 });
 
 test.each([
@@ -99,7 +98,7 @@ test.each([
   async (_name, exportContent, expectedMessage) => {
     const designer = await createDesigner();
 
-    expect(await designer.send({ exportContent })).toContain(expectedMessage);
+    expect(await designer.sendLabel({ exportContent })).toContain(expectedMessage);
     expect(await designer.listProjects()).toEqual([]);
   },
 );
@@ -107,6 +106,6 @@ test.each([
 test("an expired token is renewed and stored", async () => {
   const designer = await createDesigner({ token: "cms_expired" });
 
-  expect(await designer.send()).toBe("Sent as v1.");
+  expect(await designer.sendLabel()).toBe("Sent as v1.");
   expect((await loadAccount(designer.runtime)).session.token).toMatch(/^cms_[\da-f]{40}$/);
 });

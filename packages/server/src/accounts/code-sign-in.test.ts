@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createNodeClient } from "../../../../dev/scenario/client.ts";
 import {
   CODE_PATTERN,
@@ -8,11 +8,10 @@ import {
   waitForMail,
 } from "../../../../dev/scenario/mail.ts";
 import { createTeam, generateEmail, signUp } from "../../../../dev/scenario/team.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-const server = await startTestServer();
+const server = await setUpTestServer();
 const api = createNodeClient(server.url);
-afterAll(() => server.stop());
 
 async function requestCode(email) {
   const fromIndex = server.sentMail.length;
@@ -20,7 +19,7 @@ async function requestCode(email) {
   return extractCode(await waitForMail(server, { to: email, fromIndex }));
 }
 
-function verify(email, code, options?) {
+function verifyCode(email, code, options?) {
   return api.call("verifySignInCode", { body: { email, code } }, options);
 }
 
@@ -29,7 +28,7 @@ function getOtherCode(code) {
 }
 
 test("a code creates an account named after the address", async () => {
-  const session = await verify("noor@example.com", await requestCode("noor@example.com"));
+  const session = await verifyCode("noor@example.com", await requestCode("noor@example.com"));
 
   expect(await createNodeClient(server.url, session.token).call("getProfile", {})).toMatchObject({
     email: "noor@example.com",
@@ -42,7 +41,7 @@ test("a padded, upper-case address and a grouped code reach the same account", a
   const { user } = await signUp(server);
   const code = await requestCode(user.email);
 
-  const session = await verify(
+  const session = await verifyCode(
     ` ${user.email.toUpperCase()} `,
     `${code.slice(0, 4)} ${code.slice(4)}\n`,
   );
@@ -63,9 +62,9 @@ test("concurrent requests redeem a code once", async () => {
   const code = await requestCode(email);
 
   const results = await Promise.allSettled([
-    verify(email, code),
-    verify(email, code),
-    verify(email, code),
+    verifyCode(email, code),
+    verifyCode(email, code),
+    verifyCode(email, code),
   ]);
 
   expect(results.filter(({ status }) => status === "fulfilled")).toHaveLength(1);
@@ -76,7 +75,7 @@ test("a retry after a lost reply gets the same session", async () => {
   const code = await requestCode(email);
   const options = { idempotencyKey: randomUUID() };
 
-  expect(await verify(email, code, options)).toEqual(await verify(email, code, options));
+  expect(await verifyCode(email, code, options)).toEqual(await verifyCode(email, code, options));
 });
 
 test.each([
@@ -86,10 +85,10 @@ test.each([
   const email = generateEmail();
   const code = await requestCode(email);
   await Promise.allSettled(
-    Array.from({ length: wrongCount }, () => verify(email, getOtherCode(code))),
+    Array.from({ length: wrongCount }, () => verifyCode(email, getOtherCode(code))),
   );
 
-  const [result] = await Promise.allSettled([verify(email, code)]);
+  const [result] = await Promise.allSettled([verifyCode(email, code)]);
 
   expect(result.status).toBe(expected);
 });
@@ -102,14 +101,14 @@ test("an expired code is refused", async () => {
     [email],
   );
 
-  await expect(verify(email, code)).rejects.toMatchObject({ status: 401, code: "wrong_code" });
+  await expect(verifyCode(email, code)).rejects.toMatchObject({ status: 401, code: "wrong_code" });
 });
 
 test("a code is refused for another address", async () => {
   const otherEmail = generateEmail();
   await requestCode(otherEmail);
 
-  await expect(verify(otherEmail, await requestCode(generateEmail()))).rejects.toMatchObject({
+  await expect(verifyCode(otherEmail, await requestCode(generateEmail()))).rejects.toMatchObject({
     code: "wrong_code",
   });
 });
@@ -120,7 +119,7 @@ test("the eleventh code in an hour is refused, and the tenth still works", async
   for (let count = 0; count < 10; count += 1) code = await requestCode(email);
 
   await expect(requestCode(email)).rejects.toMatchObject({ status: 429 });
-  await expect(verify(email, code)).resolves.toMatchObject({ user: { email } });
+  await expect(verifyCode(email, code)).resolves.toMatchObject({ user: { email } });
 });
 
 test("the mailed link carries the code and the return path", async () => {
@@ -148,8 +147,7 @@ test.each(["https://example.org", "//example.org", "/\\example.org", "/\t/exampl
 );
 
 describe("with sign-up closed", async () => {
-  const closedServer = await startTestServer({ environment: { SIGN_UP: "invited" } });
-  afterAll(() => closedServer.stop());
+  const closedServer = await setUpTestServer({ environment: { SIGN_UP: "invited" } });
   // The server's first account needs no invitation.
   const { owner, workspace } = await createTeam(closedServer);
 

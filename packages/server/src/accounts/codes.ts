@@ -1,6 +1,7 @@
 import { randomInt } from "node:crypto";
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@cropmark/contract/accounts/schemas";
 import { ApiError, createFieldError } from "@cropmark/contract/http/errors";
+import { MINUTE_MS } from "../durations.ts";
 import type { RateLimit } from "../rate-limits/rate-limiter.ts";
 import type { Services } from "../services.ts";
 import type { Write } from "../writes/write.ts";
@@ -47,7 +48,7 @@ export async function issueCode(write: Write, target: CodeTarget): Promise<strin
     .insert({
       ...target,
       codeHash: hashCode(write, target, code),
-      expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000).toISOString(),
+      expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * MINUTE_MS).toISOString(),
     })
     .onConflict(["purpose", "address"])
     .merge();

@@ -1,5 +1,5 @@
 import type { Profile } from "@cropmark/contract/accounts/schemas";
-import { ApiError } from "@cropmark/contract/http/errors";
+import { createConflictError } from "@cropmark/contract/http/errors";
 import type { ApiRequest } from "../http/api-request.ts";
 import type { RateLimit } from "../rate-limits/rate-limiter.ts";
 import { queueSms } from "../sms/queue-sms.ts";
@@ -21,7 +21,7 @@ export async function requestPhoneCode(
   { caller, body }: ApiRequest<"requestPhoneCode">,
 ): Promise<void> {
   if (!write.smsSender) {
-    throw new ApiError({ code: "conflict", message: "This server can’t send text messages" });
+    throw createConflictError("This server can’t send text messages");
   }
   await write.rateLimiter.consume(PHONE_CODES_PER_USER, caller.id);
   const code = await issueCode(write, { purpose: `phone:${caller.id}`, address: body.phoneNumber });

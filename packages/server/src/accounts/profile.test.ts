@@ -1,19 +1,18 @@
 import sharp from "sharp";
-import { afterAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createNodeClient } from "../../../../dev/scenario/client.ts";
 import { extractCode, waitForMail } from "../../../../dev/scenario/mail.ts";
 import { createProject } from "../../../../dev/scenario/proofs.ts";
 import { addMember, createTeam, generateEmail, signUp } from "../../../../dev/scenario/team.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { createGatewaySmsSender } from "../sms/gateway-sender.ts";
 
-const server = await startTestServer({
+const server = await setUpTestServer({
   smsSender: createGatewaySmsSender("{number}@sms.example.com", {
     send: async (message) => void server.sentMail.push(message),
   }),
 });
 const anonymous = createNodeClient(server.url);
-afterAll(() => server.stop());
 
 async function uploadPhoto({ api }) {
   const photo = await sharp({ create: { width: 40, height: 20, channels: 3, background: "teal" } })

@@ -1,22 +1,21 @@
-import { afterAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createNodeClient } from "../../../../dev/scenario/client.ts";
 import { generateEmail, signUp } from "../../../../dev/scenario/team.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { hashToken } from "../crypto/tokens.ts";
 import { deleteExpiredCredentials } from "./expired-credentials.ts";
 
 const PASSWORD = "correct horse battery";
 
-const server = await startTestServer();
+const server = await setUpTestServer();
 const { database } = server.services;
 const api = createNodeClient(server.url);
-afterAll(() => server.stop());
 
 function logIn(email, password = PASSWORD) {
   return api.call("logIn", { body: { email, password } });
 }
 
-function refresh({ refreshToken }) {
+function refreshSession({ refreshToken }) {
   return api.call("refreshSession", { body: { refreshToken } });
 }
 
@@ -67,7 +66,7 @@ describe("passwords", () => {
     await signUp(server, { email: first.user.email, password: "a new password" });
 
     await expect(getProfile(first)).rejects.toMatchObject({ status: 401 });
-    await expect(refresh(first)).rejects.toMatchObject({ status: 401 });
+    await expect(refreshSession(first)).rejects.toMatchObject({ status: 401 });
     await expect(logIn(first.user.email)).rejects.toMatchObject({ status: 401 });
     await expect(logIn(first.user.email, "a new password")).resolves.toMatchObject({
       user: first.user,
@@ -105,30 +104,30 @@ describe("tokens", () => {
     await expireTokens(account.token);
 
     await expect(getProfile(account)).rejects.toMatchObject({ code: "unauthenticated" });
-    await expect(getProfile(await refresh(account))).resolves.toMatchObject(account.user);
+    await expect(getProfile(await refreshSession(account))).resolves.toMatchObject(account.user);
   });
 
   test("two tabs that refresh at once both stay signed in", async () => {
     const account = await signUp(server);
 
-    const tabs = await Promise.all([refresh(account), refresh(account)]);
+    const tabs = await Promise.all([refreshSession(account), refreshSession(account)]);
 
     for (const tab of tabs)
-      await expect(refresh(tab)).resolves.toMatchObject({ user: account.user });
+      await expect(refreshSession(tab)).resolves.toMatchObject({ user: account.user });
   });
 
   test("a refresh token ends once its replacement is used", async () => {
     const account = await signUp(server);
 
-    await refresh(await refresh(account));
+    await refreshSession(await refreshSession(account));
 
-    await expect(refresh(account)).rejects.toMatchObject({ status: 401 });
+    await expect(refreshSession(account)).rejects.toMatchObject({ status: 401 });
   });
 
   test("an access token is not a refresh token", async () => {
     const { token } = await signUp(server);
 
-    await expect(refresh({ refreshToken: token })).rejects.toMatchObject({ status: 401 });
+    await expect(refreshSession({ refreshToken: token })).rejects.toMatchObject({ status: 401 });
   });
 
   test("signing out ends that session alone", async () => {

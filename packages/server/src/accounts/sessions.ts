@@ -2,12 +2,12 @@ import { randomUUID } from "node:crypto";
 import type { Session } from "@cropmark/contract/accounts/schemas";
 import { createUnauthenticatedError } from "../access/authenticate.ts";
 import { generateToken, hashToken, TOKEN_PREFIXES } from "../crypto/tokens.ts";
+import { DAY_MS, HOUR_MS } from "../durations.ts";
 import type { Write } from "../writes/write.ts";
 import { toUser } from "./profile.ts";
 import type { UserRow } from "./tables.ts";
 
-const HOUR_MS = 60 * 60 * 1_000;
-const TOKEN_LIFETIMES_MS = { access: HOUR_MS, refresh: 90 * 24 * HOUR_MS };
+const TOKEN_LIFETIMES_MS = { access: HOUR_MS, refresh: 90 * DAY_MS };
 
 interface TokenOwner extends UserRow {
   sessionId: string;

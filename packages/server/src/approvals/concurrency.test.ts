@@ -1,22 +1,21 @@
 import type { ActivityEvent } from "@cropmark/contract/activity/schemas";
 import { ApiError } from "@cropmark/contract/http/errors";
 import fc from "fast-check";
-import { afterAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { addMember, createTeam } from "../../../../dev/scenario/team.ts";
 import { createPng } from "../../../../test/support/artwork.ts";
 import { getProjectState, listReviewers } from "../../../../test/support/reviews.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
 const EXPECTED_REFUSAL_STATUSES = new Set([403, 404, 409, 410]);
 
-const server = await startTestServer();
+const server = await setUpTestServer();
 const team = await createTeam(server);
 const { api } = team.owner;
 const member = await addMember(team);
 const file = { name: "dot.png", content: await createPng({ width: 8, height: 8 }) };
-afterAll(() => server.stop());
 
 const actionArbitrary = fc.record({
   type: fc.oneof(

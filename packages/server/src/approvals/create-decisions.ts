@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { CoveredVersion } from "@cropmark/contract/approvals/events";
 import type { Decision, DecisionBatchInput } from "@cropmark/contract/approvals/schemas";
-import { ApiError, createNotFoundError } from "@cropmark/contract/http/errors";
+import { ApiError, createConflictError, createNotFoundError } from "@cropmark/contract/http/errors";
 import type { Knex } from "knex";
 import type { Caller } from "../access/callers.ts";
 import type { ProjectGrant } from "../access/policy.ts";
@@ -33,7 +33,7 @@ async function loadCoveredVersions(
   const versions = await visibleVersions.select("renderState", "withdrawnAt");
   if (versions.length < versionIds.size) throw createNotFoundError();
   if (versions.some((version) => version.withdrawnAt !== null)) {
-    throw new ApiError({ code: "conflict", message: "This file was withdrawn from the review" });
+    throw createConflictError("This file was withdrawn from the review");
   }
 
   const currentVersions = await loadCurrentVersions(database, projectId);

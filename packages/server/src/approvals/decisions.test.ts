@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { waitForMail } from "../../../../dev/scenario/mail.ts";
 import { createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
@@ -11,12 +11,11 @@ import {
   getProjectState,
   requestChanges,
 } from "../../../../test/support/reviews.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-const server = await startTestServer();
+const server = await setUpTestServer();
 const team = await createTeam(server);
 const { api } = team.owner;
-afterAll(() => server.stop());
 
 async function createReview() {
   const { project, version } = await createProof(team);

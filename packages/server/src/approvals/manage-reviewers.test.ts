@@ -1,4 +1,4 @@
-import { afterAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { createProof } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
@@ -8,13 +8,12 @@ import {
   getProjectState,
   listReviewers,
 } from "../../../../test/support/reviews.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
 const REASON = "On leave until March";
 
-const server = await startTestServer();
+const server = await setUpTestServer();
 const team = await createTeam(server);
-afterAll(() => server.stop());
 
 async function removeReviewer(projectId: string, { email }: { email: string }) {
   const { id } = (await listReviewers(team, projectId)).find((each) => each.email === email)!;

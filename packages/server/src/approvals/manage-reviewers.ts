@@ -1,6 +1,6 @@
 import type { Reviewer } from "@cropmark/contract/approvals/schemas";
 import { evaluateReview } from "@cropmark/contract/approvals/status";
-import { ApiError } from "@cropmark/contract/http/errors";
+import { createConflictError } from "@cropmark/contract/http/errors";
 import { requireRow } from "../database/rows.ts";
 import type { ApiRequest } from "../http/api-request.ts";
 import { ensurePersonalLink } from "../sharing/personal-links.ts";
@@ -12,10 +12,6 @@ import { notifyReviewer, type ReviewRequest } from "./mail/notify-reviewer.ts";
 import { refreshProjectStatus } from "./refresh-status.ts";
 
 type ReviewerTarget = Pick<ApiRequest<"remindReviewer">, "grant" | "params">;
-
-function createConflictError(message: string): ApiError {
-  return new ApiError({ code: "conflict", message });
-}
 
 async function loadTarget(
   { database }: Write,

@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
@@ -8,12 +8,11 @@ import {
   getProjectState,
   requestChanges,
 } from "../../../../test/support/reviews.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
 const APPROVED = { status: "approved", stage: "Approved" };
 
-const server = await startTestServer();
-afterAll(() => server.stop());
+const server = await setUpTestServer();
 
 /** A project in Client Feedback with one file and one invited reviewer. */
 async function createReview() {

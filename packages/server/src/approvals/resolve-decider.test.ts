@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createNodeClient } from "../../../../dev/scenario/client.ts";
 import { createProof } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
@@ -11,13 +11,12 @@ import {
   listReviewers,
   requestChanges,
 } from "../../../../test/support/reviews.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
 const CODE_REQUIRED = { status: 403, code: "confirmation_required" };
 
-const server = await startTestServer();
+const server = await setUpTestServer();
 const team = await createTeam(server);
-afterAll(() => server.stop());
 
 async function createProofWithGuest(email = generateEmail(), owningTeam = team) {
   const { project, version } = await createProof(owningTeam);

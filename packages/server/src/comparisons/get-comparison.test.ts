@@ -1,11 +1,13 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { beforeAll, expect, test } from "vitest";
 import { createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
 import { createPdf } from "../../../../test/support/artwork.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-let server, team, project, older, newer;
+const server = await setUpTestServer();
+const team = await createTeam(server);
+let project, older, newer;
 
 async function createLeaflet(text) {
   return { name: "leaflet.pdf", content: await createPdf({ pageCount: 2, text }) };
@@ -19,8 +21,6 @@ function compareVersions({ api }, query = {}) {
 }
 
 beforeAll(async () => {
-  server = await startTestServer();
-  team = await createTeam(server);
   ({ project, version: older } = await createProof(team, { file: await createLeaflet("Draft") }));
   newer = await uploadVersion(team.owner, {
     projectId: project.id,
@@ -28,7 +28,6 @@ beforeAll(async () => {
     file: await createLeaflet("Final"),
   });
 });
-afterAll(() => server.stop());
 
 test("a guest gets the changed region and words", async () => {
   const comparison = await compareVersions(await enterAsGuest(team, project.id));

@@ -1,16 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { addComment, addPin, createReview } from "../../../../test/support/feedback.ts";
 import { listEvents } from "../../../../test/support/projects.ts";
-import { startTestServer, type TestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = await setUpTestServer();
 
 const RECTANGLE = {
   page: 1,

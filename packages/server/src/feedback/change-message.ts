@@ -1,6 +1,6 @@
 import type { EventContent } from "@cropmark/contract/event-table";
 import type { Message, MessageInput } from "@cropmark/contract/feedback/schemas";
-import { ApiError } from "@cropmark/contract/http/errors";
+import { ApiError, createConflictError } from "@cropmark/contract/http/errors";
 import { difference, xor } from "es-toolkit";
 import type { ProjectGrant } from "../access/policy.ts";
 import type { Write } from "../writes/write.ts";
@@ -32,7 +32,7 @@ export function assertOwnMessage(message: Message): void {
 
 export function assertNotDeleted(message: Message): void {
   if (message.deletedAt) {
-    throw new ApiError({ code: "conflict", message: "This comment was deleted" });
+    throw createConflictError("This comment was deleted");
   }
 }
 

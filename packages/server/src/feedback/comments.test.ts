@@ -1,18 +1,13 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createProject } from "../../../../dev/scenario/proofs.ts";
 import { inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { addMember, createTeam, signUp } from "../../../../dev/scenario/team.ts";
 import { addComment, addPin, createReview } from "../../../../test/support/feedback.ts";
 import { listEvents } from "../../../../test/support/projects.ts";
-import { startTestServer, type TestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = await setUpTestServer();
 
 async function postBody(body: string) {
   const team = await createTeam(server);

@@ -1,14 +1,9 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { addComment, addPin, createReview } from "../../../../test/support/feedback.ts";
-import { startTestServer, type TestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = await setUpTestServer();
 
 /** One shared thread, one team-only thread and one Discussion message. */
 async function createThreads() {

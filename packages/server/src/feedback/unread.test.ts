@@ -1,15 +1,10 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { type Account, addMember } from "../../../../dev/scenario/team.ts";
 import { addComment, addPin, createReview, markRead } from "../../../../test/support/feedback.ts";
-import { startTestServer, type TestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { countUnreadMessages } from "./unread-counts.ts";
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = await setUpTestServer();
 
 async function countUnread({ user }: Account, projectId: string) {
   const lookup = { readerId: user.id, projectIds: [projectId] };

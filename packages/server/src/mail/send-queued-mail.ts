@@ -1,4 +1,5 @@
 import { clamp } from "es-toolkit";
+import { DAY_MS, MINUTE_MS } from "../durations.ts";
 import type { Services } from "../services.ts";
 import { runJobWrite } from "../writes/run-write.ts";
 import type { Write } from "../writes/write.ts";
@@ -7,9 +8,9 @@ import { sendMailJob } from "./queue-mail.ts";
 import type { OutgoingMailRow } from "./tables.ts";
 
 const MIN_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 // RFC 5321 asks a sender to keep trying for at least four days.
-const MAX_QUEUE_AGE_MS = 4 * 24 * 60 * 60 * 1000;
+const MAX_QUEUE_AGE_MS = 4 * DAY_MS;
 
 // The queue's own back-off grows to six hours, which would hold mail long after an outage ends.
 async function recordFailure(

@@ -1,19 +1,14 @@
 import { MAIL_TOPICS } from "@cropmark/contract/notifications/schemas";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createNodeClient } from "../../../../dev/scenario/client.ts";
 import { extractLink } from "../../../../dev/scenario/mail.ts";
 import { uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { addComment, addPin, createReview, markRead } from "../../../../test/support/feedback.ts";
 import { requestChanges } from "../../../../test/support/reviews.ts";
-import { startTestServer, type TestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = await setUpTestServer();
 
 /** Ends every digest delay, and returns all the digests that `email` has been sent. */
 async function collectDigests(email: string) {

@@ -4,12 +4,13 @@ import type { Readable } from "node:stream";
 import contentDisposition from "content-disposition";
 import { attempt, noop } from "es-toolkit";
 import type { Dispatcher } from "undici";
+import { MINUTE_MS } from "../durations.ts";
 import { OutboundError, rethrowNetworkError } from "./errors.ts";
 import { openRequest, type OutboundSettings } from "./open-request.ts";
 import { requireSuccess } from "./send-request.ts";
 
 const MAX_REDIRECTS = 5;
-const DOWNLOAD_TIMEOUT_MS = 10 * 60 * 1000;
+const DOWNLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
 const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);
 
 interface Download {

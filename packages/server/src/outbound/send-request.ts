@@ -1,13 +1,14 @@
 import { STATUS_CODES } from "node:http";
 import { clamp } from "es-toolkit";
 import type { Dispatcher } from "undici";
+import { DAY_MS } from "../durations.ts";
 import { OutboundError, rethrowNetworkError } from "./errors.ts";
 import { openRequest, type OutboundRequest, type OutboundSettings } from "./open-request.ts";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const MAX_REPLY_BYTES = 64 * 1024;
 const MAX_QUOTED_REPLY_LENGTH = 120;
-const MAX_RETRY_AFTER_MS = 24 * 60 * 60 * 1000;
+const MAX_RETRY_AFTER_MS = DAY_MS;
 
 export interface Reply extends Pick<Dispatcher.ResponseData, "statusCode" | "headers"> {
   /** The start of the body. */

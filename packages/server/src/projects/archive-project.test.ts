@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 import { createProject } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam, type Team } from "../../../../dev/scenario/team.ts";
@@ -9,18 +9,14 @@ import {
   listEvents,
   updateProject,
 } from "../../../../test/support/projects.ts";
-import { startTestServer, type TestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-let server: TestServer;
+const server = await setUpTestServer();
 let team: Team;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   team = await createTeam(server);
 });
-afterAll(() => server.stop());
 
 function archiveProject(id: string) {
   return team.owner.api.call("archiveProject", { params: { id } });

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import { createProject, createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { type Account, addMember, createTeam, type Team } from "../../../../dev/scenario/team.ts";
@@ -8,18 +8,14 @@ import {
   listCardNames,
   updateProject,
 } from "../../../../test/support/projects.ts";
-import { startTestServer, type TestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-let server: TestServer;
+const server = await setUpTestServer();
 let team: Team;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   team = await createTeam(server);
 });
-afterAll(() => server.stop());
 
 async function getFirstCard({ api }: Account = team.owner) {
   const { columns } = await api.call("getBoard", { params: { id: team.workspace.id } });

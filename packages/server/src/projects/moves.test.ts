@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import { createProject } from "../../../../dev/scenario/proofs.ts";
 import { createTeam, type Team } from "../../../../dev/scenario/team.ts";
 import {
@@ -8,18 +8,14 @@ import {
   listEvents,
   updateProject,
 } from "../../../../test/support/projects.ts";
-import { startTestServer, type TestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-let server: TestServer;
+const server = await setUpTestServer();
 let team: Team;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   team = await createTeam(server);
 });
-afterAll(() => server.stop());
 
 describe("card order", () => {
   test("a moved card lands at the top by default", async () => {

@@ -1,19 +1,13 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createProject } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest } from "../../../../dev/scenario/reviewers.ts";
-import { createTeam, type Team } from "../../../../dev/scenario/team.ts";
+import { createTeam } from "../../../../dev/scenario/team.ts";
 import { listEvents, updateProject } from "../../../../test/support/projects.ts";
-import { startTestServer, type TestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-let server: TestServer;
-let team: Team;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  team = await createTeam(server);
-});
-afterAll(() => server.stop());
+const server = await setUpTestServer();
+const team = await createTeam(server);
 
 describe("creating a project", () => {
   test("starts it as active in the first stage", async () => {

@@ -1,8 +1,8 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { beforeAll, expect, test } from "vitest";
 import { createProject } from "../../../../dev/scenario/proofs.ts";
-import { createTeam, type Team } from "../../../../dev/scenario/team.ts";
+import { createTeam } from "../../../../dev/scenario/team.ts";
 import { createProjects, listCardNames, updateProject } from "../../../../test/support/projects.ts";
-import { startTestServer, type TestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
 const MATCHES = [
   ["RING LA", "Spring label"],
@@ -20,12 +20,10 @@ const MATCHES = [
   ["\\", "A\\B test"],
 ];
 
-let server: TestServer;
-let team: Team;
+const server = await setUpTestServer();
+const team = await createTeam(server);
 
 beforeAll(async () => {
-  server = await startTestServer();
-  team = await createTeam(server);
   await createProjects(
     team,
     MATCHES.map(([, name]) => name),
@@ -33,7 +31,6 @@ beforeAll(async () => {
   await createProject(team, { name: "Mug", orderNumber: "#EU-1001" });
   await createProject(await createTeam(server), { name: "Spring label elsewhere" });
 });
-afterAll(() => server.stop());
 
 async function searchNames(q: string) {
   const input = { params: { id: team.workspace.id }, query: { q } };

@@ -1,4 +1,4 @@
-import { ApiError } from "@cropmark/contract/http/errors";
+import { ApiError, createConflictError } from "@cropmark/contract/http/errors";
 import { isReopeningMove } from "@cropmark/contract/projects/rules";
 import type { Project } from "@cropmark/contract/projects/schemas";
 import { reopenProject } from "../approvals/reopen-project.ts";
@@ -9,10 +9,9 @@ import { loadProject } from "./project-rows.ts";
 import { updateProjectDetails } from "./update-details.ts";
 
 function createUnconfirmedReopeningError(): ApiError {
-  return new ApiError({
-    code: "conflict",
-    message: "A reviewer has just decided on this project, so moving it would reopen it.",
-  });
+  return createConflictError(
+    "A reviewer has just decided on this project, so moving it would reopen it.",
+  );
 }
 
 export async function updateProject(

@@ -2,11 +2,12 @@ import { once } from "node:events";
 import http2 from "node:http2";
 import { text } from "node:stream/consumers";
 import { SignJWT } from "jose";
+import { MINUTE_MS } from "../durations.ts";
 import type { PhoneAppSettings } from "../phone-app-settings.ts";
 import { cacheToken } from "./cache-token.ts";
 import { PUSH_TIMEOUT_MS, type PushSender } from "./push-sender.ts";
 
-const IDLE_CONNECTION_TIMEOUT_MS = 5 * 60 * 1000;
+const IDLE_CONNECTION_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export function createApnsSender({
   url,

@@ -1,5 +1,7 @@
+import { MINUTE_MS } from "../durations.ts";
+
 /** APNs accepts a new token every 20 to 60 minutes, and Google's access tokens last 60. */
-const TOKEN_LIFETIME_MS = 40 * 60 * 1000;
+const TOKEN_LIFETIME_MS = 40 * MINUTE_MS;
 
 /** Returns a function that reuses the result of `createToken` until it expires or has failed. */
 export function cacheToken(createToken: () => Promise<string>): () => Promise<string> {

@@ -1,28 +1,21 @@
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 import { createProject, createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
 import { addComment } from "../../../../test/support/feedback.ts";
 import { generateReport, readReport } from "../../../../test/support/reports.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { approveVersion, requestChanges } from "../../../../test/support/reviews.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-const server = await startTestServer();
+const server = await setUpTestServer();
 const team = await createTeam(server);
 const { api } = team.owner;
-afterAll(() => server.stop());
 
 function createPin(author, version, fields) {
   const pin = { page: 1, shape: "pin", geometry: { x: 0.5, y: 0.5 }, color: "#dc2626" };
   return author.api.call("createAnnotation", {
     params: { id: version.id },
     body: { ...pin, ...fields },
-  });
-}
-
-function createDecision(reviewer, version, kind = "approved") {
-  return reviewer.api.call("createDecision", {
-    params: { id: version.projectId },
-    body: { versionId: version.id, kind },
   });
 }
 
@@ -65,13 +58,13 @@ describe("an approved project", () => {
     await api.call("renameAsset", { params: { id: assetId }, body: { title: "Secret file" } });
     await api.call("withdrawAsset", { params: { id: assetId } });
 
-    await createDecision(maya, firstVersion, "changes_requested");
+    await requestChanges(maya, firstVersion);
     const secondVersion = await uploadVersion(team.owner, {
       projectId: project.id,
       assetId: firstVersion.assetId,
     });
-    await createDecision(maya, secondVersion);
-    await createDecision(jonas, secondVersion);
+    await approveVersion(maya, secondVersion);
+    await approveVersion(jonas, secondVersion);
     const sid = (await api.listAll("listReviewers", { params })).find(
       ({ name }) => name === "Silent Sid",
     );
@@ -144,7 +137,7 @@ describe("the report kept at approval", () => {
 
   beforeAll(async () => {
     const { project, version } = await createProof(team);
-    await createDecision(await inviteReviewer(team, project.id, { name: "Maya" }), version);
+    await approveVersion(await inviteReviewer(team, project.id, { name: "Maya" }), version);
     await createPin(team.owner, version, { body: "Afterthought" });
     await uploadVersion(team.owner, { projectId: project.id, assetId: version.assetId });
     [keptReport] = await api.listAll("listReports", { params: { id: project.id } });

@@ -8,6 +8,7 @@ import type { Caller } from "../access/callers.ts";
 import { createSignedUrl } from "../access/signed-urls.ts";
 import { paginateQuery } from "../database/pagination.ts";
 import { requireRow } from "../database/rows.ts";
+import { MINUTE_MS } from "../durations.ts";
 import type { ApiRequest } from "../http/api-request.ts";
 import type { Exchange } from "../http/handlers.ts";
 import type { RateLimit } from "../rate-limits/rate-limiter.ts";
@@ -16,7 +17,7 @@ import { requestReport } from "./request-report.ts";
 import type { ReportRow } from "./tables.ts";
 
 const POLL_INTERVAL_MS = 100;
-const WAIT_TIMEOUT_MS = 4 * 60_000;
+const WAIT_TIMEOUT_MS = 4 * MINUTE_MS;
 
 const REPORTS_PER_CALLER: RateLimit = {
   name: "reports",

@@ -1,9 +1,10 @@
 import { type ChildProcess, fork } from "node:child_process";
 import path from "node:path";
+import { MINUTE_MS } from "../durations.ts";
 import type { ReportContent } from "./pdf/content.ts";
 import type { ReportPdf } from "./pdf/typeset-report.ts";
 
-const TYPESET_TIMEOUT_MS = 10 * 60_000;
+const TYPESET_TIMEOUT_MS = 10 * MINUTE_MS;
 const IDLE_TIMEOUT_MS = 60_000;
 
 /** Starting a process costs more than typesetting most reports, so an idle one is reused. */

@@ -1,8 +1,8 @@
-import { afterAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createProject, createProof } from "../../../../dev/scenario/proofs.ts";
 import { addMember, createTeam, generateEmail } from "../../../../dev/scenario/team.ts";
 import { inviteByMail, listReviewers } from "../../../../test/support/reviews.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { type MailMessage, MailRejectedError } from "../mail/mail-sender.ts";
 import { INVITATIONS_PER_WORKSPACE } from "../workspaces/invitation-limit.ts";
 import { removeMember } from "../workspaces/members.ts";
@@ -16,10 +16,9 @@ async function sendOrRefuse(message: MailMessage) {
   server.sentMail.push(message);
 }
 
-const server = await startTestServer({ mailSender: { send: sendOrRefuse } });
+const server = await setUpTestServer({ mailSender: { send: sendOrRefuse } });
 const team = await createTeam(server);
 const { api } = team.owner;
-afterAll(() => server.stop());
 
 function sendInvitations(projectId: string, body) {
   return api.call("inviteReviewers", { params: { id: projectId }, body });

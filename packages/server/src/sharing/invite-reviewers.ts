@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Reviewer } from "@cropmark/contract/approvals/schemas";
-import { ApiError } from "@cropmark/contract/http/errors";
+import { createConflictError } from "@cropmark/contract/http/errors";
 import { deriveNameFromAddress, type Recipient } from "@cropmark/contract/sharing/recipients";
 import type { InvitationInput } from "@cropmark/contract/sharing/schemas";
 import { uniqBy } from "es-toolkit";
@@ -110,7 +110,7 @@ export async function inviteReviewers(
 export async function sendHeldInvitations(write: Write, projectId: string): Promise<void> {
   const files = await loadCurrentVersions(write.database, projectId);
   if (files.length === 0) {
-    throw new ApiError({ code: "conflict", message: "Upload a file before you send the proof" });
+    throw createConflictError("Upload a file before you send the proof");
   }
   const { workspaceId } = await loadProject(write.database, projectId);
   const heldReviewers = write

@@ -6,6 +6,7 @@ import type { LinkPreview } from "@cropmark/contract/sharing/schemas";
 import { findResourceScope } from "../access/resources.ts";
 import { loadCurrentVersions } from "../approvals/load-review.ts";
 import { requireRow } from "../database/rows.ts";
+import { loadVersion } from "../files/file-rows.ts";
 import { addPageUrls } from "../files/media-urls.ts";
 import { loadRenderedPage } from "../files/pages.ts";
 import { sendPageImage } from "../files/send-media.ts";
@@ -19,7 +20,7 @@ export async function findLinkPreview(
   { link, versionId }: { link: Link; versionId: string },
 ): Promise<LinkPreview | null> {
   const { database, cipher, settings } = services;
-  const version = requireRow(await database("versions").where({ id: versionId }));
+  const version = await loadVersion(database, versionId);
   if (version.renderState !== "ready") return null;
   const { page } = await loadRenderedPage(services, { id: versionId, page: 1 });
 

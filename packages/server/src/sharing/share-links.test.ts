@@ -1,18 +1,17 @@
-import { afterAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createNodeClient } from "../../../../dev/scenario/client.ts";
 import { createProject, createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam, generateEmail } from "../../../../dev/scenario/team.ts";
 import { listEvents } from "../../../../test/support/projects.ts";
 import { inviteByMail, listReviewers } from "../../../../test/support/reviews.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
 const GUEST = { name: "Gail Guest", email: "gail@example.com" };
 const INACTIVE = { status: 410, message: "This link is no longer active" };
 
-const server = await startTestServer();
+const server = await setUpTestServer();
 const team = await createTeam(server);
-afterAll(() => server.stop());
 
 async function createLink(options: { expiresAt?: string } = {}) {
   const project = await createProject(team);

@@ -1,5 +1,5 @@
 import type { EventContent } from "@cropmark/contract/event-table";
-import { ApiError, createFieldError } from "@cropmark/contract/http/errors";
+import { ApiError, createConflictError, createFieldError } from "@cropmark/contract/http/errors";
 import type { Stage } from "@cropmark/contract/workspaces/schemas";
 import { requireRow } from "../database/rows.ts";
 import type { ApiRequest } from "../http/api-request.ts";
@@ -55,8 +55,7 @@ export async function deleteStage(
   const target = otherStages.find(({ id }) => id === query.targetStageId);
 
   if (stage.isFinal) {
-    const message = "Mark another stage as final before deleting this one";
-    throw new ApiError({ code: "conflict", message });
+    throw createConflictError("Mark another stage as final before deleting this one");
   }
   if (query.targetStageId && !target) {
     const message = "Choose another stage of this workspace";

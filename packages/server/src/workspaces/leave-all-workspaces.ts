@@ -1,4 +1,4 @@
-import { ApiError } from "@cropmark/contract/http/errors";
+import { createConflictError } from "@cropmark/contract/http/errors";
 import type { Write } from "../writes/write.ts";
 import { lockWorkspace } from "./lock-workspace.ts";
 import { removeMember } from "./members.ts";
@@ -10,8 +10,7 @@ async function closeWorkspace(write: Write, workspace: WorkspaceRow): Promise<vo
   const { id: workspaceId, name } = workspace;
   const memberCount = await database("memberships").where({ workspaceId }).delete();
   if (memberCount > 1) {
-    const message = `Transfer ownership of “${name}” to another member first`;
-    throw new ApiError({ code: "conflict", message });
+    throw createConflictError(`Transfer ownership of “${name}” to another member first`);
   }
 
   await database("memberInvitations").where({ workspaceId }).delete();

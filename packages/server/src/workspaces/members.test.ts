@@ -1,11 +1,10 @@
-import { afterAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createNodeClient } from "../../../../dev/scenario/client.ts";
 import { extractLink, waitForMail } from "../../../../dev/scenario/mail.ts";
 import { addMember, createTeam, generateEmail, signUp } from "../../../../dev/scenario/team.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-const server = await startTestServer();
-afterAll(() => server.stop());
+const server = await setUpTestServer();
 
 async function createTeamWithEachRole() {
   const team = await createTeam(server);

@@ -1,11 +1,10 @@
 import fc from "fast-check";
-import { afterAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { createProject } from "../../../../dev/scenario/proofs.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-const server = await startTestServer();
-afterAll(() => server.stop());
+const server = await setUpTestServer();
 
 function listStages({ owner, workspace }) {
   return owner.api.listAll("listStages", { params: { id: workspace.id } });

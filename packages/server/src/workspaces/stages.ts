@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { ApiError } from "@cropmark/contract/http/errors";
+import { createConflictError } from "@cropmark/contract/http/errors";
 import type { List } from "@cropmark/contract/http/pagination";
 import { MAX_STAGE_COUNT, type Stage } from "@cropmark/contract/workspaces/schemas";
 import { paginateQuery } from "../database/pagination.ts";
@@ -52,8 +52,7 @@ export async function createStage(
   const { workspaceId } = grant;
   const { length: position } = await lockStages(write, workspaceId);
   if (position >= MAX_STAGE_COUNT) {
-    const message = `A workspace can have at most ${MAX_STAGE_COUNT} stages`;
-    throw new ApiError({ code: "conflict", message });
+    throw createConflictError(`A workspace can have at most ${MAX_STAGE_COUNT} stages`);
   }
 
   const stage = { id: write.key, workspaceId, name, position, isFinal: false };

@@ -1,17 +1,13 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, beforeAll, expect, test } from "vitest";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { expect, test } from "vitest";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { dispatchPendingEvents } from "./dispatch.ts";
 import { dispatchEventsJob } from "./jobs.ts";
 import { runJobWrite } from "./run-write.ts";
 
-let server;
+const server = await setUpTestServer({ environment: { ROLE: "api" } });
 
 // Without a worker, events stay pending until a test dispatches them.
-beforeAll(async () => {
-  server = await startTestServer({ environment: { ROLE: "api" } });
-});
-afterAll(() => server.stop());
 
 async function recordEvents(eventCount) {
   const names = Array.from({ length: eventCount }, (_, index) => `Project ${index}`);

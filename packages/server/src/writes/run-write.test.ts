@@ -1,23 +1,20 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 import { createProject } from "../../../../dev/scenario/proofs.ts";
 import { addMember, createTeam } from "../../../../dev/scenario/team.ts";
 import { listEvents } from "../../../../test/support/projects.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { dispatchEvents } from "./dispatch.ts";
 import { runJobWrite } from "./run-write.ts";
 
-let server, team, project, key;
+const server = await setUpTestServer();
+const team = await createTeam(server);
+let project, key;
 
-beforeAll(async () => {
-  server = await startTestServer();
-  team = await createTeam(server);
-});
 beforeEach(async () => {
   project = await createProject(team);
   key = randomUUID();
 });
-afterAll(() => server.stop());
 
 function postComment({ api } = team.owner) {
   return api.call(

@@ -2,12 +2,13 @@ import { randomUUID } from "node:crypto";
 import type { Knex } from "knex";
 import { type Actor, SYSTEM_ACTOR } from "../access/callers.ts";
 import { isConnectionLost } from "../database/errors.ts";
+import { DAY_MS } from "../durations.ts";
 import type { Services } from "../services.ts";
 import { createReceipt, type Idempotency, runOrReplay } from "./receipts.ts";
 import { storeEffects } from "./store-effects.ts";
 import { createWrite, type Write, type WriteEffects } from "./write.ts";
 
-export const RECEIPT_RETENTION_MS = 30 * 24 * 60 * 60 * 1_000;
+export const RECEIPT_RETENTION_MS = 30 * DAY_MS;
 
 export type Operation<Result> = (write: Write) => Promise<Result>;
 

@@ -1,5 +1,4 @@
-const HOUR_MS = 60 * 60 * 1_000;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS } from "../../durations.ts";
 
 /** For one reviewer, between two uploads. Reminders sent by hand count too. */
 export const MAX_REMINDER_COUNT = 5;

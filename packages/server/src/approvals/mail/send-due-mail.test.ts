@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createNodeClient } from "../../../../../dev/scenario/client.ts";
 import { waitForMail } from "../../../../../dev/scenario/mail.ts";
 import { createProof, uploadVersion } from "../../../../../dev/scenario/proofs.ts";
@@ -9,13 +9,12 @@ import {
   listReviewers,
   requestChanges,
 } from "../../../../../test/support/reviews.ts";
-import { startTestServer } from "../../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../../test/support/test-server.ts";
 import { runJobWrite } from "../../writes/run-write.ts";
 import { MAX_REMINDER_COUNT } from "./reminder-schedule.ts";
 import { queueDueReminders } from "./reminders.ts";
 
-const server = await startTestServer();
-afterAll(() => server.stop());
+const server = await setUpTestServer();
 
 async function createReview() {
   const team = await createTeam(server);

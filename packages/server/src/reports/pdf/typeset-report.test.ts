@@ -1,11 +1,11 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { beforeAll, expect, test } from "vitest";
 import { drawCircle } from "../../../../../dev/artwork/drawing.ts";
 import { encodePng } from "../../../../../dev/artwork/encode-png.ts";
 import { createProof } from "../../../../../dev/scenario/proofs.ts";
 import { createTeam } from "../../../../../dev/scenario/team.ts";
 import { decodePicture } from "../../../../../test/support/render/picture.ts";
 import { generateReport } from "../../../../../test/support/reports.ts";
-import { startTestServer } from "../../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../../test/support/test-server.ts";
 
 const FILE_NAME = "中文 ü #1 50%.png";
 const SCRIPT_SAMPLES = [
@@ -20,10 +20,10 @@ const SCRIPT_SAMPLES = [
 ];
 const LONG_COMMENT = `${"lorem ".repeat(700)}${"x".repeat(796)} end`;
 
-let server, report;
+const server = await setUpTestServer();
+let report;
 
 beforeAll(async () => {
-  server = await startTestServer();
   const team = await createTeam(server);
   const shapes = [drawCircle([50, 50, 45], "#ffffff"), drawCircle([70, 30, 1.5], "#00ff00")];
   const whiteLogo = await encodePng({ width: 100, height: 100, background: "transparent", shapes });
@@ -46,7 +46,6 @@ beforeAll(async () => {
   }
   report = await generateReport(team, project.id);
 });
-afterAll(() => server.stop());
 
 /** The positions, in points, at which the mark's figure is near `color`. */
 async function findFigurePixels(color) {
