@@ -1,4 +1,4 @@
-# Enable with `npx lefthook install`.
+# Enable with `npm run hooks:install`.
 pre-commit:
   parallel: true
   jobs:

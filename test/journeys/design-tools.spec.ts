@@ -32,7 +32,7 @@ test.describe("design tools", { tag: "@desktop" }, () => {
       team,
     }) => {
       const exports = await Promise.all(
-        [1, 2].map((number) =>
+        [1, 2].map(async (number) =>
           hostName === "photoshop"
             ? buildPsd({ samples: [number, 0, 0] })
             : createPdf({ pageCount: number }),

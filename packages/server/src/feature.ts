@@ -11,7 +11,7 @@ interface JobHandler<Payload> {
   run(services: Services, payload: Payload, attempt: JobAttempt): Promise<void>;
 }
 
-/** What one feature folder adds to the server. */
+/** What one feature adds to the server. */
 export interface Feature {
   routes?: RouteHandler[];
   jobs?: JobHandler<unknown>[];

@@ -6,7 +6,7 @@ import { scheduleDigest } from "./mail/send-digest.ts";
 import { filterReachable, type Recipient } from "./recipients.ts";
 import type { NotificationRow } from "./tables.ts";
 
-export interface NotificationPlan {
+export interface PlannedNotification {
   event: RecordedEvent & { projectId: string };
   recipients: Recipient[];
   targetId: string;
@@ -45,7 +45,7 @@ function buildNotifications({
   recipients,
   targetId,
   threadId,
-}: NotificationPlan): NewNotification[] {
+}: PlannedNotification): NewNotification[] {
   const { projectId, actorId, createdAt } = event;
   const { versionId = null, annotationId = null } = eventSubjectSchema.parse(event.payload);
   return filterReachable(recipients, actorId).map(({ id, kind, type, mailTo }) => ({
@@ -66,7 +66,7 @@ function buildNotifications({
 }
 
 /** The one place where notifications are stored, announced, pushed and scheduled for mail. */
-export async function addNotifications(write: Write, plans: NotificationPlan[]): Promise<void> {
+export async function addNotifications(write: Write, plans: PlannedNotification[]): Promise<void> {
   const notifications = plans.flatMap(buildNotifications);
   if (notifications.length === 0) return;
 

@@ -1,7 +1,7 @@
 import { difference, groupBy, uniq } from "es-toolkit";
 import type { Knex } from "knex";
 import type { RecordedEvent, Write } from "../writes/write.ts";
-import { addNotifications, type NotificationPlan } from "./add-notifications.ts";
+import { addNotifications, type PlannedNotification } from "./add-notifications.ts";
 import { listProjectPeople, type Person } from "./project-people.ts";
 import {
   chooseDecisionRecipients,
@@ -67,7 +67,7 @@ interface Audience {
 function planNotifications(
   event: NotifyingEvent,
   { people, participantsByThread }: Audience,
-): NotificationPlan {
+): PlannedNotification {
   switch (event.type) {
     case "annotation.created":
     case "comment.created": {
@@ -125,7 +125,7 @@ export async function notifyOfEvents(write: Write, allEvents: RecordedEvent[]): 
   const events = allEvents.filter(isNotifyingEvent);
   const participantsByThread = await loadParticipants(database, events);
   const eventsByProject = groupBy(events, (event) => event.projectId);
-  const plans: NotificationPlan[] = [];
+  const plans: PlannedNotification[] = [];
   for (const [projectId, projectEvents] of Object.entries(eventsByProject)) {
     const people = await listProjectPeople(database, projectId);
     for (const event of projectEvents) {
