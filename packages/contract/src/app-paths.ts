@@ -54,6 +54,7 @@ export function getReviewPath(token: string, target?: ViewerTarget): string {
 export interface CompareTarget {
   olderVersionId: string;
   newerVersionId: string;
+  page?: number;
 }
 
 export function getComparePath(projectId: string, target: CompareTarget): string {
@@ -68,6 +69,7 @@ function appendCompareTarget(basePath: string, target: CompareTarget): string {
   return appendQuery(`${basePath}/compare`, {
     older: target.olderVersionId,
     newer: target.newerVersionId,
+    page: target.page,
   });
 }
 
