@@ -4,6 +4,7 @@ export type RenderErrorCode =
   | "no_composite"
   | "not_pdf_compatible"
   | "unsupported_color"
+  | "undefined_spot_color"
   | "linked_image"
   | "embedded_html"
   | "too_many_pages"

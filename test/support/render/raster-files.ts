@@ -34,6 +34,35 @@ export function addPngChunk(png: Buffer, chunk: { type: string; data: number[] }
 
 export const PSD_MODES = { bitmap: 0, gray: 1, indexed: 2, rgb: 3, cmyk: 4, duotone: 8, lab: 9 };
 
+function encodeImageResources(resources) {
+  const resourceBlocks = Object.entries(resources).flatMap(([id, data]) => [
+    Buffer.from("8BIM"),
+    encodeIntegers(2, Number(id), 0),
+    prefixLength(Buffer.from(data)),
+    Buffer.alloc(data.length % 2),
+  ]);
+  return Buffer.concat(resourceBlocks);
+}
+
+/**
+ * Photoshop's description of extra channels. A colour is its space followed by four components,
+ * and a channel without one is a saved selection.
+ */
+export function createChannelResources(...channels) {
+  const records = channels.flatMap(({ color, solidity = 0 }) => [
+    encodeIntegers(2, ...(color ?? [0, 0xffff, 0, 0, 0]), solidity),
+    Buffer.of(color ? 2 : 1),
+  ]);
+  const alternates = channels.flatMap(({ alternateColor }, index) =>
+    alternateColor ? [encodeIntegers(2, 0, index + 1, ...alternateColor)] : [],
+  );
+  return {
+    1053: encodeIntegers(4, ...channels.map((_, index) => index + 1)),
+    1067: Buffer.concat([encodeIntegers(2, 1, alternates.length), ...alternates]),
+    1077: Buffer.concat([encodeIntegers(4, 1), ...records]),
+  };
+}
+
 /** A run-length encoded PSD or PSB of one colour. `samples` has a value for each channel. */
 export function buildPsd({
   samples,
@@ -51,19 +80,13 @@ export function buildPsd({
     const packet = bitDepth > 8 ? [row.length - 1, ...row] : [257 - row.length, sample];
     return Array(SIDE).fill(Buffer.from(packet));
   });
-  const resourceBlocks = Object.entries(resources).flatMap(([id, data]) => [
-    Buffer.from("8BIM"),
-    encodeIntegers(2, Number(id), 0),
-    prefixLength(Buffer.from(data)),
-    Buffer.alloc(data.length % 2),
-  ]);
   return Buffer.concat([
     Buffer.from("8BPS"),
     encodeIntegers(2, isLargeDocument ? 2 : 1, 0, 0, 0, samples.length),
     encodeIntegers(4, declaredSide, declaredSide),
     encodeIntegers(2, bitDepth, mode),
     prefixLength(palette),
-    prefixLength(Buffer.concat(resourceBlocks)),
+    prefixLength(encodeImageResources(resources)),
     prefixLength(prefixLength(encodeIntegers(2, layerCount), lengthBytes), lengthBytes),
     encodeIntegers(2, 1),
     encodeIntegers(lengthBytes / 2, ...rows.map((row) => row.length)),
@@ -102,6 +125,11 @@ function encodeTiffImage(image, start: number) {
     if (!isInline) data = Buffer.concat([data, encodeIntegers(2, ...values)]);
     return encodeIntegers(2, Number(tag), 3, 0, values.length, ...field);
   });
+  if (image.resources) {
+    const resources = encodeImageResources(image.resources);
+    entries.push(encodeIntegers(2, 34377, 1, 0, resources.length, 0, start + data.length));
+    data = Buffer.concat([data, resources]);
+  }
   return { data, directory: Buffer.concat([encodeIntegers(2, entries.length), ...entries]) };
 }
 

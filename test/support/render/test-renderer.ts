@@ -1,27 +1,15 @@
-import { randomUUID } from "node:crypto";
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import type { Region } from "@cropmark/render/readers/reader";
 import { createRenderer } from "@cropmark/render/renderer";
 import { afterAll } from "vitest";
 import { decodePicture } from "./picture.ts";
 import { sharedRenderer } from "./shared-renderer.ts";
+import { setUpTemporaryFiles } from "./temporary-files.ts";
 
 /** A renderer that takes file contents instead of paths, and closes after the test file. */
 export function setUpRenderer(options?: Parameters<typeof createRenderer>[0]) {
-  const directory = mkdtempSync(path.join(tmpdir(), "cropmark-test-"));
+  const { saveFile } = setUpTemporaryFiles();
   const renderer = options ? createRenderer(options) : sharedRenderer;
-  afterAll(async () => {
-    await renderer.close();
-    rmSync(directory, { recursive: true });
-  });
-
-  function saveFile(content: Uint8Array | string) {
-    const filePath = path.join(directory, randomUUID());
-    writeFileSync(filePath, content);
-    return filePath;
-  }
+  afterAll(() => renderer.close());
 
   async function renderPreview(content: Uint8Array | string, pageNumber = 1) {
     const input = { filePath: saveFile(content), pageNumber };

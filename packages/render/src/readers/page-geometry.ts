@@ -1,5 +1,8 @@
 import type { PageInfo, Region, Size } from "./reader.ts";
 
+export const POINTS_PER_INCH = 72;
+export const MAX_VECTOR_DPI = 2400;
+
 const MM_PER_INCH = 25.4;
 
 /** Lets an icon or a small sticker be zoomed beyond its preview. */

@@ -38,14 +38,17 @@ export interface PageInfo extends Size {
   pressView: "not_needed" | "shown" | "unavailable";
 }
 
-export interface PageReader {
-  info: PageInfo;
+export interface PageView {
   /** Set when each call has a high fixed cost: tiles are then cut from blocks of this side. */
   blockSize?: number;
   renderRegion(region: Region): Promise<Pixels>;
+  close?(): void;
+}
+
+export interface PageReader extends PageView {
+  info: PageInfo;
   /** Only a PDF page has words. */
   readWords?(): Word[];
-  close?(): void;
 }
 
 /** What every file family implements. */

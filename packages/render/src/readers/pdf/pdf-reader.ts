@@ -1,21 +1,27 @@
-import { open } from "node:fs/promises";
+import { rmSync } from "node:fs";
+import { writeScratchFile } from "../../pool/scratch-file.ts";
 import { getGhostscriptPath } from "../../pool/worker-settings.ts";
 import { RenderError } from "../../render-error.ts";
-import { getPhysicalSize, getVectorFullSize } from "../page-geometry.ts";
-import { readFileRange } from "../read-file-range.ts";
-import type { DocumentReader, PageInfo, PageReader } from "../reader.ts";
-import { convertCalibratedImages } from "./calibrated-images.ts";
-import { openPdfStructure, type PageStructure } from "./pdf-structure.ts";
+import {
+  getPhysicalSize,
+  getVectorFullSize,
+  MAX_VECTOR_DPI,
+  POINTS_PER_INCH,
+} from "../page-geometry.ts";
+import type { DocumentReader, PageInfo, PageReader, Size } from "../reader.ts";
 import { openPdfiumDocument } from "./pdfium/pdfium-document.ts";
 import { openPdfiumPage, type PdfiumPage } from "./pdfium/pdfium-page.ts";
 import { isGhostscriptAvailable } from "./press/ghostscript.ts";
-import { createConditionLookup } from "./press/press-condition.ts";
-import { renderPressView } from "./press/press-view.ts";
+import { openPressView } from "./press/press-view.ts";
+import { convertCalibratedSpaces, listCalibratedSpaces } from "./screen/calibrated-spaces.ts";
+import { openScreenView } from "./screen/screen-view.ts";
+import {
+  openPdfStructure,
+  type PageStructure,
+  type PdfStructure,
+} from "./structure/pdf-structure.ts";
 
-const POINTS_PER_INCH = 72;
-const MAX_DPI = 2400;
 const MAX_PRESS_VIEW_DPI = 1200;
-const PRESS_VIEW_BLOCK_SIZE = 1024;
 
 const hasGhostscript = isGhostscriptAvailable(getGhostscriptPath());
 
@@ -34,70 +40,79 @@ async function getPressView(structure: PageStructure): Promise<PageInfo["pressVi
   return (await hasGhostscript) ? "shown" : "unavailable";
 }
 
-async function getPageInfo(page: PdfiumPage, structure: PageStructure): Promise<PageInfo> {
+async function getPageInfo(userSize: Size, structure: PageStructure): Promise<PageInfo> {
   const { userUnit } = structure;
-  const size = { width: page.size.width * userUnit, height: page.size.height * userUnit };
+  const size = { width: userSize.width * userUnit, height: userSize.height * userUnit };
   const pressView = await getPressView(structure);
-  const inchesPerUnit = userUnit / POINTS_PER_INCH;
-  const maxScale =
-    pressView === "shown"
-      ? MAX_PRESS_VIEW_DPI * inchesPerUnit
-      : page.limitScale(MAX_DPI * inchesPerUnit);
+  const maxDpi = pressView === "shown" ? MAX_PRESS_VIEW_DPI : MAX_VECTOR_DPI;
   return {
     ...size,
     physicalSize: getPhysicalSize(size, POINTS_PER_INCH),
-    fullSize: getVectorFullSize(page.size, maxScale),
+    fullSize: getVectorFullSize(size, maxDpi / POINTS_PER_INCH),
     pressView,
   };
 }
 
-/** The page owns a corrected copy of the document. */
-async function openCalibratedPage(bytes: Buffer, pageNumber: number): Promise<PdfiumPage> {
-  const document = openPdfiumDocument(await convertCalibratedImages(bytes, pageNumber));
-  const page = openPdfiumPage(document, pageNumber);
+/** The reader takes ownership of `page`. */
+async function createPageReader(
+  page: PdfiumPage,
+  { structure, pageNumber }: { structure: PdfStructure; pageNumber: number },
+): Promise<PageReader> {
+  const pageStructure = structure.readPage(pageNumber);
+  if (pageStructure.isFromIllustrator && isIllustratorPlaceholder(page)) {
+    throw new RenderError("not_pdf_compatible", "The page is Illustrator's placeholder");
+  }
+  const { size } = page;
+  const { content } = pageStructure;
+  const info = await getPageInfo(size, pageStructure);
+  const address = { filePath: structure.filePath, pageNumber };
+  const view = await (info.pressView === "shown"
+    ? openPressView({ ...address, content, size, profile: structure.readPressProfile() })
+    : openScreenView(page, {
+        ...address,
+        edits: listCalibratedSpaces(content).length > 0 ? [convertCalibratedSpaces] : [],
+        maxScale: info.fullSize.width / size.width,
+      }));
   return {
-    ...page,
+    ...view,
+    info,
+    readWords: page.readWords,
     close: () => {
+      view.close?.();
       page.close();
-      document.close();
     },
   };
 }
 
 /** Reads PDF and PDF-compatible Illustrator files. */
 export async function openPdf(filePath: string): Promise<DocumentReader> {
-  const file = await open(filePath);
-  const { size: length } = await file.stat();
-  const bytes = await readFileRange(file, { position: 0, length }).finally(() => file.close());
-  const document = openPdfiumDocument(bytes);
-  const structure = await openPdfStructure(bytes)
-    .catch(() => openPdfStructure(document.saveCopy()))
+  const document = openPdfiumDocument(filePath);
+  let repairedPath: string | undefined;
+
+  function close(): void {
+    document.close();
+    if (repairedPath) rmSync(repairedPath);
+  }
+
+  function openRepairedStructure(): Promise<PdfStructure> {
+    repairedPath = writeScratchFile(document.saveCopy());
+    return openPdfStructure(repairedPath);
+  }
+
+  const structure = await openPdfStructure(filePath)
+    .catch(openRepairedStructure)
     .catch((error: unknown) => {
-      document.close();
+      close();
       throw error;
     });
 
-  async function openPage(pageNumber: number): Promise<PageReader> {
-    const pageStructure = structure.readPage(pageNumber);
-    const page = pageStructure.hasCalibratedImages
-      ? await openCalibratedPage(structure.bytes, pageNumber)
-      : openPdfiumPage(document, pageNumber);
-    if (pageStructure.isFromIllustrator && isIllustratorPlaceholder(page)) {
+  function openPage(pageNumber: number): Promise<PageReader> {
+    const page = openPdfiumPage(document, pageNumber);
+    return createPageReader(page, { structure, pageNumber }).catch((error: unknown) => {
       page.close();
-      throw new RenderError("not_pdf_compatible", "The page is Illustrator's placeholder");
-    }
-    const info = await getPageInfo(page, pageStructure);
-    if (info.pressView !== "shown") return { ...page, info };
-
-    const getCondition = createConditionLookup(structure.readPressProfile());
-    const pressPage = { filePath, pageNumber, size: page.size };
-    return {
-      ...page,
-      info,
-      blockSize: PRESS_VIEW_BLOCK_SIZE,
-      renderRegion: (region) => renderPressView({ ...pressPage, ...getCondition() }, region),
-    };
+      throw error;
+    });
   }
 
-  return { pageCount: document.pageCount, openPage, close: document.close };
+  return { pageCount: document.pageCount, openPage, close };
 }

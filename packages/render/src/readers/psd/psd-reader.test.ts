@@ -5,9 +5,11 @@ import {
   expectColor,
   PROCESS_CYAN,
   RED,
+  WHITE,
 } from "../../../../../test/support/render/picture.ts";
 import {
   buildPsd,
+  createChannelResources,
   PSD_MODES,
   readBuiltInProfile,
 } from "../../../../../test/support/render/raster-files.ts";
@@ -42,6 +44,41 @@ test.each([
   expectColor(picture.getColor(), expectedColor);
 });
 
+const BLUE_INK = [0, 0, 0, 0xffff, 0];
+const BOOK_INK = [3000, 1, 2, 3, 0];
+
+test.each([
+  ["an RGB ink", [...WHITE, 0], [{ color: BLUE_INK }], BLUE],
+  ["an HSB ink", [...WHITE, 0], [{ color: [1, 0xaaaa, 0xffff, 0xffff, 0] }], BLUE],
+  ["a CMYK ink", [...WHITE, 0], [{ color: [2, 0, 0xffff, 0xffff, 0xffff] }], PROCESS_CYAN],
+  [
+    "a colour book ink",
+    [...WHITE, 0],
+    [{ color: BOOK_INK, alternateColor: [7, 4667, 2400, -6400, 0] }],
+    [90, 100, 220],
+  ],
+  ["a 50% tint", [...WHITE, 128], [{ color: BLUE_INK }], [128, 128, 255]],
+  ["a transparent ink over artwork", [...RED, 0], [{ color: BLUE_INK }], BLACK],
+  ["an opaque ink over artwork", [...RED, 0], [{ color: BLUE_INK, solidity: 100 }], BLUE],
+  ["no ink, before a saved selection", [...RED, 255, 0], [{ color: BLUE_INK }, {}], RED],
+])("shows a spot channel with %s", async (_description, samples, channels, expectedColor) => {
+  const resources = createChannelResources(...channels);
+
+  const { picture } = await renderPreview(buildPsd({ samples, resources }));
+
+  expectColor(picture.getColor(), expectedColor);
+});
+
+test("a spot ink prints where the layers are transparent", async () => {
+  const resources = createChannelResources({}, { color: BLUE_INK });
+
+  const { picture } = await renderPreview(
+    buildPsd({ samples: [...WHITE, 0, 127], layerCount: -1, resources }),
+  );
+
+  expectColor(picture.getColor(), [...BLUE, 128]);
+});
+
 test("an embedded CMYK profile replaces the default", async () => {
   const magenta = { mode: cmyk, samples: [255, 0, 255, 255] };
   const resources = { 1039: await readBuiltInProfile("cmyk") };
@@ -59,6 +96,11 @@ test.each([
     "no_composite",
   ],
   ["duotone inks", buildPsd({ mode: duotone, samples: [90] }), "unsupported_color"],
+  [
+    "a spot ink of unknown colour",
+    buildPsd({ samples: [...RED, 0], resources: createChannelResources({ color: BOOK_INK }) }),
+    "undefined_spot_color",
+  ],
   ["225 megapixels", buildPsd({ samples: RED, declaredSide: 15_000 }), "too_many_decoded_pixels"],
   ["a cut-off composite", buildPsd({ samples: RED }).subarray(0, -10), "damaged"],
   ["a cut-off header", buildPsd({ samples: RED }).subarray(0, 30), "damaged"],

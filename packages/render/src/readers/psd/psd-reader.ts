@@ -3,11 +3,13 @@ import type { SampleFormat, Samples } from "../../color/color-converter.ts";
 import { createGammaProfile } from "../../color/rgb-profile.ts";
 import { checkDecodedSize } from "../../limits.ts";
 import { RenderError } from "../../render-error.ts";
-import { invertPlane, readPlanarSamples, type PlanarImage } from "../raster/planes.ts";
+import { createPlanarSource, invertPlane, type PlanarImage } from "../raster/planes.ts";
 import { createRasterPage, type RasterSource } from "../raster/raster-page.ts";
 import type { DocumentReader, PageReader } from "../reader.ts";
+import { RESOURCE_IDS } from "./image-resources.ts";
 import { decodeChannels } from "./psd-channels.ts";
 import { readPsdSections, type PsdSections } from "./psd-sections.ts";
+import { hasSpotChannels, listSpotPlates } from "./spot-channels.ts";
 
 interface ColorMode {
   model: SampleFormat["model"];
@@ -25,14 +27,6 @@ const COLOR_MODES: Record<number, ColorMode> = {
   3: { model: "rgb", white: [1, 1, 1] },
   4: { model: "cmyk", white: [0, 0, 0, 0] },
   9: { model: "lab", white: [1, 0.5, 0.5] },
-};
-
-const RESOURCE_IDS = {
-  resolution: 1005,
-  iccProfile: 1039,
-  transparentIndex: 1047,
-  alphaIdentifiers: 1053,
-  versionInfo: 1057,
 };
 
 /** Without "Maximize Compatibility" the stored composite is plain white. */
@@ -56,18 +50,29 @@ function decodeIndexedPlanes(sections: PsdSections): Omit<PlanarImage, "size"> {
     colorPlanes: [0, 256, 512].map(lookUpPlane),
     alphaPlane: indexes.map((index) => (index === transparentIndex ? 0 : 255)),
     matte: undefined,
+    spotPlates: [],
   };
 }
 
 function decodePlanes(sections: PsdSections, mode: ColorMode): Omit<PlanarImage, "size"> {
-  if (sections.header.colorMode === INDEXED_MODE) return decodeIndexedPlanes(sections);
+  const { header, resources } = sections;
+  if (header.colorMode === INDEXED_MODE) return decodeIndexedPlanes(sections);
   const colorCount = mode.white.length;
-  const hasAlpha = sections.header.channelCount > colorCount && hasTransparencyChannel(sections);
-  const planes = decodeChannels(sections, colorCount + Number(hasAlpha));
-  const colorPlanes = planes.slice(0, colorCount);
+  const hasAlpha = header.channelCount > colorCount && hasTransparencyChannel(sections);
+  const channelCount = hasSpotChannels(resources)
+    ? header.channelCount
+    : colorCount + Number(hasAlpha);
+  const extraPlanes = decodeChannels(sections, channelCount);
+  const colorPlanes = extraPlanes.splice(0, colorCount);
   // Photoshop stores full ink as 0.
   if (mode.model === "cmyk") colorPlanes.forEach(invertPlane);
-  return { colorPlanes, alphaPlane: planes[colorCount], matte: mode.white };
+  const profile = resources.get(RESOURCE_IDS.iccProfile);
+  return {
+    colorPlanes,
+    alphaPlane: hasAlpha ? extraPlanes[0] : undefined,
+    matte: mode.white,
+    spotPlates: listSpotPlates(resources, { extraPlanes, profile }),
+  };
 }
 
 function decodeComposite(sections: PsdSections): RasterSource {
@@ -82,7 +87,7 @@ function decodeComposite(sections: PsdSections): RasterSource {
   const defaultProfile = header.bitDepth === 32 ? createGammaProfile(1) : undefined;
   const fixedPointResolution = resources.get(RESOURCE_IDS.resolution)?.readUInt32BE() ?? 0;
   return {
-    size,
+    ...createPlanarSource(image),
     format: {
       model: mode.model,
       profile: resources.get(RESOURCE_IDS.iccProfile) ?? defaultProfile,
@@ -90,7 +95,6 @@ function decodeComposite(sections: PsdSections): RasterSource {
       hasAlpha: image.alphaPlane !== undefined,
     },
     pixelsPerInch: fixedPointResolution / 0x10000,
-    readSamples: (region) => readPlanarSamples(image, region),
   };
 }
 

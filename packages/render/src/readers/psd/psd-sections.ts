@@ -3,6 +3,7 @@ import type { FileHandle } from "node:fs/promises";
 import { RenderError } from "../../render-error.ts";
 import { readFileRange } from "../read-file-range.ts";
 import type { Size } from "../reader.ts";
+import { parseImageResources, type ImageResources } from "./image-resources.ts";
 
 export interface PsdHeader extends Size {
   /** A PSB widens some length fields. */
@@ -16,7 +17,7 @@ export interface PsdSections {
   header: PsdHeader;
   /** For indexed colour: 256 reds, then 256 greens, then 256 blues. */
   palette: Buffer;
-  resources: Map<number, Buffer>;
+  resources: ImageResources;
   /** Negative when the composite's first extra channel is its transparency. */
   layerCount: number;
   /** The compression method, followed by the composite's channels. */
@@ -34,23 +35,6 @@ function parseHeader(bytes: Buffer): PsdHeader {
     bitDepth: bytes.readUInt16BE(22),
     colorMode: bytes.readUInt16BE(24),
   };
-}
-
-function padToEven(length: number): number {
-  return length + (length % 2);
-}
-
-/** Each block holds a signature, an id, a Pascal string and length-prefixed data. */
-function parseResources(section: Buffer): Map<number, Buffer> {
-  const resources = new Map<number, Buffer>();
-  for (let offset = 0; offset + 12 <= section.length;) {
-    const lengthOffset = offset + 6 + padToEven(1 + section.readUInt8(offset + 6));
-    const length = section.readUInt32BE(lengthOffset);
-    const start = lengthOffset + 4;
-    resources.set(section.readUInt16BE(offset + 4), section.subarray(start, start + length));
-    offset = start + padToEven(length);
-  }
-  return resources;
 }
 
 export async function readPsdSections(file: FileHandle): Promise<PsdSections> {
@@ -73,7 +57,7 @@ export async function readPsdSections(file: FileHandle): Promise<PsdSections> {
 
   const header = parseHeader(await readBytes(HEADER_BYTES));
   const palette = await readBytes(await readLength(4));
-  const resources = parseResources(await readBytes(await readLength(4)));
+  const resources = parseImageResources(await readBytes(await readLength(4)));
 
   const lengthBytes = header.isLargeDocument ? 8 : 4;
   const layerSectionLength = await readLength(lengthBytes);

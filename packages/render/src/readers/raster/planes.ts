@@ -2,7 +2,8 @@
 import sharp from "sharp";
 import type { Samples } from "../../color/color-converter.ts";
 import type { Region, Size } from "../reader.ts";
-import { resampleRegion } from "./raster-page.ts";
+import type { SpotPlate } from "./overprint-ink.ts";
+import { resampleRegion, type RasterSource } from "./raster-page.ts";
 
 export interface PlanarImage {
   size: Size;
@@ -11,6 +12,7 @@ export interface PlanarImage {
   alphaPlane: Samples | undefined;
   /** The colour that transparent pixels were blended with, from 0 to 1 for each colour plane. */
   matte: number[] | undefined;
+  spotPlates: SpotPlate[];
 }
 
 function getMaxSample(plane: Samples): number {
@@ -68,18 +70,22 @@ function interleavePlanes(planes: Samples[], pixelCount: number): Samples {
   return samples;
 }
 
-/** Gives the interleaved samples of `region`, with straight alpha and gray as three channels. */
-export async function readPlanarSamples(image: PlanarImage, region: Region): Promise<Samples> {
-  function resamplePlane(plane: Samples): Promise<Samples> {
-    const bytesPerSample = plane.BYTES_PER_ELEMENT;
-    const grayImage = sharp(plane, { raw: { ...image.size, channels: 1 } });
-    grayImage.toColourspace(bytesPerSample === 2 ? "grey16" : "b-w");
-    return resampleRegion(grayImage, { region, bytesPerSample });
-  }
+function resamplePlane(
+  plane: Samples,
+  { size, region }: { size: Size; region: Region },
+): Promise<Samples> {
+  const bytesPerSample = plane.BYTES_PER_ELEMENT;
+  const grayImage = sharp(plane, { raw: { ...size, channels: 1 } });
+  grayImage.toColourspace(bytesPerSample === 2 ? "grey16" : "b-w");
+  return resampleRegion(grayImage, { region, bytesPerSample });
+}
 
+/** Gives the interleaved samples of `region`, with straight alpha and gray as three channels. */
+async function readPlanarSamples(image: PlanarImage, region: Region): Promise<Samples> {
+  const target = { size: image.size, region };
   const [alphaPlane, ...colorPlanes] = await Promise.all([
-    image.alphaPlane && resamplePlane(image.alphaPlane),
-    ...image.colorPlanes.map(resamplePlane),
+    image.alphaPlane && resamplePlane(image.alphaPlane, target),
+    ...image.colorPlanes.map((plane) => resamplePlane(plane, target)),
   ]);
   for (const [index, plane] of colorPlanes.entries()) {
     const matte = image.matte?.[index];
@@ -89,4 +95,21 @@ export async function readPlanarSamples(image: PlanarImage, region: Region): Pro
     colorPlanes.length === 1 ? [...colorPlanes, ...colorPlanes, ...colorPlanes] : colorPlanes;
   if (alphaPlane) planes.push(alphaPlane);
   return interleavePlanes(planes, region.width * region.height);
+}
+
+export function createPlanarSource(
+  image: PlanarImage,
+): Pick<RasterSource, "size" | "readSamples" | "readSpotPlates"> {
+  const { size, spotPlates } = image;
+  return {
+    size,
+    readSamples: (region) => readPlanarSamples(image, region),
+    readSpotPlates: (region) =>
+      Promise.all(
+        spotPlates.map(async (plate) => ({
+          ...plate,
+          plane: await resamplePlane(plate.plane, { size, region }),
+        })),
+      ),
+  };
 }

@@ -5,8 +5,9 @@ import {
   type Samples,
 } from "../../color/color-converter.ts";
 import { getPhysicalSize } from "../page-geometry.ts";
-import type { PageReader, Region, Size } from "../reader.ts";
+import type { PageReader, Pixels, Region, Size } from "../reader.ts";
 import { getStoredRegion, getUprightSize, orientPixels, parseOrientation } from "./orientation.ts";
+import { overprintInk, type SpotPlate } from "./overprint-ink.ts";
 
 /** An image as it is stored: before orientation, in its own colour space. */
 export interface RasterSource {
@@ -17,6 +18,7 @@ export interface RasterSource {
   /** Set when the decoder must read the file from its start to reach a region. */
   isSequential?: boolean;
   readSamples(region: Region): Promise<Samples>;
+  readSpotPlates?(region: Region): Promise<SpotPlate[]>;
 }
 
 const SEQUENTIAL_BLOCK_SIZE = 2048;
@@ -54,8 +56,15 @@ export function createRasterPage(source: RasterSource): PageReader {
     renderRegion: async (region) => {
       const storedRegion = getStoredRegion(region, orientation);
       const data = converter.convertToSrgb(await source.readSamples(storedRegion));
-      const { width, height } = storedRegion;
-      return orientPixels({ data, width, height, channels }, orientation);
+      const pixels: Pixels = {
+        data,
+        width: storedRegion.width,
+        height: storedRegion.height,
+        channels,
+      };
+      for (const plate of (await source.readSpotPlates?.(storedRegion)) ?? [])
+        overprintInk(pixels, plate);
+      return orientPixels(pixels, orientation);
     },
     close: converter.close,
   };

@@ -5,7 +5,9 @@ import type { SampleFormat } from "../../color/color-converter.ts";
 import { createGammaProfile } from "../../color/rgb-profile.ts";
 import { checkDecodedSize } from "../../limits.ts";
 import { RenderError } from "../../render-error.ts";
-import { readPlanarSamples } from "./planes.ts";
+import { parseImageResources, type ImageResources } from "../psd/image-resources.ts";
+import { listSpotPlates } from "../psd/spot-channels.ts";
+import { createPlanarSource } from "./planes.ts";
 import type { RasterSource } from "./raster-page.ts";
 import { decodePlanesWithSharp, decodeTiledPlanes } from "./tiff-planes.ts";
 
@@ -23,6 +25,8 @@ const PREMULTIPLIED_ALPHA = 1;
 
 const SEPARATE_PLANES = 2;
 const FLOAT_SAMPLE_FORMAT = 3;
+const CMYK_INK_COUNT = 4;
+const IMAGE_RESOURCES_TAG = 34377;
 const ICC_PROFILE_TAG = 34675;
 const UNITS_PER_INCH_BY_RESOLUTION_UNIT: Record<number, number> = { 2: 1, 3: 2.54 };
 
@@ -32,6 +36,23 @@ async function readPhotometric(image: GeoTIFFImage): Promise<number> {
 
 async function readExtraSamples(image: GeoTIFFImage): Promise<number[]> {
   return Array.from((await image.fileDirectory.loadValue("ExtraSamples")) ?? []);
+}
+
+async function readTagBytes(image: GeoTIFFImage, tag: number): Promise<Uint8Array | undefined> {
+  const value: unknown = await image.fileDirectory.loadValue(tag);
+  return value instanceof Uint8Array ? value : undefined;
+}
+
+async function readImageResources(image: GeoTIFFImage): Promise<ImageResources> {
+  return parseImageResources(Buffer.from((await readTagBytes(image, IMAGE_RESOURCES_TAG)) ?? []));
+}
+
+/** A separation into other inks than CMYK names them, but does not give their colours. */
+async function hasCustomInks(image: GeoTIFFImage): Promise<boolean> {
+  const inkCount = image.getSamplesPerPixel() - (await readExtraSamples(image)).length;
+  return (
+    MODELS_BY_PHOTOMETRIC[await readPhotometric(image)] === "cmyk" && inkCount !== CMYK_INK_COUNT
+  );
 }
 
 async function readPixelsPerInch({ fileDirectory }: GeoTIFFImage): Promise<number | undefined> {
@@ -49,7 +70,8 @@ export async function isMisreadBySharp(image: GeoTIFFImage): Promise<boolean> {
     MODELS_BY_PHOTOMETRIC[await readPhotometric(image)] === "lab" ||
     image.getSampleFormat() === FLOAT_SAMPLE_FORMAT ||
     image.getBitsPerSample() > 16 ||
-    hasTiledPlanes(image)
+    hasTiledPlanes(image) ||
+    hasCustomInks(image)
   );
 }
 
@@ -63,6 +85,7 @@ async function canDecode(image: GeoTIFFImage, model: SampleFormat["model"]): Pro
   const bitDepth = image.getBitsPerSample();
   const isFloat = image.getSampleFormat() === FLOAT_SAMPLE_FORMAT;
   if (bitDepth !== 8 && bitDepth !== 16 && !isFloat) return false;
+  if (await hasCustomInks(image)) return false;
   if (!hasTiledPlanes(image)) return true;
   // geotiff undoes a predictor in little-endian byte order only.
   const hasPredictor = Number(await image.fileDirectory.loadValue("Predictor")) > 1;
@@ -93,19 +116,22 @@ export async function openDecodedTiffSource(
   const isPremultiplied = hasTiledPlanes(image) && extraSamples[alphaIndex] === PREMULTIPLIED_ALPHA;
   const matte = isPremultiplied ? [0, 0, 0, 0] : undefined;
   const isLinear = image.getSampleFormat() === FLOAT_SAMPLE_FORMAT;
-  const profile: unknown = await image.fileDirectory.loadValue(ICC_PROFILE_TAG);
+  const profile = await readTagBytes(image, ICC_PROFILE_TAG);
+  const spotPlates = listSpotPlates(await readImageResources(image), {
+    extraPlanes: planes,
+    profile,
+  });
   const defaultProfile = isLinear ? createGammaProfile(1) : undefined;
 
   return {
-    size,
+    ...createPlanarSource({ size, colorPlanes, alphaPlane, matte, spotPlates }),
     format: {
       model,
-      profile: profile instanceof Uint8Array ? profile : defaultProfile,
+      profile: profile ?? defaultProfile,
       bytesPerSample: colorPlanes[0] instanceof Uint16Array ? 2 : 1,
       hasAlpha: alphaPlane !== undefined,
     },
     exifOrientation: await image.fileDirectory.loadValue("Orientation"),
     pixelsPerInch: await readPixelsPerInch(image),
-    readSamples: (region) => readPlanarSamples({ size, colorPlanes, alphaPlane, matte }, region),
   };
 }

@@ -5,7 +5,11 @@ import {
   PROCESS_CYAN,
   RED,
 } from "../../../../../test/support/render/picture.ts";
-import { buildTiff, TIFF_PHOTOMETRICS } from "../../../../../test/support/render/raster-files.ts";
+import {
+  buildTiff,
+  createChannelResources,
+  TIFF_PHOTOMETRICS,
+} from "../../../../../test/support/render/raster-files.ts";
 import { setUpRenderer } from "../../../../../test/support/render/test-renderer.ts";
 
 const { renderPreview } = setUpRenderer();
@@ -16,6 +20,16 @@ test.each([
   ["16-bit CMYK", { photometric: cmyk, bitDepth: 16, samples: [65_535, 0, 0, 0] }, PROCESS_CYAN],
   [
     "CMYK with a spot channel",
+    {
+      photometric: cmyk,
+      samples: [255, 0, 0, 0, 0],
+      extraSamples: [0],
+      resources: createChannelResources({ color: [0, 0xffff, 0xffff, 0, 0] }),
+    },
+    [0, 174, 0],
+  ],
+  [
+    "CMYK with a saved selection",
     { photometric: cmyk, samples: [255, 0, 0, 0, 0], extraSamples: [0] },
     PROCESS_CYAN,
   ],
@@ -46,6 +60,12 @@ test.each([
   const { picture } = await renderPreview(buildTiff(image));
 
   expectColor(picture.getColor(), expectedColor);
+});
+
+test("a separation into six inks fails", async () => {
+  const file = buildTiff({ photometric: cmyk, samples: [0, 0, 0, 0, 255, 0] });
+
+  await expect(renderPreview(file)).rejects.toMatchObject({ code: "unsupported_color" });
 });
 
 test("every image but an embedded thumbnail is a page", async () => {

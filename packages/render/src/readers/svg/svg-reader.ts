@@ -3,7 +3,12 @@ import type { Element } from "@xmldom/xmldom";
 import sharp from "sharp";
 import { decodeXml } from "../../file-format.ts";
 import { extractPixels } from "../../images/pixels.ts";
-import { getLongSide, getPhysicalSize, getVectorFullSize } from "../page-geometry.ts";
+import {
+  getLongSide,
+  getPhysicalSize,
+  getVectorFullSize,
+  MAX_VECTOR_DPI,
+} from "../page-geometry.ts";
 import type { DocumentReader, PageReader, Pixels, Region, Size } from "../reader.ts";
 import { checkSelfContained } from "./svg-checks.ts";
 import { findElements, parseSvg, readInlineStyle, SVG_NAMESPACE } from "./svg-document.ts";
@@ -19,7 +24,6 @@ interface Artwork {
   filterReach: number;
 }
 
-const MAX_DPI = 2400;
 const BLOCK_SIZE = 1024;
 
 /** libvips draws an SVG once for every 2,000 px, so a block with its margins stays within that. */
@@ -62,7 +66,7 @@ function prepareArtwork(root: Element): Artwork {
 
 function getMaxScale({ size, markup, filterReach }: Artwork): number {
   return Math.min(
-    MAX_DPI / CSS_PIXELS_PER_INCH,
+    MAX_VECTOR_DPI / CSS_PIXELS_PER_INCH,
     MAX_FILTER_MARGIN / filterReach,
     markup.includes("<pattern") ? MAX_PATTERNED_SIDE / getLongSide(size) : Infinity,
   );

@@ -1,3 +1,4 @@
+import { closeSync, fstatSync, openSync, readSync } from "node:fs";
 import { RenderError } from "../../../render-error.ts";
 import { registerSubstituteFonts } from "./pdfium-fonts.ts";
 import { allocateMemory, allocateStruct, freeMemory, pdfium, runtime } from "./pdfium.ts";
@@ -19,9 +20,11 @@ const TRAILER_SEARCH_BYTES = 4096;
 registerSubstituteFonts();
 
 /** PDFium reconstructs what it can of a cut-off file and leaves the rest of each page blank. */
-function isTruncated(handle: number, bytes: Buffer): boolean {
-  const hasEndMarker = bytes.subarray(-TRAILER_SEARCH_BYTES).includes("%%EOF");
-  return !hasEndMarker && !pdfium.FPDF_DocumentHasValidCrossReferenceTable(handle);
+function isTruncated(handle: number, descriptor: number): boolean {
+  const trailer = Buffer.alloc(TRAILER_SEARCH_BYTES);
+  const position = Math.max(fstatSync(descriptor).size - trailer.length, 0);
+  readSync(descriptor, trailer, { position });
+  return !trailer.includes("%%EOF") && !pdfium.FPDF_DocumentHasValidCrossReferenceTable(handle);
 }
 
 function saveCopy(handle: number): Buffer {
@@ -36,20 +39,21 @@ function saveCopy(handle: number): Buffer {
   return bytes;
 }
 
-/** PDFium copies only the blocks of `bytes` that it needs. */
-export function openPdfiumDocument(bytes: Buffer): PdfiumDocument {
+/** PDFium reads only the blocks of the file that it needs. */
+export function openPdfiumDocument(filePath: string): PdfiumDocument {
+  const descriptor = openSync(filePath, "r");
   const readBlock = runtime.addFunction((...parameters: number[]) => {
     const [, position = 0, bufferPointer = 0, byteCount = 0] = parameters;
-    runtime.HEAPU8.set(bytes.subarray(position, position + byteCount), bufferPointer);
-    return 1;
+    return readSync(descriptor, runtime.HEAPU8, bufferPointer, byteCount, position);
   }, "iiiii");
-  const fileAccess = allocateStruct([bytes.length, readBlock, 0]);
+  const fileAccess = allocateStruct([fstatSync(descriptor).size, readBlock, 0]);
   const handle = pdfium.FPDF_LoadCustomDocument(fileAccess, "");
 
   function closeFile(): void {
     pdfium.FPDF_CloseDocument(handle);
     freeMemory(fileAccess);
     runtime.removeFunction(readBlock);
+    closeSync(descriptor);
   }
 
   if (!handle) {
@@ -58,7 +62,7 @@ export function openPdfiumDocument(bytes: Buffer): PdfiumDocument {
     const code = ENCRYPTION_ERRORS.has(errorCode) ? "password_required" : "damaged";
     throw new RenderError(code, `FPDF_LoadCustomDocument failed with error ${errorCode}`);
   }
-  if (isTruncated(handle, bytes)) {
+  if (isTruncated(handle, descriptor)) {
     closeFile();
     throw new RenderError("damaged", "The PDF has no valid trailer");
   }

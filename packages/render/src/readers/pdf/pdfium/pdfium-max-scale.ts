@@ -1,6 +1,7 @@
 // PDFium clamps path coordinates to 32,000 px from a tile. That bends any longer curve or diagonal
-// that crosses the tile, so a page's zoom is limited by its longest such segment.
+// that crosses the tile, so a page is exact only up to a scale that its longest segment sets.
 import { applyToPoint, compose, identity, type Matrix } from "transformation-matrix";
+import { measureSegment, type Segment } from "../screen/segments.ts";
 import { allocateMemory, pdfium, runtime } from "./pdfium.ts";
 
 interface Inspection {
@@ -12,14 +13,7 @@ interface Inspection {
   seenClipPaths: Set<number>;
 }
 
-interface PathPoint {
-  x: number;
-  y: number;
-  /** A curve has three: its two control points and its end. */
-  isCurvePoint: boolean;
-}
-
-const MAX_SEGMENT_PIXELS = 31_000;
+export const MAX_SEGMENT_PIXELS = 31_000;
 
 // Constants of fpdf_edit.h.
 const OBJECT_TYPES = { text: 1, path: 2, form: 5 };
@@ -42,28 +36,27 @@ function readMatrix(object: number): Matrix {
   return { a: readFloat(0), b: readFloat(1), c: readFloat(2), d: readFloat(3), e: 0, f: 0 };
 }
 
-/** A level or upright line stays straight when it is clamped, so it measures 0. */
-function measureSubpath(points: PathPoint[]): number {
-  return points.reduce((longestLength, point, index) => {
-    // Index -1 gives the line that closes a filled subpath.
-    const startIndexes = point.isCurvePoint ? [index - 1, index - 2, index - 3] : [index - 1];
-    const starts = startIndexes.map((startIndex) => points.at(startIndex) ?? point);
-    const width = Math.max(...starts.map(({ x }) => Math.abs(point.x - x)));
-    const height = Math.max(...starts.map(({ y }) => Math.abs(point.y - y)));
-    return width > 0 && height > 0 ? Math.max(longestLength, width, height) : longestLength;
-  }, 0);
+function getClosingLine(subpath: Segment[]): Segment {
+  const points = subpath.flat();
+  return [...points.slice(-1), ...points.slice(0, 1)];
 }
 
-function measurePath(segments: number[], matrix: Matrix): number {
-  const subpaths: PathPoint[][] = [];
-  for (const segment of segments) {
-    const type = pdfium.FPDFPathSegment_GetType(segment);
-    pdfium.FPDFPathSegment_GetPoint(segment, scratch, scratch + 4);
-    const { x, y } = applyToPoint(matrix, { x: readFloat(0), y: readFloat(1) });
+/** PDFium lists a path point by point, so a curve takes three entries of `pathPoints`. */
+function measurePath(pathPoints: number[], style: { matrix: Matrix; isFilled: boolean }): number {
+  const subpaths: Segment[][] = [];
+  let segment: Segment = [];
+  for (const pathPoint of pathPoints) {
+    const type = pdfium.FPDFPathSegment_GetType(pathPoint);
+    pdfium.FPDFPathSegment_GetPoint(pathPoint, scratch, scratch + 4);
+    const point = applyToPoint(style.matrix, { x: readFloat(0), y: readFloat(1) });
+    segment.push(point);
+    if (type === SEGMENT_TYPES.bezier && segment.length < 4) continue;
     if (type === SEGMENT_TYPES.move) subpaths.push([]);
-    subpaths.at(-1)?.push({ x, y, isCurvePoint: type === SEGMENT_TYPES.bezier });
+    else subpaths.at(-1)?.push(segment);
+    segment = [point];
   }
-  return subpaths.reduce((longest, points) => Math.max(longest, measureSubpath(points)), 0);
+  const segments = subpaths.flat().concat(style.isFilled ? subpaths.map(getClosingLine) : []);
+  return segments.reduce((longest, points) => Math.max(longest, measureSegment(points)), 0);
 }
 
 function measureClipPaths(object: number, { matrix, seenClipPaths }: Inspection): number {
@@ -73,10 +66,10 @@ function measureClipPaths(object: number, { matrix, seenClipPaths }: Inspection)
     if (seenClipPaths.has(firstSegment)) return 0;
     seenClipPaths.add(firstSegment);
     const length = pdfium.FPDFClipPath_CountPathSegments(clip, pathIndex);
-    const segments = Array.from({ length }, (_, index) =>
+    const pathPoints = Array.from({ length }, (_, index) =>
       pdfium.FPDFClipPath_GetPathSegment(clip, pathIndex, index),
     );
-    return measurePath(segments, matrix);
+    return measurePath(pathPoints, { matrix, isFilled: true });
   });
 }
 
@@ -98,10 +91,11 @@ function measureContent(object: number, inspection: Inspection): number {
   }
   if (type !== OBJECT_TYPES.path) return 0;
   const length = pdfium.FPDFPath_CountSegments(object);
-  const segments = Array.from({ length }, (_, index) =>
+  const pathPoints = Array.from({ length }, (_, index) =>
     pdfium.FPDFPath_GetPathSegment(object, index),
   );
-  return measurePath(segments, matrix);
+  pdfium.FPDFPath_GetDrawMode(object, scratch, scratch + 4);
+  return measurePath(pathPoints, { matrix, isFilled: runtime.HEAP32[scratch / 4] !== 0 });
 }
 
 function measureObject(object: number, inspection: Inspection): number {

@@ -9,7 +9,8 @@ export interface PdfiumPage {
   /** The CropBox after rotation, in user space units. */
   size: Size;
   renderRegion(region: Region): Promise<Pixels>;
-  limitScale(scale: number): number;
+  /** The highest scale up to `maxScale` at which no segment is bent. It is measured once. */
+  getExactScale(maxScale: number): number;
   readWords(): Word[];
   close(): void;
 }
@@ -24,6 +25,7 @@ export function openPdfiumPage(document: PdfiumDocument, pageNumber: number): Pd
   const handle = pdfium.FPDF_LoadPage(document.handle, pageNumber - 1);
   if (!handle) throw new RenderError("damaged", `FPDF_LoadPage failed for page ${pageNumber}`);
   pdfium.FORM_OnAfterLoadPage(handle, document.formHandle);
+  let exactScale: number | undefined;
 
   async function renderRegion(region: Region): Promise<Pixels> {
     const { width, height } = region;
@@ -46,7 +48,7 @@ export function openPdfiumPage(document: PdfiumDocument, pageNumber: number): Pd
   return {
     size: { width: pdfium.FPDF_GetPageWidthF(handle), height: pdfium.FPDF_GetPageHeightF(handle) },
     renderRegion,
-    limitScale: (scale) => limitPageScale(handle, scale),
+    getExactScale: (maxScale) => (exactScale ??= limitPageScale(handle, maxScale)),
     readWords: () => readPageWords(handle),
     close: () => {
       pdfium.FORM_OnBeforeClosePage(handle, document.formHandle);

@@ -1,7 +1,10 @@
 import { expect, test } from "vitest";
 import { buildPdf } from "../../../../../../test/support/render/pdf-files.ts";
+import { setUpTemporaryFiles } from "../../../../../../test/support/render/temporary-files.ts";
 import { openPdfiumDocument } from "./pdfium-document.ts";
 import { openPdfiumPage } from "./pdfium-page.ts";
+
+const { saveFile } = setUpTemporaryFiles();
 
 async function readWords(entries) {
   const page = {
@@ -9,7 +12,10 @@ async function readWords(entries) {
     Resources: { Font: { F: { Type: "Font", Subtype: "Type1", BaseFont: "Helvetica" } } },
     ...entries,
   };
-  return openPdfiumPage(openPdfiumDocument(await buildPdf({ pages: [page] })), 1).readWords();
+  return openPdfiumPage(
+    openPdfiumDocument(saveFile(await buildPdf({ pages: [page] }))),
+    1,
+  ).readWords();
 }
 
 test("words come in reading order", async () => {

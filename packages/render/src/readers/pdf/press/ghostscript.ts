@@ -5,6 +5,7 @@ import { PROCESS_MEMORY_LIMIT_BYTES, TASK_TIMEOUT_MS } from "../../../limits.ts"
 import { getGhostscriptPath } from "../../../pool/worker-settings.ts";
 import { RenderError } from "../../../render-error.ts";
 import { getFontPath } from "../../fonts.ts";
+import { POINTS_PER_INCH } from "../../page-geometry.ts";
 import type { PageAddress, Region, Size } from "../../reader.ts";
 
 export interface GhostscriptPage extends PageAddress {
@@ -12,9 +13,9 @@ export interface GhostscriptPage extends PageAddress {
   profilePath: string | undefined;
   /** The CropBox after rotation, in user space units. */
   size: Size;
+  /** False converts spot inks to process inks before they are drawn. */
+  hasSpotPlates: boolean;
 }
-
-const POINTS_PER_INCH = 72;
 
 /** Earlier releases lack overprint simulation in their PDF interpreter. */
 const MIN_MAJOR_VERSION = 10;
@@ -48,7 +49,8 @@ function buildArguments(page: GhostscriptPage, region: Region): string[] {
   return [
     ["-q", "-dSAFER", "-dBATCH", "-dNOPAUSE", `-K${PROCESS_MEMORY_LIMIT_BYTES / 1024 - 1}`],
     ["-sDEVICE=pamcmyk32", "-sOutputFile=-", "-sstdout=%stderr", `-dMaxBitmap=${MAX_BITMAP_BYTES}`],
-    ["-dOverprint=/simulate", ...buildProfileArguments(page.profilePath)],
+    [`-dOverprint=${page.hasSpotPlates ? "/simulate" : "/enable"}`],
+    buildProfileArguments(page.profilePath),
     ["-dUseCropBox", "-dNoUserUnit", "-dPrinted=false"],
     [`-dFirstPage=${page.pageNumber}`, `-dLastPage=${page.pageNumber}`],
     [`-r${scaleX * POINTS_PER_INCH}x${scaleY * POINTS_PER_INCH}`],

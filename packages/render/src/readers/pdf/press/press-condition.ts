@@ -1,9 +1,8 @@
 import { hash } from "node:crypto";
-import { rmSync, writeFileSync } from "node:fs";
-import path from "node:path";
+import { rmSync } from "node:fs";
 import { LRUCache } from "lru-cache";
 import { createColorConverter, type ColorConverter } from "../../../color/color-converter.ts";
-import { getScratchDirectory } from "../../../pool/worker-settings.ts";
+import { writeScratchFile } from "../../../pool/scratch-file.ts";
 
 /** The press and paper that a CMYK profile describes. */
 export interface PressCondition {
@@ -28,19 +27,13 @@ function canSeparate(profile: Uint8Array): boolean {
   return Buffer.from(profile.subarray(0, TAG_TABLE_SEARCH_BYTES)).includes("B2A0");
 }
 
-function saveProfile(profile: Uint8Array, name: string): string {
-  const profilePath = path.join(getScratchDirectory(), `${name}.icc`);
-  writeFileSync(profilePath, profile);
-  return profilePath;
-}
-
 /** Gives a function that looks up the condition of `profile`, which is valid until the next call. */
 export function createConditionLookup(profile: Uint8Array | undefined): () => PressCondition {
   const key = profile ? hash("sha256", profile) : "default";
 
   function createCondition(): PressCondition {
     const condition = {
-      profilePath: profile && canSeparate(profile) ? saveProfile(profile, key) : undefined,
+      profilePath: profile && canSeparate(profile) ? writeScratchFile(profile) : undefined,
       converter: createColorConverter({
         model: "cmyk",
         profile,

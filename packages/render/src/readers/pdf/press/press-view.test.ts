@@ -78,6 +78,25 @@ describe.runIf(shouldTestPressView)("press view", () => {
     expectColor((await renderPreview(await buildPdf({ pages: [page] }))).picture.getColor(), WHITE);
   });
 
+  test("is used for an image that blends in CMYK through its own soft mask", async () => {
+    const entries = { Subtype: "Image", Width: 1, Height: 1, BitsPerComponent: 8 };
+    const SMask = new PdfStreamSource(Uint8Array.of(128), { ...entries, ColorSpace: "DeviceGray" });
+    const Image = new PdfStreamSource(Uint8Array.of(0), {
+      ...entries,
+      ColorSpace: "DeviceGray",
+      SMask,
+    });
+    const page = {
+      content: "/Image Do",
+      Group: { S: "Transparency", CS: "DeviceCMYK" },
+      Resources: { XObject: { Image } },
+    };
+
+    const { info } = await renderPreview(await buildPdf({ pages: [page] }));
+
+    expect(info.pressView).toBe("shown");
+  });
+
   test("converts through the output intent as a tagged image is", async () => {
     const profile = await readBuiltInProfile("cmyk");
     const pages = [{ content: "0 1 0 0 k 0 0 100 100 re f" }];

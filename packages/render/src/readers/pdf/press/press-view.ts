@@ -1,8 +1,20 @@
+import { rmSync } from "node:fs";
 import { RenderError } from "../../../render-error.ts";
-import type { Pixels, Region } from "../../reader.ts";
+import type { PageAddress, PageView, Pixels, Region, Size } from "../../reader.ts";
+import { writeEditedCopy } from "../structure/edited-copy.ts";
+import type { PageContent } from "../structure/pdf-objects.ts";
 import { streamSeparations, type GhostscriptPage } from "./ghostscript.ts";
-import type { PressCondition } from "./press-condition.ts";
+import { createConditionLookup, type PressCondition } from "./press-condition.ts";
+import { declareSpotInks, selectSpotHandling } from "./spot-inks.ts";
 
+interface PressPage extends PageAddress {
+  content: PageContent;
+  size: Size;
+  /** The CMYK profile of the output intent. */
+  profile: Uint8Array | undefined;
+}
+
+const BLOCK_SIZE = 1024;
 const PAM_HEADER_END = "ENDHDR\n";
 const CMYK_PIXEL_BYTES = 4;
 
@@ -74,7 +86,7 @@ function doubleRegion(region: Region): Region {
  * Renders `region` as it will print. Ghostscript's own anti-aliasing breaks white overprint, so
  * the page is drawn at twice the size and averaged.
  */
-export async function renderPressView(
+async function renderPressView(
   page: GhostscriptPage & PressCondition,
   region: Region,
 ): Promise<Pixels> {
@@ -91,4 +103,23 @@ export async function renderPressView(
     throw new RenderError("damaged", `Ghostscript gave ${byteCount} of ${data.length} bytes`);
   }
   return { data, width, height, channels: 3 };
+}
+
+export async function openPressView(page: PressPage): Promise<PageView> {
+  const spotHandling = selectSpotHandling(page.content);
+  const copyPath =
+    spotHandling === "declare" ? await writeEditedCopy(page, [declareSpotInks]) : undefined;
+  const source = {
+    ...page,
+    filePath: copyPath ?? page.filePath,
+    hasSpotPlates: spotHandling !== "convert",
+  };
+  const getCondition = createConditionLookup(page.profile);
+  return {
+    blockSize: BLOCK_SIZE,
+    renderRegion: (region) => renderPressView({ ...source, ...getCondition() }, region),
+    close: () => {
+      if (copyPath) rmSync(copyPath);
+    },
+  };
 }

@@ -1,24 +1,24 @@
 // Reads the parts of a PDF's object graph that PDFium's API does not expose.
 import { PDF, PdfArray, PdfName, PdfStream, type PdfDict, type PdfObject } from "@libpdf/core";
-import { listCalibratedSpaces } from "./calibrated-images.ts";
 import {
   collectPageContent,
   listDictionaries,
   type PageContent,
   type Resolver,
 } from "./pdf-objects.ts";
+import { readObjectBytes } from "./read-object-bytes.ts";
 
 export interface PageStructure {
+  content: PageContent;
   /** Points per user space unit. */
   userUnit: number;
   isFromIllustrator: boolean;
-  hasCalibratedImages: boolean;
   /** The page uses overprint, a press output intent or CMYK blending. */
   needsPressView: boolean;
 }
 
-interface PdfStructure {
-  bytes: Buffer;
+export interface PdfStructure {
+  filePath: string;
   /** The CMYK profile of the output intent. */
   readPressProfile(): Uint8Array | undefined;
   readPage(pageNumber: number): PageStructure;
@@ -61,32 +61,33 @@ function usesTransparency(state: PdfDict, resolve: Resolver): boolean {
 
 function usesPressFeatures({ objects, graphicsStates, resolve }: PageContent): boolean {
   if (graphicsStates.some((state) => usesOverprint(state, resolve))) return true;
+  if (!objects.some((object) => hasCmykGroup(object, resolve))) return false;
   return (
-    objects.some((object) => hasCmykGroup(object, resolve)) &&
+    objects.some((object) => object.has("SMask")) ||
     graphicsStates.some((state) => usesTransparency(state, resolve))
   );
 }
 
 /** Objects are parsed on demand, so the cost follows the page and not the document. */
-export async function openPdfStructure(bytes: Buffer): Promise<PdfStructure> {
-  const document = await PDF.load(bytes);
+export async function openPdfStructure(filePath: string): Promise<PdfStructure> {
+  const document = await PDF.load(readObjectBytes(filePath));
   const resolve: Resolver = (reference) => document.getObject(reference);
   const intents = listDictionaries(document.getCatalog().get("OutputIntents", resolve), resolve);
   const pressIntent = intents.find((intent) => isPressIntent(intent, resolve));
 
   return {
-    bytes,
+    filePath,
     readPressProfile: () => {
       const profile = pressIntent?.get("DestOutputProfile", resolve);
       return isCmykProfile(profile, resolve) ? profile.getDecodedData() : undefined;
     },
     readPage: (pageNumber) => {
       const content = collectPageContent(document, pageNumber);
-      const { page } = content;
+      const page = content.page.dict;
       return {
+        content,
         userUnit: page.getNumber("UserUnit", resolve)?.value || 1,
         isFromIllustrator: page.getDict("PieceInfo", resolve)?.has("Illustrator") ?? false,
-        hasCalibratedImages: listCalibratedSpaces(content).length > 0,
         needsPressView: pressIntent !== undefined || usesPressFeatures(content),
       };
     },
