@@ -14,13 +14,19 @@ const TOP_LEVEL_ROUTES = [
   "workspaces/[workspaceId]/settings/index",
 ];
 const TOP_LEVEL_PATH = /^\/(notifications|workspaces\/[^/]+(\/settings)?)$/;
+/** Top-level on a tablet, which shows each section beside the list of sections. */
+const SETTINGS_SECTION_PATH = /^\/workspaces\/[^/]+\/settings\//;
 
 /** Frames its screens with a sidebar on desktop, and a tab bar on top-level screens otherwise. */
 export function ShellLayout(): ReactNode {
   const pathname = usePathname();
   const insets = useSafeAreaInsets();
-  const hasSidebar = useLayoutSize() === "desktop";
-  const hasTabBar = !hasSidebar && TOP_LEVEL_PATH.test(pathname);
+  const layoutSize = useLayoutSize();
+  const hasSidebar = layoutSize === "desktop";
+  const isTopLevel =
+    TOP_LEVEL_PATH.test(pathname) ||
+    (layoutSize === "tablet" && SETTINGS_SECTION_PATH.test(pathname));
+  const hasTabBar = !hasSidebar && isTopLevel;
   const remainingInsets = {
     ...insets,
     left: hasSidebar ? 0 : insets.left,
