@@ -9,6 +9,7 @@ const PROJECT_DEFAULTS = {
   dueDate: null,
   description: null,
   thumbnailUrl: null,
+  hasHeldInvitations: false,
   unreadCount: 0,
   requiredReviewerCount: 0,
   approvedReviewerCount: 0,

@@ -12,6 +12,7 @@ const cardSchema = z
     ...projectSummarySchema.shape,
     stageId: idSchema,
     thumbnailUrl: z.string().nullable().describe("Of the first file that has a preview"),
+    hasHeldInvitations: z.boolean().describe("The team has yet to send the proof to a reviewer"),
     unreadCount: z.int().describe("Messages by others that the caller has not seen, up to 100"),
   })
   .meta({ id: "Card" });

@@ -74,6 +74,10 @@ export const projectFiltersSchema = z.object({
   overdueOn: calendarDateSchema
     .optional()
     .describe("Only open projects that were due before this date"),
+  invitations: z
+    .literal("held")
+    .optional()
+    .describe("Only projects whose proof has yet to be sent"),
   awaitedUserId: idSchema.optional().describe("Only projects that await this member's decision"),
 });
 

@@ -6,6 +6,7 @@ import { runPrepared } from "../database/rows.ts";
 import { countUnreadMessages } from "../feedback/unread-counts.ts";
 import { createThumbnailUrl } from "../files/media-urls.ts";
 import type { Services } from "../services.ts";
+import { buildHeldInvitationsQuery } from "./filters.ts";
 import type { ProjectRow } from "./tables.ts";
 
 export const CARD_COLUMNS = [...projectSummarySchema.keyof().options, "stageId", "rank"];
@@ -32,14 +33,25 @@ async function findCoverVersionIds(
   return new Map(covers.map(({ projectId, versionId }) => [projectId, versionId]));
 }
 
-/** Loads the thumbnails and unread counts of all `rows` at once, for the function that it returns. */
+async function findHeldProjectIds(database: Knex, projectIds: string[]): Promise<Set<string>> {
+  const invitations = await runPrepared<{ projectId: string }>(
+    "heldInvitations",
+    buildHeldInvitationsQuery(database).whereRaw("project_id = any(cast(? as uuid[]))", [
+      projectIds,
+    ]),
+  );
+  return new Set(invitations.map(({ projectId }) => projectId));
+}
+
+/** Loads the card details of all `rows` at once, for the function that it returns. */
 export async function loadCardBuilder(
   services: Services,
   { caller, rows }: { caller: Caller; rows: CardRow[] },
 ): Promise<(row: CardRow) => Card> {
   const projectIds = rows.map((row) => row.id);
-  const [coverVersionIds, unreadCounts] = await Promise.all([
+  const [coverVersionIds, heldProjectIds, unreadCounts] = await Promise.all([
     findCoverVersionIds(services.database, projectIds),
+    findHeldProjectIds(services.database, projectIds),
     countUnreadMessages(services, { readerId: caller.id, projectIds }),
   ]);
 
@@ -48,6 +60,7 @@ export async function loadCardBuilder(
     return {
       ...row,
       thumbnailUrl: versionId ? createThumbnailUrl(services, { caller, versionId }) : null,
+      hasHeldInvitations: heldProjectIds.has(row.id),
       unreadCount: unreadCounts.get(row.id) ?? 0,
     };
   };

@@ -3,11 +3,16 @@ import type { ProjectFilters } from "@cropmark/contract/projects/schemas";
 import type { Knex } from "knex";
 import { applySearch } from "./search-text.ts";
 
+/** Selects the `projectId` of each invitation that waits until the team sends the proof. */
+export function buildHeldInvitationsQuery(database: Knex): Knex.QueryBuilder {
+  return database("reviewers").whereRaw("is_held").whereNull("removedAt").select("projectId");
+}
+
 export function buildFilteredProjectsQuery(
   database: Knex,
   { workspaceId, filters }: { workspaceId: string; filters: ProjectFilters },
 ): Knex.QueryBuilder {
-  const { q, status, overdueOn, awaitedUserId } = filters;
+  const { q, status, overdueOn, awaitedUserId, invitations } = filters;
   const query = database("projects").where({ workspaceId });
   if (q) applySearch(query, q);
   if (status) query.where({ status });
@@ -16,5 +21,6 @@ export function buildFilteredProjectsQuery(
     const awaitedReviews = database("reviewers").where({ userId: awaitedUserId, isAwaited: true });
     query.whereIn("id", awaitedReviews.select("projectId"));
   }
+  if (invitations === "held") query.whereIn("id", buildHeldInvitationsQuery(database));
   return query;
 }

@@ -9,13 +9,20 @@ import { useArchiveActions } from "@/features/projects/use-archive-actions";
 import { useMoveProject, usePendingMoves } from "@/features/projects/use-move-project";
 import { useLayoutSize } from "@/styles/use-layout-size";
 import { hasFilters } from "./board-filters";
-import { BOARD_PADDING, COLUMN_GAP, getColumnWidth } from "./board-layout";
+import {
+  BOARD_PADDING,
+  canFitColumns,
+  COLUMN_GAP,
+  getColumnWidth,
+  OVERVIEW_HEIGHT,
+} from "./board-layout";
 import { applyMove } from "./column-updates";
 import { DragPreview } from "./drag/drag-preview";
 import { useBoardViewport } from "./drag/use-board-viewport";
 import { useCardDrag } from "./drag/use-card-drag";
 import { useDragGuard } from "./drag/use-drag-guard";
 import { StageColumn } from "./stage-column";
+import { StageOverview } from "./stage-overview";
 
 interface BoardColumnsProps {
   columns: Column[];
@@ -55,11 +62,12 @@ function DraggableColumns({
     .filter((column) => showsEmptyColumns || column.items.length > 0);
   const stages = savedColumns.map((column) => column.stage);
   const columnWidth = getColumnWidth(size.width, columns.length);
+  const hasOverview = !canFitColumns(size.width, columns.length);
   const actions = { stages, moveProject: useMoveProject(stages), ...useArchiveActions() };
   const { viewport, scrollViewProps, registerList } = useBoardViewport({
     columns,
     columnWidth,
-    size,
+    size: hasOverview ? { ...size, height: size.height - OVERVIEW_HEIGHT } : size,
   });
   const { gesture, pointer, isDragging } = useCardDrag({
     viewport,
@@ -69,34 +77,39 @@ function DraggableColumns({
   const isSnapping = layoutSize === "phone" && !isDragging;
 
   return (
-    <GestureDetector gesture={gesture} touchAction="manipulation">
-      <View collapsable={false} style={styles.board}>
-        <ScrollView
-          {...scrollViewProps}
-          horizontal
-          snapToInterval={isSnapping ? columnWidth + COLUMN_GAP : undefined}
-          decelerationRate="fast"
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          style={[isSnapping && styles.snapping, isStale && styles.stale]}
-        >
-          <View style={styles.columns}>
-            {columns.map((column) => (
-              <StageColumn
-                key={column.stage.id}
-                column={column}
-                width={columnWidth}
-                filters={filters}
-                canLoadMore={!isStale}
-                actions={actions}
-                listRef={(list) => registerList(column.stage.id, list)}
-              />
-            ))}
-          </View>
-        </ScrollView>
-        <DragPreview pointer={pointer} stages={stages} />
-      </View>
-    </GestureDetector>
+    <>
+      {hasOverview && (
+        <StageOverview columns={columns} isFiltered={hasFilters(filters)} viewport={viewport} />
+      )}
+      <GestureDetector gesture={gesture} touchAction="manipulation">
+        <View collapsable={false} style={styles.board}>
+          <ScrollView
+            {...scrollViewProps}
+            horizontal
+            snapToInterval={isSnapping ? columnWidth + COLUMN_GAP : undefined}
+            decelerationRate="fast"
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            style={[isSnapping && styles.snapping, isStale && styles.stale]}
+          >
+            <View style={styles.columns}>
+              {columns.map((column) => (
+                <StageColumn
+                  key={column.stage.id}
+                  column={column}
+                  width={columnWidth}
+                  filters={filters}
+                  canLoadMore={!isStale}
+                  actions={actions}
+                  listRef={(list) => registerList(column.stage.id, list)}
+                />
+              ))}
+            </View>
+          </ScrollView>
+          <DragPreview pointer={pointer} stages={stages} />
+        </View>
+      </GestureDetector>
+    </>
   );
 }
 

@@ -29,7 +29,7 @@ export function getFilterGroups(
   filters: ProjectFilters,
   { today, userId }: FilterContext,
 ): FilterOption[][] {
-  const { awaitedUserId, overdueOn } = filters;
+  const { awaitedUserId, overdueOn, invitations } = filters;
   return [
     [
       {
@@ -42,6 +42,12 @@ export function getFilterGroups(
         label: t("board.filters.overdue"),
         isSelected: overdueOn !== undefined,
         toggle: { overdueOn: overdueOn ? undefined : today },
+      },
+      {
+        label: t("board.card.proofNotSent"),
+        description: t("board.filters.heldInvitationsHint"),
+        isSelected: invitations !== undefined,
+        toggle: { invitations: invitations ? undefined : "held" },
       },
     ],
     projectStatusSchema.options.map((status) => createStatusOption(filters, status)),

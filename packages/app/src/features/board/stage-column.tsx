@@ -1,7 +1,6 @@
-import { type Card, type Column, MAX_COUNTED_CARDS } from "@cropmark/contract/projects/board";
+import type { Card, Column } from "@cropmark/contract/projects/board";
 import type { ProjectFilters } from "@cropmark/contract/projects/schemas";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { t } from "i18next";
 import type { ReactElement, ReactNode, Ref } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -12,6 +11,7 @@ import { ProjectCard } from "./card/project-card";
 import { ColumnHeader } from "./column-header";
 import { useDragStore } from "./drag/drag-store";
 import { DropIndicator } from "./drag/drop-indicator";
+import { formatCardCount } from "./format-card-count";
 import { useNextCardPage } from "./use-board";
 
 interface StageColumnProps {
@@ -25,12 +25,6 @@ interface StageColumnProps {
 
 // Anchoring would keep a new card at the top out of view, and follow a card that is moved.
 const NO_SCROLL_ANCHORING = { disabled: true };
-
-function formatCardCount({ items, nextCursor, cardCount }: Column, isFiltered: boolean): string {
-  const count = isFiltered ? items.length : Math.min(cardCount, MAX_COUNTED_CARDS);
-  const hasMore = isFiltered ? nextCursor !== null : count === MAX_COUNTED_CARDS;
-  return t(hasMore ? "board.column.countOrMore" : "board.column.count", { count });
-}
 
 export function StageColumn({
   column,

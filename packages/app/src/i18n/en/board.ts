@@ -7,6 +7,7 @@ export const board = {
   filters: {
     title: "Filter",
     overdue: "Overdue",
+    heldInvitationsHint: "Orders whose customer hasn’t been e-mailed",
     waitingForMe: "Waiting for me",
     waitingForMeHint: "You’re a reviewer and haven’t decided",
     remove: "Remove filter: {{name}}",
@@ -22,12 +23,14 @@ export const board = {
     message: "Try another part of the name or order number, or fewer filters.",
     searchArchive: "Search archived projects",
   },
+  overview: { title: "Stages", unread: "Has unread comments" },
   column: {
     final: "Final",
     count: "{{count, number}}",
     countOrMore: "{{count, number}}+",
   },
   card: {
+    proofNotSent: "Proof not sent",
     menu: "Move or archive {{name}}",
     restore: "Restore {{name}}",
     moveTo: "Move to {{stage}}",

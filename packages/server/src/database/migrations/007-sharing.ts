@@ -30,6 +30,7 @@ export async function up(knex: Knex): Promise<void> {
     // A removed reviewer keeps their row, so that inviting them again revives no old decision.
     table.unique(["projectId", "email"], { predicate: knex.whereNull("removedAt") });
     table.index(["projectId"]);
+    table.index(["projectId"], "reviewers_held", { predicate: knex.whereRaw("is_held") });
     table.index(["userId"], "reviewers_awaited", { predicate: knex.whereRaw("is_awaited") });
   });
 

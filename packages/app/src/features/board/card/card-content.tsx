@@ -1,7 +1,9 @@
 import type { Card } from "@cropmark/contract/projects/board";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View, type ViewProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Chip } from "@/components/ui/status/chip";
 import { Text } from "@/components/ui/text";
 import { Thumbnail } from "@/features/files/thumbnail";
 import { ApprovalProgress } from "@/features/projects/indicators/approval-progress";
@@ -20,6 +22,7 @@ export function CardSurface({ style, children }: ViewProps): ReactNode {
 }
 
 export function CardContent({ card, isInFinalStage }: CardContentProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <View style={styles.content}>
       <View style={styles.summary}>
@@ -39,7 +42,11 @@ export function CardContent({ card, isInFinalStage }: CardContentProps): ReactNo
       <View style={styles.footer}>
         <ProjectStatusChip status={card.status} isInFinalStage={isInFinalStage} />
         <View style={styles.counts}>
-          <ApprovalProgress project={card} />
+          {card.hasHeldInvitations ? (
+            <Chip label={t("board.card.proofNotSent")} />
+          ) : (
+            <ApprovalProgress project={card} />
+          )}
           <UnreadBadge count={card.unreadCount} />
         </View>
       </View>

@@ -1,8 +1,9 @@
 import type { Point } from "@cropmark/contract/geometry/schemas";
 import type { Card, Column } from "@cropmark/contract/projects/board";
 import type { FlashListRef } from "@shopify/flash-list";
-import { type Ref, useRef } from "react";
+import { type Ref, useRef, useState } from "react";
 import type { LayoutRectangle, ScrollView, ScrollViewProps } from "react-native";
+import { createStore } from "zustand";
 import { BOARD_PADDING, CARD_GAP, COLUMN_GAP, COLUMN_HEADER_HEIGHT } from "../board-layout";
 import { type ColumnFrame, getAutoScrollVelocity } from "./hit-testing";
 
@@ -12,6 +13,9 @@ export interface BoardViewport {
   scrollNearEdges: (point: Point, elapsedMs: number) => void;
   /** Scrolls a partly hidden column into view. */
   revealColumn: (stageId: string) => void;
+  /** Whether at least half of a column is visible. */
+  isColumnInView: (stageId: string) => boolean;
+  subscribeToScroll: (listener: () => void) => () => void;
 }
 
 interface ViewportOptions {
@@ -33,12 +37,17 @@ export function useBoardViewport({
   size,
 }: ViewportOptions): ViewportBindings {
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrollXRef = useRef(0);
+  // A store rather than state, so that scrolling does not render the columns again.
+  const [scrollXStore] = useState(() => createStore(() => 0));
   const listsRef = useRef(new Map<string, FlashListRef<Card> | null>());
   const columnStride = columnWidth + COLUMN_GAP;
 
+  function findColumnIndex(stageId: string): number {
+    return columns.findIndex(({ stage }) => stage.id === stageId);
+  }
+
   function getColumnX(columnIndex: number): number {
-    return BOARD_PADDING + columnIndex * columnStride - scrollXRef.current;
+    return BOARD_PADDING + columnIndex * columnStride - scrollXStore.getState();
   }
 
   function measureColumn({ stage, items }: Column, columnIndex: number): ColumnFrame {
@@ -62,7 +71,7 @@ export function useBoardViewport({
   function scrollNearEdges({ x, y }: Point, elapsedMs: number): void {
     const deltaX = getAutoScrollVelocity(x, size.width) * elapsedMs;
     if (deltaX !== 0) {
-      scrollViewRef.current?.scrollTo({ x: scrollXRef.current + deltaX, animated: false });
+      scrollViewRef.current?.scrollTo({ x: scrollXStore.getState() + deltaX, animated: false });
     }
 
     const deltaY = getAutoScrollVelocity(y, size.height) * elapsedMs;
@@ -77,20 +86,29 @@ export function useBoardViewport({
   }
 
   function revealColumn(stageId: string): void {
-    const columnIndex = columns.findIndex(({ stage }) => stage.id === stageId);
+    const columnIndex = findColumnIndex(stageId);
     const columnX = getColumnX(columnIndex);
     const isVisible = columnX >= 0 && columnX + columnWidth <= size.width;
     if (!isVisible) scrollViewRef.current?.scrollTo({ x: columnIndex * columnStride });
   }
 
+  function isColumnInView(stageId: string): boolean {
+    const centerX = getColumnX(findColumnIndex(stageId)) + columnWidth / 2;
+    return centerX >= 0 && centerX <= size.width;
+  }
+
   return {
-    viewport: { measureColumns: () => columns.map(measureColumn), scrollNearEdges, revealColumn },
+    viewport: {
+      measureColumns: () => columns.map(measureColumn),
+      scrollNearEdges,
+      revealColumn,
+      isColumnInView,
+      subscribeToScroll: scrollXStore.subscribe,
+    },
     scrollViewProps: {
       ref: scrollViewRef,
       scrollEventThrottle: 1,
-      onScroll: ({ nativeEvent }) => {
-        scrollXRef.current = nativeEvent.contentOffset.x;
-      },
+      onScroll: ({ nativeEvent }) => scrollXStore.setState(nativeEvent.contentOffset.x),
     },
     registerList: (stageId, list) => void listsRef.current.set(stageId, list),
   };
