@@ -146,7 +146,7 @@ test(
     await page.getByLabel("E-mail addresses").fill(addresses);
     await clickButton(page, "Send invitation");
     await expect(page.getByRole("group", { name: "Lee, Ann" })).toContainText("Invitation sent");
-    await expect(page.getByText("Waiting for 2 people")).toBeVisible();
+    await expect(page.getByText("0 of 2 approved")).toBeVisible();
   },
 );
 

@@ -10,7 +10,6 @@ import { Text } from "@/components/ui/text";
 import { QueryState } from "@/data/query-state";
 import { describeReview } from "./reviewers/describe-reviewer";
 import { ReviewerRow } from "./reviewers/reviewer-row";
-import { SendProofBanner } from "./reviewers/send-proof-banner";
 import { groupBySteps } from "./reviewers/steps";
 import { useReviewers } from "./reviewers/use-reviewers";
 
@@ -67,7 +66,6 @@ export function ReviewersPanel({ project, onInvite }: ReviewersPanelProps): Reac
         )
       }
     >
-      {query.data && !isReadOnly && <SendProofBanner reviewers={query.data} />}
       <QueryState query={query}>
         {(reviewers) => <StepList reviewers={reviewers} isReadOnly={isReadOnly} />}
       </QueryState>

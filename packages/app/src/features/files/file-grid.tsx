@@ -8,13 +8,20 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Section } from "@/components/ui/layout/section";
 import { EmptyState } from "@/components/ui/status/empty-state";
-import { FileTile } from "./file-tile";
+import { useLayoutSize } from "@/styles/use-layout-size";
+import { FileTile, type TileLayout } from "./file-tile";
 import { UploadButton } from "./uploads/upload-button";
 import { useIsUploading } from "./uploads/upload-queue";
 import { useStartUploads } from "./uploads/use-start-uploads";
 
+function chooseTileLayout(fileCount: number, isPhone: boolean): TileLayout {
+  if (fileCount === 1) return "large";
+  return isPhone ? "row" : "card";
+}
+
 export function FileGrid({ project, assets }: { project: Project; assets: Asset[] }): ReactNode {
   const { t } = useTranslation();
+  const isPhone = useLayoutSize() === "phone";
   const startUploads = useStartUploads(project.id);
   const isUploading = useIsUploading(project.id);
   const isReadOnly = project.status === "archived";
@@ -33,12 +40,17 @@ export function FileGrid({ project, assets }: { project: Project; assets: Asset[
       />
     );
   }
+  const layout = chooseTileLayout(assets.length, isPhone);
   return (
     <Section title={t("files.count", { count: assets.length })} action={addButton}>
       <View role="list" style={styles.grid}>
         {assets.map((asset) => (
-          <View key={asset.id} role="listitem" style={styles.cell}>
-            <FileTile asset={asset} isReadOnly={isReadOnly} />
+          <View
+            key={asset.id}
+            role="listitem"
+            style={[styles.cell, layout === "card" && styles.cardCell]}
+          >
+            <FileTile asset={asset} layout={layout} isReadOnly={isReadOnly} />
           </View>
         ))}
       </View>
@@ -48,9 +60,6 @@ export function FileGrid({ project, assets }: { project: Project; assets: Asset[
 
 const styles = StyleSheet.create((theme) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -theme.spacing[2] },
-  cell: {
-    width: { xs: "100%", sm: "50%", md: "100%", xl: "50%" },
-    maxWidth: { xl: 440 },
-    padding: theme.spacing[2],
-  },
+  cell: { width: "100%", padding: theme.spacing[2] },
+  cardCell: { width: { xs: "100%", xl: "50%" }, maxWidth: { xl: 440 } },
 }));

@@ -22,6 +22,8 @@ import { Thumbnail } from "./thumbnail";
 import { DropOverlay } from "./uploads/drop-overlay";
 import { useStartUploads } from "./uploads/use-start-uploads";
 
+const ROW_THUMBNAIL_SIZE = 72;
+
 function describeVersion({ number, renderState, pageCount, sizeBytes }: Version): string {
   const parts = [
     t("files.version", { number }),
@@ -32,7 +34,15 @@ function describeVersion({ number, renderState, pageCount, sizeBytes }: Version)
   return parts.filter(Boolean).join(" · ");
 }
 
-export function FileTile({ asset, isReadOnly }: { asset: Asset; isReadOnly: boolean }): ReactNode {
+export type TileLayout = "large" | "card" | "row";
+
+interface FileTileProps {
+  asset: Asset;
+  layout: TileLayout;
+  isReadOnly: boolean;
+}
+
+export function FileTile({ asset, layout, isReadOnly }: FileTileProps): ReactNode {
   const { projectId, title, currentVersion: version } = asset;
   const startUploads = useStartUploads(projectId, asset.id);
   const unreadCount = useUnreadCounts(projectId).countForVersion(version.id);
@@ -50,10 +60,14 @@ export function FileTile({ asset, isReadOnly }: { asset: Asset; isReadOnly: bool
     <View ref={tileRef} style={styles.tile}>
       <Touchable
         onPress={() => router.push(getViewerPath(projectId, { versionId: version.id }))}
-        style={styles.link}
+        style={[styles.link, layout === "row" && styles.rowLink]}
       >
-        <View style={styles.preview}>
-          <Thumbnail url={version.thumbnailUrl} placeholder={placeholder} />
+        <View style={styles[`${layout}Preview`]}>
+          <Thumbnail
+            url={version.thumbnailUrl}
+            size={layout === "row" ? ROW_THUMBNAIL_SIZE : undefined}
+            placeholder={placeholder}
+          />
         </View>
         <View style={styles.text}>
           <View style={styles.heading}>
@@ -93,8 +107,11 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
   },
   link: { flexGrow: 1 },
-  preview: { height: { xs: 190, md: 240 } },
-  text: { gap: theme.spacing[0.5], padding: theme.spacing[3] },
+  rowLink: { flexDirection: "row", alignItems: "center" },
+  largePreview: { height: { xs: 240, md: 400 } },
+  cardPreview: { height: 240 },
+  rowPreview: { paddingVertical: theme.spacing[3], paddingLeft: theme.spacing[3] },
+  text: { flexGrow: 1, flexShrink: 1, gap: theme.spacing[0.5], padding: theme.spacing[3] },
   heading: { flexDirection: "row", alignItems: "center", gap: theme.spacing[2] },
   title: { flex: 1 },
   summary: {

@@ -8,6 +8,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useWholeList } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
 import { useDroppedFiles, usePastedFiles } from "@/device/file-transfer";
+import { SendProofBanner } from "@/features/approvals/reviewers/send-proof-banner";
 import { useLayoutSize } from "@/styles/use-layout-size";
 import { FileGrid } from "./file-grid";
 import { DropOverlay } from "./uploads/drop-overlay";
@@ -20,6 +21,8 @@ const RENDER_POLL_INTERVAL_MS = 3_000;
 
 interface FilesTabProps {
   project: Project;
+  /** Scrolls with the files on a phone. A wider window shows it beside the tabs. */
+  summary: ReactNode;
   /** Sections in a panel beside the files, or below them on a phone. */
   children: ReactNode;
 }
@@ -28,7 +31,7 @@ function isRendering(asset: Asset): boolean {
   return asset.currentVersion.renderState === "pending";
 }
 
-export function FilesTab({ project, children }: FilesTabProps): ReactNode {
+export function FilesTab({ project, summary, children }: FilesTabProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isPhone = useLayoutSize() === "phone";
@@ -64,6 +67,13 @@ export function FilesTab({ project, children }: FilesTabProps): ReactNode {
   return (
     <View ref={dropZoneRef} style={styles.tab}>
       <ScrollView ref={scrollViewRef}>
+        {isPhone && summary}
+        {assetsQuery.data && project.status !== "archived" && (
+          <SendProofBanner
+            projectId={project.id}
+            hasFiles={assetsQuery.data.some((asset) => !asset.withdrawnAt)}
+          />
+        )}
         <View style={styles.content(insets.bottom)}>
           <UploadList projectId={project.id} />
           <QueryState query={assetsQuery}>{renderAssets}</QueryState>

@@ -23,7 +23,12 @@ function getEndOfDay(calendarDate: string): string {
   return new Date(`${calendarDate}T23:59:59`).toISOString();
 }
 
-export function LinkForm({ projectId }: { projectId: string }): ReactNode {
+interface LinkFormProps {
+  projectId: string;
+  onCreated: () => void;
+}
+
+export function LinkForm({ projectId, onCreated }: LinkFormProps): ReactNode {
   const { t } = useTranslation();
   const [today] = useState(() => toCalendarDate(new Date()));
   const [permission, setPermission] = useState<LinkPermission>("comment");
@@ -31,7 +36,10 @@ export function LinkForm({ projectId }: { projectId: string }): ReactNode {
   const [allowDownload, setAllowDownload] = useState(false);
   const createLink = useApiMutation("createShareLink", {
     invalidates: [getRouteKey("listShareLinks", projectId)],
-    onSuccess: () => showToast(t("sharing.links.created"), { tone: "success" }),
+    onSuccess: () => {
+      showToast(t("sharing.links.created"), { tone: "success" });
+      onCreated();
+    },
   });
 
   function submitLink(): void {

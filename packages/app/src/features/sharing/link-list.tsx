@@ -1,4 +1,3 @@
-import type { Project } from "@cropmark/contract/projects/schemas";
 import type { ShareLink } from "@cropmark/contract/sharing/schemas";
 import { compact, partition } from "es-toolkit/array";
 import Copy from "lucide-react-native/icons/copy";
@@ -15,15 +14,13 @@ import { confirm } from "@/components/ui/overlays/confirm";
 import { Chip } from "@/components/ui/status/chip";
 import { Text } from "@/components/ui/text";
 import { showErrorToast } from "@/data/error-messages";
-import { useWholeList } from "@/data/queries";
 import { getRouteKey } from "@/data/query-keys";
-import { QueryState } from "@/data/query-state";
 import { useApiMutation } from "@/data/use-api-mutation";
 import { copyText } from "@/device/clipboard";
 import { canShareLink, shareLink } from "@/device/share";
 import { formatDate } from "@/i18n/format";
 
-function isLinkActive({ revoked, expiresAt }: ShareLink): boolean {
+export function isLinkActive({ revoked, expiresAt }: ShareLink): boolean {
   return !revoked && (expiresAt === null || Date.parse(expiresAt) > Date.now());
 }
 
@@ -83,11 +80,18 @@ function ActiveLinkRow({ link, title }: { link: ShareLink; title: string }): Rea
   );
 }
 
-function LinkSection({ links, title }: { links: ShareLink[]; title: string }): ReactNode {
+interface LinkListProps {
+  links: ShareLink[];
+  /** The title that the system's share sheet shows. */
+  title: string;
+  action: ReactNode;
+}
+
+export function LinkList({ links, title, action }: LinkListProps): ReactNode {
   const { t } = useTranslation();
   const [activeLinks, inactiveLinks] = partition(links, isLinkActive);
   return (
-    <Section title={t("sharing.links.listTitle")}>
+    <Section title={t("sharing.links.listTitle")} action={action}>
       <Card>
         {activeLinks.map((link) => (
           <ActiveLinkRow key={link.id} link={link} title={title} />
@@ -102,15 +106,6 @@ function LinkSection({ links, title }: { links: ShareLink[]; title: string }): R
         ))}
       </Card>
     </Section>
-  );
-}
-
-export function LinkList({ project }: { project: Project }): ReactNode {
-  const query = useWholeList("listShareLinks", { params: { id: project.id } });
-  return (
-    <QueryState query={query}>
-      {(links) => links.length > 0 && <LinkSection links={links} title={project.name} />}
-    </QueryState>
   );
 }
 

@@ -8,8 +8,7 @@ import { Sheet } from "@/components/ui/overlays/sheet";
 import { Banner } from "@/components/ui/status/banner";
 import { Tabs } from "@/components/ui/tabs";
 import { InvitationFields } from "./invitation-fields";
-import { LinkForm } from "./link-form";
-import { LinkList } from "./link-list";
+import { LinksTab } from "./links-tab";
 import { useInvitationForm } from "./use-invitation-form";
 
 const TABS = ["invite", "link"] as const;
@@ -61,10 +60,7 @@ export function ShareSheet({
           <InvitationFields projectId={project.id} control={form.control} />
         </>
       ) : (
-        <>
-          <LinkForm projectId={project.id} />
-          <LinkList project={project} />
-        </>
+        <LinksTab project={project} />
       )}
     </Sheet>
   );

@@ -26,7 +26,7 @@ function describeVisit({ openedAt, userId, lastMail }: Reviewer): string | null 
   return lastMail?.state === "sent" && !userId ? t("approvals.reviewers.notOpened") : null;
 }
 
-/** How far a reviewer has come, in one line. A failed mail is left to a line of its own. */
+/** How far a reviewer has come, one fact a line. A failed mail is shown separately. */
 export function describeProgress(reviewer: Reviewer): string {
   const { state, decidedAt, isConfirmed, isRequired, approvedFileCount: count } = reviewer;
   const isUndecided = state === "undecided";
@@ -39,18 +39,13 @@ export function describeProgress(reviewer: Reviewer): string {
       : describeVisit(reviewer),
     hasDecided && t(`approvals.reviewers.${isConfirmed ? "confirmed" : "unconfirmed"}`),
     !isRequired && !isUndecided && t("approvals.reviewers.notRequired"),
-  ]).join(" · ");
+  ]).join("\n");
 }
 
 export function describeReview(reviewers: Reviewer[]): string {
   const required = reviewers.filter((reviewer) => reviewer.isRequired);
-  const awaited = required.filter((each) => each.isAwaited && each.isStepOpen && !each.isHeld);
-  return compact([
-    t("approvals.reviewers.progress", {
-      approvedCount: required.filter((reviewer) => reviewer.state === "approved").length,
-      requiredCount: required.length,
-    }),
-    awaited[0] &&
-      t("approvals.reviewers.waitingFor", { count: awaited.length, name: awaited[0].name }),
-  ]).join(" · ");
+  return t("approvals.reviewers.progress", {
+    approvedCount: required.filter((reviewer) => reviewer.state === "approved").length,
+    requiredCount: required.length,
+  });
 }

@@ -19,9 +19,8 @@ function ReviewerChip({ reviewer }: { reviewer: Reviewer }): ReactNode {
   const { t } = useTranslation();
   if (reviewer.state !== "undecided") return <StatusChip status={reviewer.state} />;
   if (!reviewer.isRequired) return <Chip label={t("approvals.reviewers.state.optional")} />;
-  if (reviewer.isHeld || !reviewer.isStepOpen) {
-    return <Chip label={t("approvals.reviewers.state.later")} />;
-  }
+  if (reviewer.isHeld) return <Chip label={t("approvals.reviewers.state.held")} />;
+  if (!reviewer.isStepOpen) return <Chip label={t("approvals.reviewers.state.later")} />;
   if (!reviewer.isAwaited) return <Chip label={t("approvals.reviewers.state.invited")} />;
   return <Chip label={t("approvals.reviewers.state.awaited")} tone="info" />;
 }

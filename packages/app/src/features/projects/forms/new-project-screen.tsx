@@ -17,6 +17,10 @@ import { useIsOnline } from "@/features/offline/use-is-online";
 import { FilesField, getFilesError, type ListedFile } from "./files-field";
 import { ProjectFields, useProjectForm } from "./project-fields";
 
+function suggestProjectName(fileName: string): string {
+  return fileName.replace(/\.\w+$/, "");
+}
+
 export function NewProjectScreen({ workspaceId }: { workspaceId: string }): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
@@ -27,6 +31,13 @@ export function NewProjectScreen({ workspaceId }: { workspaceId: string }): Reac
   // Every attempt uses this key, so a retry after a lost response cannot create a second project.
   const [projectId] = useState(createId);
   const startUploads = useStartUploads(projectId);
+
+  function updateFiles(nextFiles: ListedFile[]): void {
+    setFiles(nextFiles);
+    if (nextFiles[0] && form.getValues("name") === "") {
+      form.setValue("name", suggestProjectName(nextFiles[0].name), { shouldValidate: isSubmitted });
+    }
+  }
 
   async function saveProject(body: ProjectInput): Promise<void> {
     const input = { params: { id: workspaceId }, body };
@@ -64,7 +75,7 @@ export function NewProjectScreen({ workspaceId }: { workspaceId: string }): Reac
       <ProjectFields control={form.control} autoFocus={hasFinePointer} onSubmit={submit}>
         <FilesField
           files={files}
-          onChange={setFiles}
+          onChange={updateFiles}
           error={isSubmitted ? getFilesError(files) : undefined}
         />
       </ProjectFields>

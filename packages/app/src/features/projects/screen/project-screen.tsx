@@ -20,6 +20,7 @@ import { EditProjectSheet } from "../forms/edit-project-sheet";
 import { ProjectDetails } from "./project-details";
 import { ProjectHeader } from "./project-header";
 import { ProjectTabs } from "./project-tabs";
+import { StatusSummary } from "./status-summary";
 
 interface ProjectScreenProps {
   projectId: string;
@@ -66,7 +67,7 @@ function ProjectView({
       />
       <ProjectTabs project={project} tab={tab} />
       {tab === "files" && (
-        <FilesTab project={project}>
+        <FilesTab project={project} summary={<StatusSummary project={project} />}>
           <ReviewersPanel project={project} onInvite={inviteSheet.show} />
           <KeptReports
             projectId={project.id}

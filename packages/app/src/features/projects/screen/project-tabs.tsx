@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Tabs } from "@/components/ui/tabs";
+import { useLayoutSize } from "@/styles/use-layout-size";
 import { useUnreadCounts } from "../use-unread-counts";
 import { StatusSummary } from "./status-summary";
 
@@ -15,16 +16,14 @@ export function parseProjectTab(value: string | undefined): ProjectTab {
   return TABS.find((tab) => tab === value) ?? "files";
 }
 
-/** The tabs with the project's status beside them, or above them on a phone. */
+/** The tabs with the project's status beside them where there is room. */
 export function ProjectTabs({ project, tab }: { project: Project; tab: ProjectTab }): ReactNode {
   const { t } = useTranslation();
+  const isPhone = useLayoutSize() === "phone";
   const { filesCount, discussionCount } = useUnreadCounts(project.id);
   const badgeCounts = { files: filesCount, discussion: discussionCount, activity: 0 };
   return (
     <View style={styles.bar}>
-      <View style={styles.summary}>
-        <StatusSummary project={project} />
-      </View>
       <Tabs
         label={t("projects.tabs.label")}
         options={TABS.map((value) => ({
@@ -35,22 +34,9 @@ export function ProjectTabs({ project, tab }: { project: Project; tab: ProjectTa
         value={tab}
         onChange={(value) => router.setParams({ tab: value, comment: undefined })}
       />
+      {!isPhone && <StatusSummary project={project} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  bar: { flexDirection: { xs: "column", md: "row-reverse" } },
-  summary: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: { xs: "space-between", md: "flex-end" },
-    gap: theme.spacing[3],
-    paddingLeft: theme.spacing[4],
-    paddingRight: theme.spacing[2],
-    borderBottomWidth: 1,
-    borderColor: theme.colors.border,
-  },
-}));
+const styles = StyleSheet.create({ bar: { flexDirection: { xs: "column", md: "row" } } });

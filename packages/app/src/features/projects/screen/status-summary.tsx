@@ -28,7 +28,7 @@ export function StatusSummary({ project }: { project: Project }): ReactNode {
   }));
 
   return (
-    <>
+    <View style={styles.summary}>
       <View style={styles.status}>
         <ProjectStatusChip status={project.status} isInFinalStage={stage?.isFinal ?? false} />
         <DueDate project={project} />
@@ -53,11 +53,23 @@ export function StatusSummary({ project }: { project: Project }): ReactNode {
           />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: { xs: "space-between", md: "flex-end" },
+    gap: theme.spacing[3],
+    paddingLeft: theme.spacing[4],
+    paddingRight: theme.spacing[2],
+    borderBottomWidth: 1,
+    borderColor: theme.colors.border,
+  },
   status: {
     flexShrink: 1,
     flexDirection: "row",
