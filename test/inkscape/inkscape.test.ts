@@ -125,7 +125,7 @@ test("the status names the reviewers and the open marks", async () => {
     expect.arrayContaining([
       "Summer poster: Active",
       "• Noor Haddad: Not decided",
-      "• Mark 1 on v1, page 1 · Noor Haddad: Logo too small",
+      "• Comment 1 on v1, page 1 · Noor Haddad: Logo too small",
     ]),
   );
 });

@@ -117,7 +117,7 @@ test(
     await clickButtons(page, "Decide");
 
     const sheet = page.getByRole("dialog", { name: "Your decision" });
-    await expect(sheet).toContainText("1 mark is still open");
+    await expect(sheet).toContainText("1 comment is still open");
     await expect(sheet).toContainText("You haven’t seen 2 of its 3 pages");
   },
 );

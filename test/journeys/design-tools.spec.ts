@@ -82,7 +82,7 @@ test.describe("design tools", { tag: "@desktop" }, () => {
     await expect(panel.getByText("Logo too small")).toBeVisible();
     await expectAccessible(page);
     await clickButton(panel, "Resolve");
-    await expect(panel.getByText("No open marks")).toBeVisible();
+    await expect(panel.getByText("No open comments")).toBeVisible();
     expect(await reviewer.api.call("getAnnotation", { params: { id: mark.id } })).toMatchObject({
       resolved: true,
     });

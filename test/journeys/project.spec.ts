@@ -94,7 +94,7 @@ test("an activity sentence opens its subject", { tag: "@phone" }, async ({ page,
   await expectAccessible(page);
 
   await page
-    .getByRole("link", { name: "Alex Moreau added mark 1 on label.png v1 Logo too small" })
+    .getByRole("link", { name: "Alex Moreau added comment 1 on label.png v1 Logo too small" })
     .click();
 
   await expect(page).toHaveURL(new RegExp(`/versions/${version.id}.*annotation=${annotation.id}`));

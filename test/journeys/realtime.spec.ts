@@ -86,13 +86,13 @@ test(
 
     const { id } = await addPin(sam, version.id);
     await expect(comments).toContainText("Logo too small");
-    await expect(activity.getByText("Sam Okafor added mark 1")).toBeVisible();
+    await expect(activity.getByText("Sam Okafor added comment 1")).toBeVisible();
 
     await sam.api.call("updateAnnotation", { params: { id }, body: { resolved: true } });
     await expect(comments.getByRole("button", { name: /Logo too small/ })).toHaveAccessibleName(
       /Resolved/,
     );
-    await expect(activity.getByText("Sam Okafor resolved mark 1")).toBeVisible();
+    await expect(activity.getByText("Sam Okafor resolved comment 1")).toBeVisible();
   },
 );
 

@@ -60,10 +60,10 @@ const en = {
   },
   file: {
     withdrawn: "This file was withdrawn from review.",
-    openMarks: "Open marks",
-    noOpenMarks: "No open marks.",
+    openMarks: "Open comments",
+    noOpenMarks: "No open comments.",
     rendering: "Preparing the preview…",
-    markHeading: "Mark {{label}} on v{{number}}, page {{page}} · {{authorName}}",
+    markHeading: "Comment {{label}} on v{{number}}, page {{page}} · {{authorName}}",
     replies_one: "Read {{count}} reply",
     replies_other: "Read {{count}} replies",
     showMark: "Show in browser",

@@ -40,7 +40,7 @@ function describeVersion({ assetTitle, versionNumber }: Partial<AnnotationSubjec
 
 function describeFeedback({ type, payload }: ActivityEvent<keyof typeof FEEDBACK_VERBS>): string {
   if (!payload.annotationId) return "a message in the discussion";
-  const mark = `mark ${payload.label} on ${describeVersion(payload)}`;
+  const mark = `comment ${payload.label} on ${describeVersion(payload)}`;
   return type.startsWith("comment.") ? `a reply to ${mark}` : mark;
 }
 

@@ -80,7 +80,7 @@ describe("an approved project", () => {
 
   test("lists marks with their authors and replies", () => {
     expect(report.text).toMatch(
-      /Mark 1 .* Gail · unconfirmed guest Logo too small .* Will enlarge/,
+      /Comment 1 .* Gail · unconfirmed guest Logo too small .* Will enlarge/,
     );
   });
 
@@ -108,7 +108,7 @@ describe("an approved project", () => {
   });
 
   test("keeps the trace of a deleted mark without its text", () => {
-    expect(report.text).toContain("deleted mark 2 on label.png v1");
+    expect(report.text).toContain("deleted comment 2 on label.png v1");
     expect(report.text).not.toContain("Regretted");
   });
 

@@ -24,7 +24,7 @@ export const activity = {
     importFailed: "{{fileName}} couldn’t be imported",
   },
   annotation: {
-    subject: "mark {{label}} on {{assetTitle}} v{{versionNumber}}",
+    subject: "comment {{label}} on {{assetTitle}} v{{versionNumber}}",
     created: "{{actor}} added {{mark}}",
     edited: "{{actor}} edited {{mark}}",
     resolved: "{{actor}} resolved {{mark}}",
@@ -48,7 +48,7 @@ export const activity = {
   unconfirmed: "{{name}} (unconfirmed)",
   reviewer: {
     invited: "{{actor}} invited {{email}} to review",
-    held: "{{actor}} lined up {{email}} as a reviewer",
+    held: "{{actor}} added {{email}} as a reviewer, without sending the proof",
     stepChanged: "{{actor}} moved {{reviewerName}} to approval step {{step}}",
     removed: "{{actor}} removed {{reviewerName}} as a reviewer",
     notified: {

@@ -2,10 +2,10 @@ export const discussion = {
   empty: {
     title: "No messages yet",
     message:
-      "Talk this project through with your team, and type @ to bring someone in. Guests never see the Discussion.",
+      "Talk this project through with your team, and type @ to bring someone in. Guests never see the discussion.",
   },
   composer: { label: "Message", placeholder: "Message your team…" },
-  archived: "Restore this project to add to its Discussion.",
+  archived: "Restore this project to add to its discussion.",
   reply: "Reply",
   replies_one: "{{count}} reply",
   replies_other: "{{count}} replies",

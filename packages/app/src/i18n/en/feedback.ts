@@ -32,7 +32,7 @@ export const feedback = {
     whichQuestion: "Who do you mean by {{name}}?",
     mailQuestion: "E-mail this message to {{name}}?",
     mailWarning:
-      "Reviewers can’t see the Discussion. Mentioning one e-mails them this message only.",
+      "Reviewers can’t see the discussion. Mentioning one e-mails them this message only.",
     mail: "Send and e-mail",
     skip: "Send without mention",
   },

@@ -52,7 +52,7 @@ export const integrations = {
     },
     version: { created: "A file or version is uploaded", render_failed: "A preview fails" },
     file: { import_failed: "A file can’t be imported" },
-    annotation: { created: "A mark is added" },
+    annotation: { created: "A comment is added to a design" },
     comment: { created: "A reply or message is posted" },
     decision: { created: "A reviewer decides" },
   },
@@ -74,7 +74,7 @@ export const integrations = {
     autoSend: {
       label: "Send the proof automatically",
       description:
-        "The customer is mailed once all of the order’s artwork is ready. Otherwise your team sends it from the project.",
+        "The customer is e-mailed once all of the order’s artwork is ready. Otherwise your team sends it from the project.",
     },
   },
   chat: {

@@ -55,7 +55,7 @@ export async function sendReceipt(
     url ? { type: "button", label: "Open the proof", url } : null,
     {
       type: "footer",
-      text: "Keep this receipt: a SHA-256 fingerprint identifies one exact file. To change your decision, open the proof. Remove the link before you forward this mail.",
+      text: "Keep this receipt: a SHA-256 fingerprint identifies one exact file. To change your decision, open the proof. Remove the link before you forward this e-mail.",
     },
   ];
   const subject = `Receipt: you ${action} ${fileCount} in “${project.name}”`;

@@ -81,7 +81,7 @@ export function buildRequestMessage(content: RequestContent): {
     describeFiles(content),
     {
       type: "footer",
-      text: `Leave feedback on the proof, not in a reply to this mail.${linkAdvice}`,
+      text: `Leave feedback on the proof, not in a reply to this e-mail.${linkAdvice}`,
     },
   ];
   return { subject, blocks: compact(blocks) };

@@ -17,7 +17,7 @@ function describeDecision({ payload }: ActivityEvent<"decision.created">): Event
 
 function describeComment({ actor, payload }: ActivityEvent<"comment.created">): EventDescription {
   const action = payload.annotationId
-    ? `replied to mark ${payload.label} on ${nameVersion(payload)}`
+    ? `replied to comment ${payload.label} on ${nameVersion(payload)}`
     : "wrote in the discussion";
   return { summary: `${actor} ${action}`, text: payload.body };
 }
@@ -41,7 +41,7 @@ export function describeEvent(event: ActivityEvent): EventDescription {
       return { summary: `${payload.fileName} could not be imported`, text: payload.reason };
     case "annotation.created":
       return {
-        summary: `${actor} added mark ${payload.label} to ${nameVersion(payload)}`,
+        summary: `${actor} added comment ${payload.label} to ${nameVersion(payload)}`,
         text: payload.body,
       };
     case "comment.created":

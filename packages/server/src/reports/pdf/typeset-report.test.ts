@@ -49,7 +49,7 @@ beforeAll(async () => {
 
 /** The positions, in points, at which the mark's figure is near `color`. */
 async function findFigurePixels(color) {
-  const { pageNumber, baseline } = report.spans.find((span) => span.text.startsWith("Mark 1"));
+  const { pageNumber, baseline } = report.spans.find((span) => span.text.startsWith("Comment 1"));
   const input = { filePath: report.filePath, pageNumber };
   const { preview, info } = await server.services.renderer.runTask({
     name: "renderPreview",

@@ -56,7 +56,7 @@ export function addAnnotation(context: ReportContext, thread: Thread<AnnotationR
   const { layout, findPage } = context;
   const annotation = thread.root;
   const details = [
-    `Mark ${formatAnnotationLabel(annotation)}`,
+    `Comment ${formatAnnotationLabel(annotation)}`,
     `page ${annotation.page}`,
     describeState(annotation),
   ];

@@ -31,7 +31,7 @@ function addVersionSummary(
   summary: VersionSummary,
 ): void {
   const { asset, version, markCount } = summary;
-  const details = [formatCount(version.sizeBytes, "byte"), formatCount(markCount, "mark")];
+  const details = [formatCount(version.sizeBytes, "byte"), formatCount(markCount, "comment")];
   if (version.pageCount > 0) details.unshift(formatCount(version.pageCount, "page"));
 
   layout.addSpace(8);
