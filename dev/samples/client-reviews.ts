@@ -36,7 +36,7 @@ export async function seedCoffeeLabel(studio: Studio): Promise<[string, string]>
     geometry: { x: 0.26, y: 0.09, width: 0.48, height: 0.11 },
     body: "Our name gets lost on the shelf. Could it be as wide as the picture?",
   });
-  await addReply(sam, logoMark, "Good call. I'll take it up to 60 pt.");
+  await addReply(sam, logoMark, "Good call. I’ll take it up to 60 pt.");
   const spellingMark = await addMark(jonas, version, {
     shape: "circle",
     geometry: { x: 0.55, y: 0.785, width: 0.19, height: 0.055 },
@@ -68,13 +68,25 @@ export async function seedCoffeeLabel(studio: Studio): Promise<[string, string]>
     geometry: { x: 0.87, y: 0.11 },
     body: "Much better, thank you!",
   });
+  const roastMark = await addMark(jonas, revision, {
+    shape: "circle",
+    geometry: { x: 0.4, y: 0.875, width: 0.2, height: 0.06 },
+    color: "#1d6fe0",
+    body: "Is three dots right for a medium roast?",
+  });
+  await addReply(sam, roastMark, "Yes, it matches your Sidama bag.");
+  await addMark(studio.priya, revision, {
+    shape: "rect",
+    geometry: { x: 0.35, y: 0.665, width: 0.3, height: 0.045 },
+    body: "This line may print too light on uncoated stock.",
+  });
   const question = await sam.api.call("createComment", {
     params: { id: projectId },
     body: { body: "@Alex version 2 is up. The printer needs it by Friday noon." },
   });
   await owner.api.call("createComment", {
     params: { id: projectId },
-    body: { body: "Thanks. I'll ring Jonas about the ounces.", parentId: question.id },
+    body: { body: "Thanks. I’ll ring Jonas about the ounces.", parentId: question.id },
   });
   return [maya.reviewPath, jonas.reviewPath];
 }

@@ -27,7 +27,7 @@ export async function seedSkincareBrochure(studio: Studio): Promise<void> {
     shape: "rect",
     geometry: { x: 0.07, y: 0.8, width: 0.85, height: 0.08 },
     page: 2,
-    body: "The captions are 9 pt. Let's try 10.",
+    body: "The captions are 9 pt. Let’s try 10.",
   });
 }
 
@@ -47,6 +47,7 @@ export async function seedExhibitionBanner(studio: Studio): Promise<string> {
   return getReviewPath(token);
 }
 
+/** The owner must approve both files before the client is invited. */
 export async function seedSodaCampaign(studio: Studio): Promise<void> {
   const { projectId } = await addProject(studio, {
     name: "Pip Soda launch posts",
@@ -57,15 +58,27 @@ export async function seedSodaCampaign(studio: Studio): Promise<void> {
   });
   const file = { name: "Lime.png", content: await encodePng(drawSodaPost("lime")) };
   await uploadVersion(studio.sam, { projectId, file });
+  const reviewersByStep = [studio.owner.user.email, "Imogen Hart <imogen.hart@example.com>"];
+  for (const [index, email] of reviewersByStep.entries()) {
+    await studio.sam.api.call("inviteReviewers", {
+      params: { id: projectId },
+      body: { emails: [email], step: index + 1 },
+    });
+  }
 }
 
+/** An order whose proof has yet to be sent to its customer. */
 export async function seedShirtOrder(studio: Studio): Promise<void> {
-  await addProject(studio, {
+  const { projectId } = await addProject(studio, {
     name: "Ridge Runners T-shirt",
     description: "40 shirts in teal, two-colour chest print.",
     orderNumber: "RR-1042",
     dueInDays: 6,
     stageName: "Initiated",
     file: { name: "Shirt mockup.png", content: await encodePng(drawShirtMockup()) },
+  });
+  await studio.owner.api.call("inviteReviewers", {
+    params: { id: projectId },
+    body: { emails: ["Robin Vale <robin.vale@example.com>"], hold: true },
   });
 }
