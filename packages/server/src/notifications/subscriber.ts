@@ -72,9 +72,11 @@ function planNotifications(
     case "annotation.created":
     case "comment.created": {
       const target = getMessageTarget(event.payload);
+      // Replies can arrive before this event is dispatched, but a thread's first message answers nobody.
+      const isReply = target.targetId !== target.threadId;
       const recipients = chooseMessageRecipients(people, {
         mentionIds: event.payload.mentions,
-        participantIds: participantsByThread.get(target.threadId) ?? [],
+        participantIds: isReply ? (participantsByThread.get(target.threadId) ?? []) : [],
         isShared: event.audience === "everyone",
       });
       return { ...target, event, recipients };
