@@ -6,6 +6,7 @@ import {
   publicApiRoutes,
 } from "@cropmark/contract/integrations/public-api-routes";
 import { Router } from "express";
+import { REFERENCE_STYLES } from "./reference-styles.ts";
 
 const require = createRequire(import.meta.url);
 
@@ -17,7 +18,6 @@ const SWAGGER_FILE_PATHS = [
 const SWAGGER_OPTIONS = {
   url: API_BASE_PATH + publicApiRoutes.getOpenApiDocument.path,
   dom_id: "#reference",
-  deepLinking: true,
   // The default validator is a hosted service.
   validatorUrl: null,
 };
@@ -28,6 +28,7 @@ const PAGE = `<!doctype html>
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>Cropmark API</title>
   <link rel="stylesheet" href="${API_REFERENCE_PATH}/swagger-ui.css">
+  <style>${REFERENCE_STYLES}</style>
   <main id="reference"></main>
   <script src="${API_REFERENCE_PATH}/swagger-ui-bundle.js"></script>
   <script src="${API_REFERENCE_PATH}/start.js"></script>
