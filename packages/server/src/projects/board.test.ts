@@ -22,6 +22,20 @@ async function getFirstCard({ api }: Account = team.owner) {
   return columns.flatMap((column) => column.items)[0];
 }
 
+function holdInvitation({ id }) {
+  const body = { emails: ["customer@example.com"], hold: true };
+  return team.owner.api.call("inviteReviewers", { params: { id }, body });
+}
+
+test("a card has held invitations until its proof is sent", async () => {
+  const { project } = await createProof(team);
+  await holdInvitation(project);
+  expect(await getFirstCard()).toMatchObject({ hasHeldInvitations: true });
+
+  await team.owner.api.call("sendHeldInvitations", { params: { id: project.id } });
+  expect(await getFirstCard()).toMatchObject({ hasHeldInvitations: false });
+});
+
 test("a column's cursor continues after its first page, whatever is added meanwhile", async () => {
   const { api } = team.owner;
   await createProjects(team, ["A", "B", "C", "D"]);
@@ -90,6 +104,16 @@ describe("filters", () => {
     await updateProject(team, approved.project.id, { dueDate: "2030-02-01" });
 
     expect(await listCardNames(team, { overdueOn: "2030-03-01" })).toEqual([["Late"], [], [], []]);
+  });
+
+  test("invitations=held keeps a project until its proof is sent", async () => {
+    const { project } = await createProof(team, { name: "Unsent" });
+    await createProject(team);
+    await holdInvitation(project);
+    expect(await listCardNames(team, { invitations: "held" })).toEqual([["Unsent"], [], [], []]);
+
+    await team.owner.api.call("sendHeldInvitations", { params: { id: project.id } });
+    expect(await listCardNames(team, { invitations: "held" })).toEqual([[], [], [], []]);
   });
 
   test("awaitedUserId keeps a project until that member decides", async () => {
