@@ -34,11 +34,9 @@ async function findCoverVersionIds(
 }
 
 async function findHeldProjectIds(database: Knex, projectIds: string[]): Promise<Set<string>> {
-  const invitations = await runPrepared<{ projectId: string }>(
-    "heldInvitations",
-    buildHeldInvitationsQuery(database).whereRaw("project_id = any(cast(? as uuid[]))", [
-      projectIds,
-    ]),
+  const invitations: { projectId: string }[] = await buildHeldInvitationsQuery(database).whereIn(
+    "projectId",
+    projectIds,
   );
   return new Set(invitations.map(({ projectId }) => projectId));
 }
