@@ -1,11 +1,11 @@
 import { execFile } from "node:child_process";
-import { hash } from "node:crypto";
 import { promisify } from "node:util";
 import { afterAll, expect, test } from "vitest";
 import { createNodeClient } from "../../dev/scenario/client.ts";
 import { createProject, createProof } from "../../dev/scenario/proofs.ts";
 import { createTeam } from "../../dev/scenario/team.ts";
 import { startCluster } from "./support/cluster.ts";
+import { fetchSha256 } from "./support/expect-nothing-lost.ts";
 import { connectRealtime } from "./support/realtime.ts";
 
 const METRICS_TOKEN = "test-metrics-token";
@@ -37,8 +37,7 @@ test("a file uploaded through one server is served by all of them", async () => 
   const { pathname, search } = new URL(version.downloadUrl!, cluster.url);
 
   for (const { url } of cluster.getApiServers()) {
-    const response = await fetch(url + pathname + search);
-    expect(hash("sha256", Buffer.from(await response.arrayBuffer()))).toBe(version.sha256);
+    expect(await fetchSha256(url + pathname + search)).toBe(version.sha256);
   }
 });
 

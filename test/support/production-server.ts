@@ -6,7 +6,10 @@ import { createScratchEnvironment } from "./scratch-environment.ts";
 import { startSmtpServer } from "./smtp-server.ts";
 
 /** Runs the output of `npm run build` as `npm start` does, on a free port. */
-export async function spawnServerProcess(environment: Record<string, string>, publicUrl?: string) {
+export async function spawnServerProcess(
+  environment: Record<string, string>,
+  { publicUrl, cwd }: { publicUrl?: string; cwd?: string } = {},
+) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, ["--enable-source-maps", "packages/server/dist/main.js"], {
@@ -16,6 +19,7 @@ export async function spawnServerProcess(environment: Record<string, string>, pu
       PORT: String(port),
       PUBLIC_URL: publicUrl ?? url,
     },
+    cwd,
     stdio: ["ignore", "inherit", "inherit"],
   });
   const exited = once(child, "exit");

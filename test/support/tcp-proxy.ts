@@ -55,6 +55,7 @@ export async function startTcpProxy(target: net.NetConnectOpts) {
 
   return {
     host: `127.0.0.1:${await listenOnFreePort(server)}`,
+    resetConnections,
     /** Closes every connection and refuses new ones, as a stopped service does. */
     beginOutage() {
       outage = "reset";

@@ -28,6 +28,8 @@ test.each([
   ["SMS_GATEWAY", "sms@example.org"],
   ["TRUST_PROXY", "true"],
   ["ROLE", "both"],
+  ["METRICS_TOKEN", "abc123"],
+  ["S3_URL", "s3://proofs"],
 ])("%s=%s gives one line that names the setting and not its value", (name, value) => {
   function parseInvalidSettings() {
     return parseSettings({ ...REQUIRED_VARIABLES, [name]: value });

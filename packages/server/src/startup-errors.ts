@@ -1,3 +1,4 @@
+import { ApiError } from "@cropmark/contract/http/errors";
 import pg from "pg";
 import type { Services } from "./services.ts";
 import { SettingsError } from "./settings.ts";
@@ -39,7 +40,7 @@ export async function checkStorage({ storage, logger }: Services): Promise<void>
 
 /** Gives one line that names the setting behind `error`, or undefined when no setting is. */
 export function describeStartupError(error: unknown): string | undefined {
-  if (error instanceof SettingsError) return error.message;
+  if (error instanceof SettingsError || error instanceof ApiError) return error.message;
   if (!(error instanceof Error && "syscall" in error)) return undefined;
   const setting = SETTING_BY_SYSTEM_CALL[String(error.syscall)];
   return setting && `${setting} is not usable: ${error.message}`;

@@ -17,6 +17,8 @@ interface ClusterOptions {
   /** One process for each entry. */
   roles?: Role[];
   environment?: Record<string, string>;
+  /** Defaults to this checkout. */
+  installDirectory?: string;
 }
 
 export interface ClusterProcess extends Awaited<ReturnType<typeof spawnServerProcess>> {
@@ -60,7 +62,10 @@ export async function startCluster(options: ClusterOptions = {}) {
       DATABASE_URL: databaseProxy.url,
       STORAGE_DIR: path.join(environment.STORAGE_DIR, randomUUID()),
     };
-    const child = await spawnServerProcess({ ...environment, ...ownVariables }, loadBalancer.url);
+    const child = await spawnServerProcess(
+      { ...environment, ...ownVariables },
+      { publicUrl: loadBalancer.url, cwd: options.installDirectory },
+    );
     const clusterProcess: ClusterProcess = {
       ...child,
       role,
@@ -83,6 +88,7 @@ export async function startCluster(options: ClusterOptions = {}) {
     storage: createStorage(parseSettings(environment)),
     bucket,
     smtpProxy,
+    getProcesses: () => [...processes],
     getApiServers,
     getWorkers,
     startProcess,

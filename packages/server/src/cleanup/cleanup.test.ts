@@ -9,6 +9,7 @@ import { createTeam } from "../../../../dev/scenario/team.ts";
 import { createPng } from "../../../../test/support/artwork.ts";
 import { connectShopify } from "../../../../test/support/integrations.ts";
 import { startTestServer } from "../../../../test/support/test-server.ts";
+import { DAY_MS } from "../durations.ts";
 import { deleteOldDeliveries } from "../integrations/deliveries/maintenance.ts";
 import { deleteOldRows, removeOldFiles } from "./expired-data.ts";
 import { withStrayFileCheck } from "./stray-files.ts";
@@ -19,7 +20,7 @@ const { services } = server;
 const { database } = services;
 
 function getDateDaysAgo(dayCount: number) {
-  return new Date(Date.now() - dayCount * 24 * 60 * 60_000);
+  return new Date(Date.now() - dayCount * DAY_MS);
 }
 
 async function createStoredFile(key: string, { ageDays = 0 } = {}) {

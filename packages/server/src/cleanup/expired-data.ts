@@ -1,8 +1,8 @@
 import { z } from "zod";
+import { DAY_MS } from "../durations.ts";
 import { defineJob } from "../jobs/job.ts";
 import type { Services } from "../services.ts";
 
-const DAY_MS = 24 * 60 * 60_000;
 const RETENTION_MS = 30 * DAY_MS;
 
 export const removeOldFilesJob = defineJob({ name: "remove-old-files", payload: z.object({}) });

@@ -1,11 +1,10 @@
 import { z } from "zod";
 import { isConnectionLost } from "../database/errors.ts";
 import { runPrepared } from "../database/rows.ts";
+import { DAY_MS } from "../durations.ts";
 import { buildAddJobsQuery } from "../jobs/add-jobs.ts";
 import { createQueuedJob, defineJob } from "../jobs/job.ts";
 import type { Services } from "../services.ts";
-
-const CHECK_DELAY_MS = 24 * 60 * 60_000;
 
 const FIND_REFERENCE_SQL = `
   select from versions where storage_path = :key
@@ -38,7 +37,7 @@ export async function withStrayFileCheck<Result>(
   key: string,
   storeAndCommit: () => Promise<Result>,
 ): Promise<Result> {
-  const runAt = new Date(Date.now() + CHECK_DELAY_MS);
+  const runAt = new Date(Date.now() + DAY_MS);
   const job = createQueuedJob(removeStrayFileJob, { key }, { runAt });
   await runPrepared("addJobs", buildAddJobsQuery(services.database, [job]));
 

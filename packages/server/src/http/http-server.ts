@@ -1,7 +1,8 @@
 import { once } from "node:events";
 import http from "node:http";
+import { MINUTE_MS } from "../durations.ts";
 
-const SOCKET_IDLE_TIMEOUT_MS = 5 * 60_000;
+const SOCKET_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 /** Above the 60 s for which proxies keep an idle connection, so that they never reuse a closed one. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 const DRAIN_TIMEOUT_MS = 60_000;

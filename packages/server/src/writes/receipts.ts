@@ -1,4 +1,5 @@
 import { ApiError } from "@cropmark/contract/http/errors";
+import { isDatabaseUnavailable } from "../database/errors.ts";
 import type { Services } from "../services.ts";
 
 /** Identifies a write, so that its repeats can be recognised. */
@@ -46,7 +47,8 @@ export async function runOrReplay<Result>(
   try {
     return await action();
   } catch (error) {
-    if (!idempotency) throw error;
+    // During an outage the lookup would only make the caller wait for a second timeout.
+    if (!idempotency || isDatabaseUnavailable(error)) throw error;
     const receipt = await database("writeReceipts").where({ key: idempotency.key }).first();
     if (!receipt) throw error;
     if (receipt.fingerprint !== idempotency.fingerprint) {

@@ -2,13 +2,14 @@ import { hash } from "node:crypto";
 import { utimes } from "node:fs/promises";
 import type { Readable } from "node:stream";
 import { sortBy, sumBy } from "es-toolkit";
+import { MINUTE_MS } from "../../durations.ts";
 import { ignoreMissingFile } from "../../error-codes.ts";
 import { createDiskStorage } from "../disk-storage.ts";
 import type { StorageEntry } from "../storage.ts";
 
 const CACHE_PREFIX = "s3-cache";
 /** A queued render or a report may open a path this long after it was handed out. */
-const MIN_RETENTION_MS = 15 * 60_000;
+const MIN_RETENTION_MS = 15 * MINUTE_MS;
 
 interface LocalCacheOptions {
   directory: string;
