@@ -7,6 +7,7 @@ import { executeTask, type TaskReply, type TaskRequest, type TaskResult } from "
 import { getScratchDirectory } from "./worker-settings.ts";
 
 const MAX_THREAD_COUNT = 4;
+const RESOURCE_ERROR_PATTERN = /^RangeError: .*(?:call stack|allocation failed)/;
 
 function isSystemError(error: unknown): boolean {
   if (!(error instanceof Error && "code" in error)) return false;
@@ -19,7 +20,7 @@ function describeFailure(error: unknown): TaskResult {
   }
   const message = String(error);
   if (isSystemError(error)) return { status: "system_error", message };
-  if (error instanceof WebAssembly.RuntimeError || error instanceof RangeError) {
+  if (error instanceof WebAssembly.RuntimeError || RESOURCE_ERROR_PATTERN.test(message)) {
     return { status: "file_error", code: "crashed", message };
   }
   // The decoders report malformed input as plain errors.

@@ -51,7 +51,9 @@ describe.each([
   },
 ])("in $view", ({ baseCatalog, isEnabled }) => {
   async function renderPage(page, { catalog, encryption } = {}) {
-    const options = { pages: [page], catalog: { ...baseCatalog, ...catalog }, encryption };
+    // A narrow strip through the middle keeps the preview, and so the test, small.
+    const pages = [{ CropBox: page.MediaBox ?? [0, 40, 100, 60], ...page }];
+    const options = { pages, catalog: { ...baseCatalog, ...catalog }, encryption };
     return renderPreview(await buildPdf(options));
   }
 
@@ -124,6 +126,35 @@ describe.each([
       const catalog = { OCProperties: { OCGs: [layer], D: { OFF: [layer] } } };
 
       expectColor((await renderPage(page, { catalog })).picture.getColor(), WHITE);
+    });
+
+    test("follows visibility expressions over its layers", async () => {
+      const [on, off] = ["English", "French"].map(
+        (name) => new PdfIndirectSource({ Type: "OCG", Name: PDFString.of(name) }),
+      );
+      const Properties = {
+        Shown: new PdfIndirectSource({ Type: "OCMD", VE: ["Or", off, ["Not", off]] }),
+        Hidden: new PdfIndirectSource({ Type: "OCMD", VE: ["And", on, off] }),
+      };
+      const content = `/OC /Shown BDC ${CYAN_FILL} EMC /OC /Hidden BDC 0 g 0 0 100 100 re f EMC`;
+      const catalog = { OCProperties: { OCGs: [on, off], D: { OFF: [off] } } };
+
+      const { picture } = await renderPage({ content, Resources: { Properties } }, { catalog });
+
+      expectColor(picture.getColor(), PROCESS_CYAN);
+    });
+
+    test("adapts a CalRGB colour to its white point", async () => {
+      const xyz = [
+        "CalRGB",
+        { WhitePoint: [0.9505, 1, 1.089], Matrix: [0.9505, 0, 0, 0, 1, 0, 0, 0, 1.089] },
+      ];
+      const page = {
+        content: "/xyz cs .5 .5 .5 sc 0 0 100 100 re f",
+        Resources: { ColorSpace: { xyz } },
+      };
+
+      expectColor((await renderPage(page)).picture.getColor(), [188, 188, 188], 5);
     });
 
     test("shows its form fields", async () => {

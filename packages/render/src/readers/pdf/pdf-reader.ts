@@ -13,8 +13,8 @@ import { openPdfiumDocument } from "./pdfium/pdfium-document.ts";
 import { openPdfiumPage, type PdfiumPage } from "./pdfium/pdfium-page.ts";
 import { isGhostscriptAvailable } from "./press/ghostscript.ts";
 import { openPressView } from "./press/press-view.ts";
-import { convertCalibratedSpaces, listCalibratedSpaces } from "./screen/calibrated-spaces.ts";
 import { openScreenView } from "./screen/screen-view.ts";
+import { convertCalibratedSpaces, listCalibratedSpaces } from "./structure/calibrated-spaces.ts";
 import {
   openPdfStructure,
   type PageStructure,
@@ -65,14 +65,11 @@ async function createPageReader(
   const { size } = page;
   const { content } = pageStructure;
   const info = await getPageInfo(size, pageStructure);
-  const address = { filePath: structure.filePath, pageNumber };
+  const edits = listCalibratedSpaces(content).length > 0 ? [convertCalibratedSpaces] : [];
+  const source = { filePath: structure.filePath, pageNumber, edits };
   const view = await (info.pressView === "shown"
-    ? openPressView({ ...address, content, size, profile: structure.readPressProfile() })
-    : openScreenView(page, {
-        ...address,
-        edits: listCalibratedSpaces(content).length > 0 ? [convertCalibratedSpaces] : [],
-        maxScale: info.fullSize.width / size.width,
-      }));
+    ? openPressView({ ...source, content, size, profile: structure.readPressProfile() })
+    : openScreenView(page, { ...source, maxScale: info.fullSize.width / size.width }));
   return {
     ...view,
     info,

@@ -6,36 +6,59 @@ import type { PsdHeader, PsdSections } from "./psd-sections.ts";
 const UNCOMPRESSED = 0;
 const PACK_BITS = 1;
 
-/** Below this length a loop is faster than creating a subarray. */
-const MIN_BULK_COPY_BYTES = 32;
+/** Below this length a loop is faster than a call to `copyWithin`. */
+const MIN_BULK_COPY_BYTES = 16;
 
 function getRowBytes({ width, bitDepth }: PsdHeader): number {
   return Math.ceil((width * bitDepth) / 8);
 }
 
-/** Fills `output` from the start of `input`, and gives the number of bytes that it needed. */
-function unpackBits(input: Uint8Array, output: Uint8Array): number {
-  let from = 0;
+/**
+ * Unpacks the PackBits data that follows the first `rowBytes` of `bytes` into that first part. One
+ * buffer for both lets a literal run be copied without allocating a view of it.
+ */
+function unpackRow(bytes: Buffer, rowBytes: number): void {
+  let from = rowBytes;
   let to = 0;
-  while (to < output.length && from <= input.length) {
-    const control = input[from++] ?? 0;
+  while (to < rowBytes && from < bytes.length) {
+    const control = bytes[from++] ?? 0;
     if (control >= MIN_BULK_COPY_BYTES && control < 128) {
-      output.set(input.subarray(from, from + control + 1), to);
+      bytes.copyWithin(to, from, from + control + 1);
       from += control + 1;
       to += control + 1;
     } else if (control < 128) {
-      for (const end = to + control + 1; to < end;) output[to++] = input[from++] ?? 0;
+      for (const end = to + control + 1; to < end;) bytes[to++] = bytes[from++] ?? 0;
     } else if (control > 128) {
-      const value = input[from++] ?? 0;
-      for (const end = to + 257 - control; to < end;) output[to++] = value;
+      const value = bytes[from++] ?? 0;
+      for (const end = to + 257 - control; to < end;) bytes[to++] = value;
     }
   }
-  return from;
+  if (to < rowBytes)
+    throw new RenderError("damaged", `A row unpacks to ${to} of ${rowBytes} bytes`);
 }
 
-function copyBytes(input: Uint8Array, output: Uint8Array): number {
-  output.set(input.subarray(0, output.length));
-  return output.length;
+/** The packed length of every row of every channel. */
+function readRowTable({ header, imageData }: PsdSections): number[][] {
+  const entryBytes = header.isLargeDocument ? 4 : 2;
+  return Array.from({ length: header.channelCount }, () => {
+    const entries = imageData.readBytes(header.height * entryBytes);
+    return Array.from({ length: header.height }, (_, y) =>
+      entries.readUIntBE(y * entryBytes, entryBytes),
+    );
+  });
+}
+
+function readPackedChannel({ header, imageData }: PsdSections, packedLengths: number[]): Buffer {
+  const rowBytes = getRowBytes(header);
+  const channel = Buffer.alloc(rowBytes * header.height);
+  const rowBuffer = Buffer.alloc(rowBytes + packedLengths.reduce((a, b) => Math.max(a, b), 0));
+  for (const [y, packedLength] of packedLengths.entries()) {
+    const row = rowBuffer.subarray(0, rowBytes + packedLength);
+    imageData.fillBuffer(row.subarray(rowBytes));
+    unpackRow(row, rowBytes);
+    row.copy(channel, y * rowBytes, 0, rowBytes);
+  }
+  return channel;
 }
 
 /** A set bit is black. */
@@ -66,22 +89,19 @@ function toSamples(bytes: Buffer, header: PsdHeader): Samples {
 }
 
 /** Decodes the first `channelCount` channels of the composite that Photoshop saved. */
-export function decodeChannels(
-  { header, imageData }: PsdSections,
-  channelCount: number,
-): Samples[] {
-  const compression = imageData.readUInt16BE();
-  if (compression !== UNCOMPRESSED && compression !== PACK_BITS) {
+export function decodeChannels(sections: PsdSections, channelCount: number): Samples[] {
+  const { header, imageData } = sections;
+  const compression = imageData.readBytes(2).readUInt16BE();
+  if (compression === UNCOMPRESSED) {
+    const channelBytes = getRowBytes(header) * header.height;
+    return Array.from({ length: channelCount }, () =>
+      toSamples(imageData.readBytes(channelBytes), header),
+    );
+  }
+  if (compression !== PACK_BITS) {
     throw new RenderError("damaged", `Unknown compression ${compression} in a PSD composite`);
   }
-  const isPacked = compression === PACK_BITS;
-  const rowTableBytes = header.channelCount * header.height * (header.isLargeDocument ? 4 : 2);
-  let offset = 2 + (isPacked ? rowTableBytes : 0);
-
-  return Array.from({ length: channelCount }, () => {
-    const bytes = Buffer.alloc(getRowBytes(header) * header.height);
-    offset += (isPacked ? unpackBits : copyBytes)(imageData.subarray(offset), bytes);
-    if (offset > imageData.length) throw new RenderError("damaged", "The composite is truncated");
-    return toSamples(bytes, header);
-  });
+  return readRowTable(sections)
+    .slice(0, channelCount)
+    .map((packedLengths) => toSamples(readPackedChannel(sections, packedLengths), header));
 }

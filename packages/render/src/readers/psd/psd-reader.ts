@@ -6,6 +6,7 @@ import { RenderError } from "../../render-error.ts";
 import { createPlanarSource, invertPlane, type PlanarImage } from "../raster/planes.ts";
 import { createRasterPage, type RasterSource } from "../raster/raster-page.ts";
 import type { DocumentReader, PageReader } from "../reader.ts";
+import { createFileCursor } from "./file-cursor.ts";
 import { RESOURCE_IDS } from "./image-resources.ts";
 import { decodeChannels } from "./psd-channels.ts";
 import { readPsdSections, type PsdSections } from "./psd-sections.ts";
@@ -100,8 +101,11 @@ function decodeComposite(sections: PsdSections): RasterSource {
 
 async function openComposite(filePath: string): Promise<PageReader> {
   const file = await open(filePath);
-  const sections = await readPsdSections(file).finally(() => file.close());
-  return createRasterPage(decodeComposite(sections));
+  try {
+    return createRasterPage(decodeComposite(readPsdSections(createFileCursor(file.fd))));
+  } finally {
+    await file.close();
+  }
 }
 
 /** Reads PSD and PSB. Only the saved composite shows effects and adjustments as Photoshop does. */

@@ -1,8 +1,6 @@
 // Follows Adobe's published "Photoshop File Formats Specification". The layers are skipped unread.
-import type { FileHandle } from "node:fs/promises";
-import { RenderError } from "../../render-error.ts";
-import { readFileRange } from "../read-file-range.ts";
 import type { Size } from "../reader.ts";
+import type { FileCursor } from "./file-cursor.ts";
 import { parseImageResources, type ImageResources } from "./image-resources.ts";
 
 export interface PsdHeader extends Size {
@@ -20,8 +18,8 @@ export interface PsdSections {
   resources: ImageResources;
   /** Negative when the composite's first extra channel is its transparency. */
   layerCount: number;
-  /** The compression method, followed by the composite's channels. */
-  imageData: Buffer;
+  /** At the compression method, which the composite's channels follow. */
+  imageData: FileCursor;
 }
 
 const HEADER_BYTES = 26;
@@ -37,35 +35,24 @@ function parseHeader(bytes: Buffer): PsdHeader {
   };
 }
 
-export async function readPsdSections(file: FileHandle): Promise<PsdSections> {
-  const { size: fileSize } = await file.stat();
-  let position = 0;
+export function readPsdSections(cursor: FileCursor): PsdSections {
+  const { readBytes } = cursor;
 
-  async function readBytes(length: number): Promise<Buffer> {
-    if (length < 0 || position + length > fileSize) {
-      throw new RenderError("damaged", `The PSD ends at byte ${fileSize}, inside a section`);
-    }
-    const bytes = await readFileRange(file, { position, length });
-    position += length;
-    return bytes;
-  }
-
-  async function readLength(byteCount: 4 | 8): Promise<number> {
-    const bytes = await readBytes(byteCount);
+  function readLength(byteCount: 4 | 8): number {
+    const bytes = readBytes(byteCount);
     return byteCount === 8 ? Number(bytes.readBigUInt64BE()) : bytes.readUInt32BE();
   }
 
-  const header = parseHeader(await readBytes(HEADER_BYTES));
-  const palette = await readBytes(await readLength(4));
-  const resources = parseImageResources(await readBytes(await readLength(4)));
+  const header = parseHeader(readBytes(HEADER_BYTES));
+  const palette = readBytes(readLength(4));
+  const resources = parseImageResources(readBytes(readLength(4)));
 
   const lengthBytes = header.isLargeDocument ? 8 : 4;
-  const layerSectionLength = await readLength(lengthBytes);
-  const imageDataPosition = position + layerSectionLength;
-  const hasLayers = layerSectionLength > 0 && (await readLength(lengthBytes)) > 0;
-  const layerCount = hasLayers ? (await readBytes(2)).readInt16BE() : 0;
+  const layerSectionLength = readLength(lengthBytes);
+  const imageDataPosition = cursor.getPosition() + layerSectionLength;
+  const hasLayers = layerSectionLength > 0 && readLength(lengthBytes) > 0;
+  const layerCount = hasLayers ? readBytes(2).readInt16BE() : 0;
 
-  position = imageDataPosition;
-  const imageData = await readBytes(fileSize - position);
-  return { header, palette, resources, layerCount, imageData };
+  cursor.skipBytes(imageDataPosition - cursor.getPosition());
+  return { header, palette, resources, layerCount, imageData: cursor };
 }

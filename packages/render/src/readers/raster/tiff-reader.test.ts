@@ -68,6 +68,13 @@ test("a separation into six inks fails", async () => {
   await expect(renderPreview(file)).rejects.toMatchObject({ code: "unsupported_color" });
 });
 
+test("a directory that links to itself fails", async () => {
+  const file = buildTiff({ samples: RED, isThumbnail: true });
+  file.writeUInt32BE(file.readUInt32BE(4), file.length - 4);
+
+  await expect(renderPreview(file)).rejects.toMatchObject({ code: "damaged" });
+});
+
 test("every image but an embedded thumbnail is a page", async () => {
   const file = buildTiff({ samples: RED }, { samples: RED, isThumbnail: true }, { samples: BLUE });
 

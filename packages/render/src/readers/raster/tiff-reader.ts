@@ -1,5 +1,6 @@
 import { fromFile, type GeoTIFF, type GeoTIFFImage } from "geotiff";
 import { checkPageCount } from "../../limits.ts";
+import { RenderError } from "../../render-error.ts";
 import type { DocumentReader } from "../reader.ts";
 import { createRasterPage } from "./raster-page.ts";
 import { openSharpImage, openSharpSource } from "./sharp-source.ts";
@@ -15,8 +16,14 @@ async function isAuxiliaryImage(image: GeoTIFFImage): Promise<boolean> {
 
 async function listPageIndexes(tiff: GeoTIFF): Promise<number[]> {
   const pageIndexes = [0];
+  const visitedOffsets = new Set<number>();
   let image = await tiff.getImage(0);
   for (let index = 1; image.fileDirectory.nextIFDByteOffset !== 0; index++) {
+    const offset = image.fileDirectory.nextIFDByteOffset;
+    if (visitedOffsets.has(offset)) {
+      throw new RenderError("damaged", `The TIFF's directories form a cycle at byte ${offset}`);
+    }
+    visitedOffsets.add(offset);
     image = await tiff.getImage(index);
     if (!(await isAuxiliaryImage(image))) pageIndexes.push(index);
     checkPageCount(pageIndexes.length);
@@ -26,7 +33,10 @@ async function listPageIndexes(tiff: GeoTIFF): Promise<number[]> {
 
 export async function openTiff(filePath: string): Promise<DocumentReader> {
   const tiff = await fromFile(filePath);
-  const pageIndexes = await listPageIndexes(tiff);
+  const pageIndexes = await listPageIndexes(tiff).catch(async (error: unknown) => {
+    await tiff.close();
+    throw error;
+  });
   return {
     pageCount: pageIndexes.length,
     openPage: async (pageNumber) => {

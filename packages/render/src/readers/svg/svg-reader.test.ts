@@ -133,6 +133,23 @@ describe("tiles", () => {
     expectColor(tile.getColor(0.5, 0.5), BLUE);
   });
 
+  test.each([
+    '<rect x="960" y="96" width="1920" height="192"',
+    '<ellipse cx="1920" cy="192" rx="960" ry="96"',
+    '<path transform="translate(960 96)" d="M0 0h1920v192H0z"',
+  ])("reach 2,400 dpi at the edge of a picture in %s", async (shape) => {
+    const picture = `<image transform="scale(.1)" width="10" height="10" preserveAspectRatio="none" href="data:image/png;base64,${redPng}"/>`;
+    const pattern = `<pattern id="p" patternContentUnits="objectBoundingBox" width="1" height="1">${picture}</pattern>`;
+    const svg = createSvg(`${shape} fill="url(#p)"/>${pattern}`, 'width="40in" height="4in"');
+    const { info, renderTile } = await renderPreview(svg);
+
+    const tile = await renderTile({ left: 72_000 - 8, top: 4800 - 8, width: 16, height: 16 });
+
+    expect(info.fullSize.width).toBe(96_000);
+    expectColor(tile.getColor(6 / 16), RED);
+    expect(tile.getColor(9 / 16)[3]).toBe(0);
+  });
+
   test("have no seam inside a blur", async () => {
     const filter =
       '<filter id="f" x="-1" y="-1" width="3" height="3"><feGaussianBlur stdDeviation="1"/></filter>';

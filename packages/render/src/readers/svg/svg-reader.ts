@@ -14,6 +14,7 @@ import { checkSelfContained } from "./svg-checks.ts";
 import { findElements, parseSvg, readInlineStyle, SVG_NAMESPACE } from "./svg-document.ts";
 import { configureSvgFonts } from "./svg-fonts.ts";
 import { measureFilterReach, recenterPatterns } from "./svg-geometry.ts";
+import { clipImageFills } from "./svg-image-fills.ts";
 import { simplifySvg } from "./svg-simplify.ts";
 import { CSS_PIXELS_PER_INCH, hasPhysicalUnits, readSvgSize } from "./svg-size.ts";
 
@@ -29,7 +30,7 @@ const BLOCK_SIZE = 1024;
 /** libvips draws an SVG once for every 2,000 px, so a block with its margins stays within that. */
 const MAX_FILTER_MARGIN = (2000 - BLOCK_SIZE) / 2;
 
-/** librsvg rasterises a pattern's whole tile, and an image fill's tile can be the whole page. */
+/** librsvg rasterises a pattern's whole tile, and cairo drops a fill 32,767 px from its origin. */
 const MAX_PATTERNED_SIDE = 8192;
 
 const FILTER_PATTERN = /filter\s*[:=]/;
@@ -52,6 +53,7 @@ function prepareArtwork(root: Element): Artwork {
   root.removeAttribute("x");
   root.removeAttribute("y");
   if (!root.hasAttribute("font-size")) root.setAttribute("font-size", "16");
+  clipImageFills(root);
   recenterPatterns(root);
 
   // librsvg omits text on a path.

@@ -18,12 +18,24 @@ export interface PageContent {
   /** The page with every form, image, pattern and shading that it can reach. */
   objects: PdfDict[];
   graphicsStates: PdfDict[];
-  /** Each is an array that starts with its family's name. Base spaces are listed too. */
+  /** Each is an array that starts with its family's name. Nested spaces are listed too. */
   colorSpaces: PdfArray[];
+  /** Includes every layer and layer membership. */
+  optionalContent: PdfDict[];
   resolve: Resolver;
 }
 
-const FAMILIES_WITH_BASE = new Set(["Indexed", "Pattern"]);
+/** Where a colour space names its base or alternate space. */
+const NESTED_SPACE_INDEXES: Record<string, number> = {
+  Indexed: 1,
+  Pattern: 1,
+  Separation: 2,
+  DeviceN: 2,
+};
+
+function isDictionary(object: PdfObject): object is PdfDict {
+  return object instanceof PdfDict;
+}
 
 export function listValues(container: PdfObject | undefined, resolve: Resolver): PdfObject[] {
   if (container instanceof PdfDict) {
@@ -34,7 +46,7 @@ export function listValues(container: PdfObject | undefined, resolve: Resolver):
 }
 
 export function listDictionaries(container: PdfObject | undefined, resolve: Resolver): PdfDict[] {
-  return listValues(container, resolve).filter((value) => value instanceof PdfDict);
+  return listValues(container, resolve).filter(isDictionary);
 }
 
 /** Gives an empty string for any object but a name. */
@@ -54,9 +66,9 @@ export function getContentStreams({ page, resolve }: PageContent): PdfArray {
 
 function listColorSpaces(definitions: Set<PdfObject | undefined>, resolve: Resolver): PdfArray[] {
   for (const space of definitions) {
-    if (space instanceof PdfArray && FAMILIES_WITH_BASE.has(readName(space.at(0, resolve)))) {
-      definitions.add(space.at(1, resolve));
-    }
+    if (!(space instanceof PdfArray)) continue;
+    const nestedIndex = NESTED_SPACE_INDEXES[readName(space.at(0, resolve))];
+    if (nestedIndex) definitions.add(space.at(nestedIndex, resolve));
   }
   return [...definitions].filter((space) => space instanceof PdfArray);
 }
@@ -66,34 +78,38 @@ export function collectPageContent(document: PDF, pageNumber: number): PageConte
   if (!page) throw new RenderError("damaged", `The page tree has no page ${pageNumber}`);
   const resolve: Resolver = (reference) => document.getObject(reference);
   const objects = new Set([page.dict]);
-  const states = new Set<PdfDict>();
-  const spaces = new Set<PdfObject | undefined>();
-  const visitedResources = new Set<PdfDict>();
+  const resourceDictionaries = new Set<PdfDict>();
   // A Set's iterator also visits the entries that are added during the loop.
   for (const object of objects) {
-    spaces.add(object.get("ColorSpace", resolve));
     const shading = object.get("Shading", resolve);
     if (shading instanceof PdfDict) objects.add(shading);
     const resources = object.getDict("Resources", resolve);
     const parent = object.getDict("Parent", resolve);
     if (!resources && parent) objects.add(parent);
-    if (!resources || visitedResources.has(resources)) continue;
-    visitedResources.add(resources);
-    const listResources = (kind: string): PdfDict[] =>
-      listDictionaries(resources.get(kind, resolve), resolve);
-    for (const state of listResources("ExtGState")) states.add(state);
-    for (const child of ["XObject", "Pattern", "Shading"].flatMap(listResources))
-      objects.add(child);
-    for (const space of listValues(resources.get("ColorSpace", resolve), resolve))
-      spaces.add(space);
+    if (!resources || resourceDictionaries.has(resources)) continue;
+    resourceDictionaries.add(resources);
+    for (const kind of ["XObject", "Pattern", "Shading"]) {
+      for (const child of listDictionaries(resources.get(kind, resolve), resolve))
+        objects.add(child);
+    }
   }
-  const colorSpaces = listColorSpaces(spaces, resolve);
+
+  const listResources = (kind: string): PdfObject[] =>
+    [...resourceDictionaries].flatMap((resources) =>
+      listValues(resources.get(kind, resolve), resolve),
+    );
+  const listEntries = (key: string): PdfObject[] =>
+    [...objects].flatMap((object) => object.get(key, resolve) ?? []);
   return {
     document,
     page,
     objects: [...objects],
-    graphicsStates: [...states],
-    colorSpaces,
+    graphicsStates: listResources("ExtGState").filter(isDictionary),
+    colorSpaces: listColorSpaces(
+      new Set([...listResources("ColorSpace"), ...listEntries("ColorSpace")]),
+      resolve,
+    ),
+    optionalContent: [...listResources("Properties"), ...listEntries("OC")].filter(isDictionary),
     resolve,
   };
 }

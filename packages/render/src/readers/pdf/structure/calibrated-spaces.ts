@@ -1,7 +1,8 @@
-// PDFium draws CalRGB as if it were sRGB, but honours the equivalent ICC profile.
+// PDFium draws CalRGB as if it were sRGB, and Ghostscript tints it unless its white point is D50.
+// Both honour the equivalent ICC profile.
 import { PdfDict, PdfName, PdfNumber, type PdfArray } from "@libpdf/core";
 import { createCalibratedProfile } from "../../../color/rgb-profile.ts";
-import { readName, readNumbers, type PageContent } from "../structure/pdf-objects.ts";
+import { readName, readNumbers, type PageContent } from "./pdf-objects.ts";
 
 interface CalibratedSpace {
   definition: PdfArray;
