@@ -29,12 +29,15 @@ function keepColorModel(image: Sharp, format: SampleFormat): Sharp {
 }
 
 /** Without `pageIndex` it opens the first frame of an animation or the primary image of an AVIF. */
-export function openSharpImage(filePath: string, pageIndex?: number): Sharp {
-  return sharp(filePath, { ...INPUT_OPTIONS, page: pageIndex });
+export function openSharpImage(input: string | Buffer, pageIndex?: number): Sharp {
+  return sharp(input, { ...INPUT_OPTIONS, page: pageIndex });
 }
 
-export async function openSharpSource(filePath: string, pageIndex?: number): Promise<RasterSource> {
-  const metadata = await openSharpImage(filePath, pageIndex).metadata();
+export async function openSharpSource(
+  input: string | Buffer,
+  pageIndex?: number,
+): Promise<RasterSource> {
+  const metadata = await openSharpImage(input, pageIndex).metadata();
   const size = { width: metadata.width, height: metadata.height };
   if (STREAMED_FORMATS.has(metadata.format) && !metadata.isProgressive) checkStreamedSize(size);
   else checkDecodedSize(size);
@@ -52,7 +55,7 @@ export async function openSharpSource(filePath: string, pageIndex?: number): Pro
     pixelsPerInch: metadata.density === DEFAULT_PIXELS_PER_INCH ? undefined : metadata.density,
     isSequential: true,
     readSamples: (region) =>
-      resampleRegion(keepColorModel(openSharpImage(filePath, pageIndex), format), {
+      resampleRegion(keepColorModel(openSharpImage(input, pageIndex), format), {
         region,
         bytesPerSample: format.bytesPerSample,
       }),

@@ -1,22 +1,23 @@
 import type { Element } from "@xmldom/xmldom";
 import { RenderError } from "../../render-error.ts";
-import { findElements, readInlineStyle } from "./svg-document.ts";
-
-function isDisplayed(element: Element | null): boolean {
-  if (!element) return true;
-  const display = readInlineStyle(element, "display") ?? element.getAttribute("display");
-  return display !== "none" && isDisplayed(element.parentElement);
-}
+import { findElements, findHref, isDisplayed } from "./svg-document.ts";
 
 function isLinkedImage(image: Element): boolean {
-  const href = Array.from(image.attributes).find(({ localName }) => localName === "href");
+  const href = findHref(image);
   return href !== undefined && !/^\s*(?:data:|$)/i.test(href.value);
 }
 
-/** Inside a `switch`, plain SVG text follows as the fallback. */
-function isHtmlText(foreignObject: Element): boolean {
-  const hasText = Boolean(foreignObject.textContent?.trim());
-  return hasText && foreignObject.parentElement?.localName !== "switch";
+/** Figma exports an angular gradient as an HTML element's background. */
+function hasCssGradient(element: Element): boolean {
+  return element.getAttribute("style")?.includes("gradient(") ?? false;
+}
+
+/** Inside a `switch`, plain SVG follows as the fallback. */
+function isHtmlArtwork(foreignObject: Element): boolean {
+  const hasContent =
+    Boolean(foreignObject.textContent?.trim()) ||
+    findElements(foreignObject, "*").some(hasCssGradient);
+  return hasContent && foreignObject.parentElement?.localName !== "switch";
 }
 
 /** Refuses artwork of which a visible part would be silently missing from the preview. */
@@ -24,7 +25,7 @@ export function checkSelfContained(root: Element): void {
   if (findElements(root, "image").filter(isLinkedImage).some(isDisplayed)) {
     throw new RenderError("linked_image", "An <image> refers to an external resource");
   }
-  if (findElements(root, "foreignObject").filter(isHtmlText).some(isDisplayed)) {
-    throw new RenderError("embedded_html", "A <foreignObject> holds text and has no fallback");
+  if (findElements(root, "foreignObject").filter(isHtmlArtwork).some(isDisplayed)) {
+    throw new RenderError("embedded_html", "A <foreignObject> holds HTML and has no fallback");
   }
 }

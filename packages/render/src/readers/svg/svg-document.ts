@@ -1,4 +1,4 @@
-import { DOMParser, onErrorStopParsing, type Element } from "@xmldom/xmldom";
+import { DOMParser, onErrorStopParsing, type Attr, type Element } from "@xmldom/xmldom";
 import { RenderError } from "../../render-error.ts";
 
 export const SVG_NAMESPACE = "http://www.w3.org/2000/svg";
@@ -66,4 +66,15 @@ export function readInlineStyle(element: Element, property: string): string | un
   const declarations = (element.getAttribute("style") ?? "").split(";");
   const pairs = declarations.map((declaration) => declaration.split(":"));
   return pairs.findLast(([name]) => name?.trim() === property)?.[1]?.trim();
+}
+
+export function isDisplayed(element: Element | null): boolean {
+  if (!element) return true;
+  const display = readInlineStyle(element, "display") ?? element.getAttribute("display");
+  return display !== "none" && isDisplayed(element.parentElement);
+}
+
+/** Finds `href` with or without a namespace. */
+export function findHref(element: Element): Attr | undefined {
+  return Array.from(element.attributes).find(({ localName }) => localName === "href");
 }

@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { createPng } from "../../../../../test/support/artwork.ts";
 import { BLUE, expectColor, RED } from "../../../../../test/support/render/picture.ts";
@@ -60,6 +61,30 @@ test.each([
 });
 
 test.each([
+  ["WebP", (image) => image.webp({ lossless: true })],
+  ["GIF", (image) => image.gif()],
+  ["JPEG with the wrong label", (image) => image.jpeg({ quality: 100 })],
+  ["Display P3 PNG", (image) => image.withIccProfile("p3").png()],
+])("shows an embedded %s", async (_description, encode) => {
+  const image = sharp({
+    create: { width: 8, height: 8, channels: 3, background: "rgb(200,80,60)" },
+  });
+  const data = (await encode(image).toBuffer()).toString("base64");
+  const svg = createSvg(
+    `<image width="100" height="10" xlink:href="data:image/png;base64,${data}"/>`,
+    'viewBox="0 0 100 10"',
+  );
+
+  expectColor((await renderPreview(svg)).picture.getColor(), [200, 80, 60]);
+});
+
+test.each([
+  [
+    "an HTML gradient",
+    createSvg('<foreignObject><div style="background:conic-gradient(red,blue)"/></foreignObject>'),
+    "embedded_html",
+  ],
+  ["a damaged picture", createSvg('<image href="data:image/png;base64,AAAA"/>'), "damaged"],
   ["a linked picture", createSvg('<image href="photo.png"/>'), "linked_image"],
   ["HTML text", createSvg("<foreignObject><p>Sale</p></foreignObject>"), "embedded_html"],
   ["no end", createSvg(RED_SQUARE).slice(0, -10), "damaged"],

@@ -12,6 +12,7 @@ import {
 import type { DocumentReader, PageReader, Pixels, Region, Size } from "../reader.ts";
 import { checkSelfContained } from "./svg-checks.ts";
 import { findElements, parseSvg, readInlineStyle, SVG_NAMESPACE } from "./svg-document.ts";
+import { convertEmbeddedImages } from "./svg-embedded-images.ts";
 import { configureSvgFonts } from "./svg-fonts.ts";
 import { measureFilterReach, recenterPatterns } from "./svg-geometry.ts";
 import { clipImageFills } from "./svg-image-fills.ts";
@@ -97,6 +98,7 @@ function renderArtwork({ size, markup, filterReach }: Artwork, region: Region): 
 async function openArtwork(filePath: string): Promise<PageReader> {
   const root = parseSvg(decodeXml(await readFile(filePath)));
   checkSelfContained(root);
+  await convertEmbeddedImages(root);
   const pixelsPerInch = hasPhysicalUnits(root) ? CSS_PIXELS_PER_INCH : undefined;
   const artwork = prepareArtwork(root);
   return {

@@ -16,7 +16,7 @@ export const RENDER_ERROR_MESSAGES: Record<RenderErrorCode, string> = {
   linked_image:
     "This SVG links to a picture that isn't inside it. Embed its pictures, or export a PDF, and upload it again.",
   embedded_html:
-    "This SVG holds text as HTML, which can't be shown. Export it with plain or outlined text, or as a PDF, and upload it again.",
+    "This SVG holds text or a gradient as HTML, which can't be shown. Export it as a PDF and upload that.",
   too_many_pages: "This file is over the limit of 2,000 pages. Split it and upload the parts.",
   too_many_pixels:
     "This picture is over the limit of 500 megapixels. Export a smaller copy and upload that.",
