@@ -9,6 +9,7 @@ export const viewer = {
   files: {
     title: "Files",
     position: "File {{number}} of {{total}}",
+    next: "Next file",
     description: "v{{number}} · {{status}}",
   },
   versions: {
@@ -26,6 +27,7 @@ export const viewer = {
       "This preview doesn’t show overprint or press colour, so the print may look different.",
     openFeedback_one: "{{count}} open comment on v{{number}}",
     openFeedback_other: "{{count}} open comments on v{{number}}",
+    openFeedbackShort: "{{count}} open on v{{number}}",
     checkFeedback: "Check",
   },
   pages: {

@@ -16,13 +16,15 @@ import { FileSwitcher } from "./file-switcher";
 import { VersionControls } from "./version-controls";
 import { ViewerMenu } from "./viewer-menu";
 
-/** One row, and on a phone a second one when there are pages to turn or versions to compare. */
+/** One row, and on a phone a second one when there are several files, versions or pages. */
 export function ViewerHeader({ menuItems }: { menuItems?: readonly MenuItem[] }): ReactNode {
   const { proof, navigation } = useReview();
   const { project, assets, asset, version } = proof;
   const hasSidePanel = useHasSidePanel();
   const isDesktop = useLayoutSize() === "desktop";
-  const hasSecondRow = !hasSidePanel && (version.pageCount > 1 || asset.currentVersion.number > 1);
+  const hasSecondRow =
+    !hasSidePanel &&
+    (assets.length > 1 || version.pageCount > 1 || asset.currentVersion.number > 1);
   const actions = (
     <>
       {hasSidePanel && <PageControls />}

@@ -7,9 +7,9 @@ import { useWindowDimensions } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Button } from "@/components/ui/button";
 import { Banner } from "@/components/ui/status/banner";
-import { isOpen } from "@/features/canvas/marks/canvas-mark";
-import { useAnnotations } from "@/features/feedback/data/use-annotations";
 import { useReview } from "../review/review-context";
+import { useHasSidePanel } from "../use-has-side-panel";
+import { OpenFeedback } from "./open-feedback";
 
 /** Below this height, as above a keyboard, only warnings show, and none beside an open comment. */
 const MIN_HEIGHT_FOR_NOTICES = 520;
@@ -19,6 +19,7 @@ export function ViewerNotices(): ReactNode {
   const { proof, pageQuery, draft, selected } = useReview();
   const { project, asset, version, versions } = proof;
   const [isFeedbackDismissed, setIsFeedbackDismissed] = useState(false);
+  const hasSidePanel = useHasSidePanel();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const isShort = useWindowDimensions().height - keyboardHeight < MIN_HEIGHT_FOR_NOTICES;
   if (isShort && (draft || selected)) return null;
@@ -29,12 +30,19 @@ export function ViewerNotices(): ReactNode {
     if (project.status === "archived") {
       return <Banner fullBleed icon={Archive} message={t("viewer.notices.archived")} />;
     }
+    // A phone has no height to spare, so its Compare button carries this notice.
+    if (!hasSidePanel) return null;
     if (isFeedbackDismissed || isShort || version.renderState !== "ready") return null;
     return (
-      <OpenFeedbackNotice
-        olderVersions={versions.filter((other) => other.number < version.number)}
-        onDismiss={() => setIsFeedbackDismissed(true)}
-      />
+      <OpenFeedback versions={versions.filter((other) => other.number < version.number)}>
+        {(older, count) => (
+          <OpenFeedbackBanner
+            older={older}
+            count={count}
+            onDismiss={() => setIsFeedbackDismissed(true)}
+          />
+        )}
+      </OpenFeedback>
     );
   }
 
@@ -68,33 +76,15 @@ function OldVersionNotice(): ReactNode {
   );
 }
 
-interface OpenFeedbackNoticeProps {
-  /** Newest first. */
-  olderVersions: Version[];
-  onDismiss: () => void;
-}
-
-/** Offers the feedback check for the newest of `olderVersions` that still has open marks. */
-function OpenFeedbackNotice({ olderVersions, onDismiss }: OpenFeedbackNoticeProps): ReactNode {
-  const [older, ...remaining] = olderVersions;
-  if (!older) return null;
-  const fallback = <OpenFeedbackNotice olderVersions={remaining} onDismiss={onDismiss} />;
-  return <OpenFeedbackBanner older={older} fallback={fallback} onDismiss={onDismiss} />;
-}
-
 interface OpenFeedbackBannerProps {
   older: Version;
-  /** Rendered when `older` has no open marks. */
-  fallback: ReactNode;
+  count: number;
   onDismiss: () => void;
 }
 
-function OpenFeedbackBanner({ older, fallback, onDismiss }: OpenFeedbackBannerProps): ReactNode {
+function OpenFeedbackBanner({ older, count, onDismiss }: OpenFeedbackBannerProps): ReactNode {
   const { t } = useTranslation();
   const { proof, navigation } = useReview();
-  const count = useAnnotations(older).query.data?.filter(isOpen).length;
-  if (count === undefined) return null;
-  if (count === 0) return fallback;
   const target = { olderVersionId: older.id, newerVersionId: proof.version.id };
   return (
     <Banner

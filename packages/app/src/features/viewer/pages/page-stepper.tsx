@@ -17,11 +17,13 @@ interface PageStepperProps {
   /** Whether the picker that the page number opens is showing. */
   isPickerOpen: boolean;
   onTogglePicker: () => void;
+  /** Replaces the forward arrow on the last page. */
+  lastPageAction?: ReactNode;
 }
 
 /** Page arrows around the page number, with their shortcuts. A single page needs none. */
 export function PageStepper(props: PageStepperProps): ReactNode {
-  const { pageNumber, pageCount, onStep, isPickerOpen, onTogglePicker } = props;
+  const { pageNumber, pageCount, onStep, isPickerOpen, onTogglePicker, lastPageAction } = props;
   const { t } = useTranslation();
   const previous = {
     keys: ["ArrowLeft", "PageUp"],
@@ -36,7 +38,7 @@ export function PageStepper(props: PageStepperProps): ReactNode {
     run: () => onStep(1),
   };
   useShortcuts(t("viewer.pages.title"), [previous, next]);
-  if (pageCount <= 1) return null;
+  if (pageCount <= 1) return lastPageAction;
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -55,12 +57,16 @@ export function PageStepper(props: PageStepperProps): ReactNode {
           {`${pageNumber} / ${pageCount}`}
         </Text>
       </Touchable>
-      <IconButton
-        icon={ChevronRight}
-        label={next.description}
-        disabled={!next.enabled}
-        onPress={next.run}
-      />
+      {lastPageAction && !next.enabled ? (
+        lastPageAction
+      ) : (
+        <IconButton
+          icon={ChevronRight}
+          label={next.description}
+          disabled={!next.enabled}
+          onPress={next.run}
+        />
+      )}
     </View>
   );
 }
