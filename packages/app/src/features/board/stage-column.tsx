@@ -2,8 +2,10 @@ import type { Card, Column } from "@cropmark/contract/projects/board";
 import type { ProjectFilters } from "@cropmark/contract/projects/schemas";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, ReactNode, Ref } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Text } from "@/components/ui/text";
 import { NextPageStatus } from "@/data/next-page-status";
 import { hasFilters } from "./board-filters";
 import { type CardActions, CardMenu } from "./card/card-menu";
@@ -34,6 +36,7 @@ export function StageColumn({
   actions,
   listRef,
 }: StageColumnProps): ReactNode {
+  const { t } = useTranslation();
   const { stage, items, nextCursor } = column;
   const nextPage = useNextCardPage(filters);
   const isDropTarget = useDragStore((state) => state.target?.stageId === stage.id);
@@ -71,6 +74,11 @@ export function StageColumn({
         keyboardShouldPersistTaps="handled"
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
+        ListEmptyComponent={
+          <Text variant="small" color="muted" align="center" style={styles.empty}>
+            {t("board.column.empty")}
+          </Text>
+        }
         ListFooterComponent={
           nextCursor === null ? null : (
             <NextPageStatus error={nextPage.error} onRetry={loadNextPage} />
@@ -89,5 +97,6 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.sidebar,
     _web: { scrollSnapAlign: "start" },
   }),
+  empty: { padding: theme.spacing[6] },
   dropTarget: { backgroundColor: theme.tones.accent.fill },
 }));

@@ -26,6 +26,7 @@ export const board = {
   overview: { title: "Stages", unread: "Has unread comments" },
   column: {
     final: "Final",
+    empty: "No projects",
     count: "{{count, number}}",
     countOrMore: "{{count, number}}+",
   },

@@ -80,6 +80,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     justifyContent: "flex-end",
     columnGap: theme.spacing[3],
+    rowGap: theme.spacing[1],
   },
   summary: {
     flexDirection: "row",
