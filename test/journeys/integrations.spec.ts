@@ -114,7 +114,7 @@ test(
 
     const templateField = page.getByRole("textbox", { name: "Template" });
     await templateField.fill('{"job": {{ data.project.name }} }');
-    await expect(page.getByText("doesn't produce valid JSON")).toBeVisible();
+    await expect(page.getByText("doesn’t produce valid JSON")).toBeVisible();
     await templateField.fill('{"job": "{{ data.project.name }}"}');
     await expect(page.getByRole("group", { name: "Preview" })).toContainText(
       '"job": "Test project"',

@@ -189,7 +189,7 @@ describe("the offline queue", () => {
     await openProject("discussion");
     await sendMessage();
 
-    expect(await screen.findByText("You don't have permission to do this")).toBeOnTheScreen();
+    expect(await screen.findByText("You don’t have permission to do this")).toBeOnTheScreen();
     expect(screen.getByText("Logo too small")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Copy" })).toBeOnTheScreen();
   });

@@ -64,11 +64,11 @@ export class ApiError extends Error {
 }
 
 export function createNotFoundError(): ApiError {
-  return new ApiError({ code: "not_found", message: "This item doesn't exist or was removed" });
+  return new ApiError({ code: "not_found", message: "This item doesn’t exist or was removed" });
 }
 
 export function createForbiddenError(): ApiError {
-  return new ApiError({ code: "forbidden", message: "You don't have permission to do this" });
+  return new ApiError({ code: "forbidden", message: "You don’t have permission to do this" });
 }
 
 export function createConflictError(message: string): ApiError {

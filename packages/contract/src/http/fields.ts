@@ -43,7 +43,7 @@ export function createTextSchema({ min = 0, max, requiredMessage }: TextLimits):
     .trim()
     .min(min, requiredMessage)
     .max(max, `Use at most ${max.toLocaleString("en")} characters`)
-    .refine(isStorableText, "This text contains a character that can't be saved");
+    .refine(isStorableText, "This text contains a character that can’t be saved");
 }
 
 /** Text that may be left out. Blank text becomes null, which clears the stored value. */

@@ -48,7 +48,7 @@ const nameSchema = createOptionalFieldSchema(60);
 
 const credentialSchema = createOptionalPatternSchema(
   /^[ -~]+$/,
-  "Paste it again: it contains a character that can't be part of it",
+  "Paste it again: it contains a character that can’t be part of it",
 );
 
 export const eventTypeSchema = z.enum(Object.keys(events) as EventType[]);
@@ -95,7 +95,7 @@ export const automationConfigSchema = automationFieldsSchema
   .refine(({ direction, url }) => direction === "in" || url, { path: ["url"], error: URL_MESSAGE })
   .refine(({ headerName, headerValue }) => !headerName || headerValue, {
     path: ["headerValue"],
-    error: "Enter the header's value",
+    error: "Enter the header’s value",
   });
 
 export type AutomationConfig = z.output<typeof automationConfigSchema>;

@@ -26,7 +26,7 @@ describe("body", () => {
   test.each([
     ["blank text", " \n\t", "Write a comment"],
     ["5,001 letters", "a".repeat(5_001), "Use at most 5,000 characters"],
-    ["NUL", "a\0b", "This text contains a character that can't be saved"],
+    ["NUL", "a\0b", "This text contains a character that can’t be saved"],
   ])("%s is refused", async (_name, body, message) => {
     await expect(postBody(body)).rejects.toMatchObject({ status: 400, fields: { body: message } });
   });

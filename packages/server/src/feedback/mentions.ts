@@ -78,8 +78,8 @@ export async function resolveMessageMentions(
       field: "mentions",
       message:
         thread.kind === "teamOnly"
-          ? "Only members can be mentioned in a thread that guests can't see"
-          : "Only members and this project's reviewers can be mentioned",
+          ? "Only members can be mentioned in a thread that guests can’t see"
+          : "Only members and this project’s reviewers can be mentioned",
     });
   }
   return { mentions, mentionNames };

@@ -67,13 +67,13 @@ test.each([
     "a NUL character",
     String.raw`{"name": "a\u0000"}`,
     400,
-    "name: This text contains a character that can't be saved",
+    "name: This text contains a character that can’t be saved",
   ],
   [
     "a lone surrogate",
     String.raw`{"name": "a\ud800"}`,
     400,
-    "name: This text contains a character that can't be saved",
+    "name: This text contains a character that can’t be saved",
   ],
   [
     "a body over 1 MB",

@@ -3,7 +3,7 @@ import ipaddr from "ipaddr.js";
 const GLOBAL_UNICAST_IPV6 = ipaddr.parseCIDR("2000::/3");
 
 export const PRIVATE_ADDRESS_MESSAGE =
-  "This is a private network address. The server's operator can allow it with OUTBOUND_ALLOW.";
+  "This is a private network address. The server’s operator can allow it with OUTBOUND_ALLOW.";
 
 export function isPublicAddress(address: string): boolean {
   // `process` unwraps an IPv4-mapped IPv6 address.

@@ -17,7 +17,7 @@ export class OutboundError extends Error {
   }
 }
 
-const TIMEOUT_MESSAGE = "The other server didn't answer in time";
+const TIMEOUT_MESSAGE = "The other server didn’t answer in time";
 
 const MESSAGES_BY_CODE: Record<string, string> = {
   ECONNREFUSED: "The other server refused the connection",

@@ -68,14 +68,14 @@ export async function waitForReport(
     if (report.state === "failed") {
       throw new ApiError({
         code: "unavailable",
-        message: "The report couldn't be made. Try again.",
+        message: "The report couldn’t be made. Try again.",
       });
     }
     await setTimeout(POLL_INTERVAL_MS);
   }
   throw new ApiError({
     code: "unavailable",
-    message: "The report is taking a while. It will appear among the project's reports.",
+    message: "The report is taking a while. It will appear among the project’s reports.",
   });
 }
 

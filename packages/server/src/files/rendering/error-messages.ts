@@ -10,13 +10,13 @@ export const RENDER_ERROR_MESSAGES: Record<RenderErrorCode, string> = {
   not_pdf_compatible:
     "This Illustrator file is not PDF-compatible. Save it with “Create PDF Compatible File” on, or export a PDF, and upload it again.",
   unsupported_color:
-    "This file's colour mode, such as Duotone, Multichannel or HDR, can't be shown accurately. Export a PDF, or an RGB or CMYK copy, and upload that.",
+    "This file’s colour mode, such as Duotone, Multichannel or HDR, can’t be shown accurately. Export a PDF, or an RGB or CMYK copy, and upload that.",
   undefined_spot_color:
-    "This file uses a spot ink but doesn't say what colour it is. Export it as PDF/X-4, or convert the ink to CMYK, and upload that.",
+    "This file uses a spot ink but doesn’t say what colour it is. Export it as PDF/X-4, or convert the ink to CMYK, and upload that.",
   linked_image:
-    "This SVG links to a picture that isn't inside it. Embed its pictures, or export a PDF, and upload it again.",
+    "This SVG links to a picture that isn’t inside it. Embed its pictures, or export a PDF, and upload it again.",
   embedded_html:
-    "This SVG holds text or a gradient as HTML, which can't be shown. Export it as a PDF and upload that.",
+    "This SVG holds text or a gradient as HTML, which can’t be shown. Export it as a PDF and upload that.",
   too_many_pages: "This file is over the limit of 2,000 pages. Split it and upload the parts.",
   too_many_pixels:
     "This picture is over the limit of 500 megapixels. Export a smaller copy and upload that.",

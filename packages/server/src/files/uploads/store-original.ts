@@ -22,7 +22,7 @@ async function requireSupportedType(headChunks: Uint8Array[]): Promise<string> {
   const head = Buffer.concat(headChunks).subarray(0, DETECTION_BYTE_COUNT);
   const mimeType = await detectMimeType(head);
   if (mimeType) return mimeType;
-  const problem = head.length === 0 ? "This file is empty" : "This type of file isn't supported";
+  const problem = head.length === 0 ? "This file is empty" : "This type of file isn’t supported";
   throw new ApiError({
     code: "unsupported_file",
     message: `${problem}. Use JPEG, PNG, WebP, TIFF, PDF, SVG, PSD, PSB, AI, HEIC, AVIF or GIF.`,

@@ -52,7 +52,7 @@ function runEngine<Result>(operation: () => Result): Result {
     return operation();
   } catch (error) {
     if (error instanceof SyntaxError)
-      throw createTemplateError(`doesn't produce valid JSON: ${error.message}`);
+      throw createTemplateError(`doesn’t produce valid JSON: ${error.message}`);
     // Liquid reports an exceeded limit as a plain error.
     if (error instanceof Error && !(error instanceof ApiError))
       throw createTemplateError(`has an error: ${error.message}`);

@@ -25,7 +25,7 @@ function getReceiverOrigin(config: Config): string | undefined {
 function mergeConfig(current: Config, changes: Config): Config {
   const merged = { ...current, ...changes };
   const field = IMMUTABLE_FIELDS.find((name) => merged[name] !== current[name]);
-  if (field) throw createFieldError({ field: `config.${field}`, message: "This can't be changed" });
+  if (field) throw createFieldError({ field: `config.${field}`, message: "This can’t be changed" });
   // Otherwise a masked credential could be read by pointing the integration at one's own server.
   const isSameReceiver = getReceiverOrigin(merged) === getReceiverOrigin(current);
   return isSameReceiver ? merged : { ...omit(current, RECEIVER_CREDENTIAL_FIELDS), ...changes };

@@ -67,7 +67,7 @@ test.each([
     { headers: { "content-length": String(MAX_FILE_BYTES + 1) }, body: "x" },
     "200 MB",
   ],
-  ["a web page", { body: "<!doctype html><title>Sign in</title>" }, "isn't supported"],
+  ["a web page", { body: "<!doctype html><title>Sign in</title>" }, "isn’t supported"],
 ])("%s fails with its cause", async (_cause, reply, expected) => {
   expect(await uploadFromUrl(host.serve("/file", reply))).toMatchObject({
     state: "failed",

@@ -50,9 +50,9 @@ export function describeOrder(order: Order): OrderContent {
     !email && "This order has no customer e-mail address. Invite a reviewer yourself.",
     artwork.length === 0 && "This order came with no artwork.",
     artwork.length > MAX_IMPORTED_FILES &&
-      `Only the first ${MAX_IMPORTED_FILES} of this order's ${artwork.length} files were imported.`,
+      `Only the first ${MAX_IMPORTED_FILES} of this order’s ${artwork.length} files were imported.`,
     ...items.map(({ quantity, title, lines }) => [`${quantity} × ${title}`, ...lines].join("\n")),
-    order.note && `Customer's note: ${order.note}`,
+    order.note && `Customer’s note: ${order.note}`,
   ]);
   const titles = uniq(compact(items.map((item) => item.title))).join(", ");
   const personalisedItems = items.filter(({ lines }) => lines.length > 0);

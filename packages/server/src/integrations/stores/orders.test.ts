@@ -47,7 +47,7 @@ test("an order becomes a project whose customer is lined up but not mailed", asy
       name: "Mug - White",
       orderNumber: "#1001",
       description:
-        "This order came with no artwork.\n\n2 × Mug - White\nName: Zoë\n\nCustomer's note: Rush, please",
+        "This order came with no artwork.\n\n2 × Mug - White\nName: Zoë\n\nCustomer’s note: Rush, please",
       reviewers: [{ email, name: "Robin Vale", isHeld: true }],
     },
   ]);

@@ -33,7 +33,7 @@ export async function receiveStoreOrder(
   const { signatureHeader, topicHeader } = STORE_PLATFORMS[connection.config.platform];
   const signature = createHmac("sha256", connection.config.secret).update(body).digest("base64");
   if (!isEqualInConstantTime(httpRequest.get(signatureHeader) ?? "", signature)) {
-    const message = "A webhook's signature didn't match. Check the signing secret.";
+    const message = "A webhook’s signature didn’t match. Check the signing secret.";
     await services
       .database("integrations")
       .where(params)

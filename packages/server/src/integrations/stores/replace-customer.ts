@@ -28,6 +28,6 @@ export async function replaceCustomer(
     workspaceId,
     projectId,
     reviewerId: replaced.id,
-    reason: "The order's e-mail address changed",
+    reason: "The order’s e-mail address changed",
   });
 }

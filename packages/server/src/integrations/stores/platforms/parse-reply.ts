@@ -8,7 +8,7 @@ export function parseStoreReply<Body extends object>(reply: Reply, schema: z.Zod
   requireSuccess(reply);
   const [, body] = attempt(() => schema.parse(JSON.parse(reply.text.trim())));
   if (body) return body;
-  throw new OutboundError("The answer didn't come from a store's API. Check the store address.", {
+  throw new OutboundError("The answer didn’t come from a store’s API. Check the store address.", {
     kind: "permanent",
   });
 }
