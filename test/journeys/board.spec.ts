@@ -26,6 +26,15 @@ test("columns snap after a swipe", { tag: "@phone" }, async ({ page, team }) => 
   await expect.poll(() => getColumn(page, "Under Review").boundingBox()).toMatchObject({ x: 16 });
 });
 
+test("the stage overview jumps to a hidden column", { tag: "@phone" }, async ({ page, team }) => {
+  await createProject(team);
+  await openBoard(page, team);
+
+  await clickButton(page, "Approved 0");
+
+  await expect(getColumn(page, "Approved")).toBeInViewport({ ratio: 0.9 });
+});
+
 test("search and filters narrow the board", async ({ page, team }) => {
   const { id } = await createProject(team, { name: "Café menu" });
   await updateProject(team, id, { stageId: team.stages[2].id });

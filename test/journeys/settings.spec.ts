@@ -42,6 +42,19 @@ test("deleting a stage that holds two projects asks where to move them", async (
   expect(projects.map(({ stageId }) => stageId)).toEqual([team.stages[2].id, team.stages[2].id]);
 });
 
+test(
+  "a tablet can return from Settings to the board",
+  { tag: "@phone" },
+  async ({ page, team }) => {
+    await page.setViewportSize({ width: 820, height: 1180 });
+    await openSection(page, team, "profile");
+
+    await page.getByRole("link", { name: "Board" }).click();
+
+    await expect(page.getByRole("button", { name: "New project" })).toBeVisible();
+  },
+);
+
 test("a stage is added, moved and marked as final", { tag: "@desktop" }, async ({ page, team }) => {
   await openSection(page, team, "stages");
 

@@ -34,7 +34,7 @@ export function VersionControls({ isCompact }: { isCompact: boolean }): ReactNod
 function CompareButton({ isCompact }: { isCompact: boolean }): ReactNode {
   const { t } = useTranslation();
   const hasSidePanel = useHasSidePanel();
-  const { proof, navigation } = useReview();
+  const { proof, navigation, pageNumber } = useReview();
   const { asset, version, versions } = proof;
   const isCurrent = version.id === asset.currentVersionId;
   const olderVersions = versions.filter((other) => other.number < version.number);
@@ -43,7 +43,11 @@ function CompareButton({ isCompact }: { isCompact: boolean }): ReactNode {
   if (!defaultOlder) return null;
 
   function openCompare(older: Version): void {
-    navigation.openCompare({ olderVersionId: older.id, newerVersionId: asset.currentVersionId });
+    navigation.openCompare({
+      olderVersionId: older.id,
+      newerVersionId: asset.currentVersionId,
+      page: pageNumber,
+    });
   }
 
   function renderButtonWithCount(older: Version, count: number): ReactNode {
