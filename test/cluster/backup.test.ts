@@ -87,6 +87,10 @@ beforeAll(async () => {
   await backUpAndRestore();
 });
 
+function createOwnerClient() {
+  return createNodeClient(restored.url, seeded.token);
+}
+
 test("a restore holds every record", async () => {
   const expectedRecords = await readAllRecords(source);
 
@@ -103,7 +107,6 @@ test("a restore holds every file", async () => {
 
 describe("a server that starts on the restore", () => {
   beforeAll(async () => void (await restored.startProcess("all")));
-  const createOwnerClient = () => createNodeClient(restored.url, seeded.token);
 
   test("serves every original with its recorded hash, to a session from before", async () => {
     for (const { id, sha256 } of await source.queryRows("select id, sha256 from versions")) {
