@@ -1,7 +1,7 @@
+import { authenticateToken } from "@cropmark/server/access/authenticate";
 import { createNodeClient } from "../../../dev/scenario/client.ts";
 import { enterAsGuest, inviteReviewer } from "../../../dev/scenario/reviewers.ts";
 import { addMember, generateEmail } from "../../../dev/scenario/team.ts";
-import { authenticateToken } from "../../../packages/server/src/access/authenticate.ts";
 import { createApiKey } from "../../support/integrations.ts";
 import { confirmAddress } from "../../support/reviews.ts";
 

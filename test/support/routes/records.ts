@@ -1,3 +1,4 @@
+import { createUnsubscribeParts } from "@cropmark/server/notifications/unsubscribe";
 import { createProof, uploadVersion } from "../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../dev/scenario/reviewers.ts";
 import { addMember, createTeam, signUp } from "../../../dev/scenario/team.ts";
@@ -15,8 +16,9 @@ import { listReviewers, requestChanges } from "../reviews.ts";
 /** Wider than a preview, so that it has tiles. */
 export const FILE = { name: "label.png", content: await createPng({ width: 2_100, height: 16 }) };
 
-/** One of each record that belongs to a workspace. Outgoing requests go to `receiverUrl`. */
-export async function createWorkspaceRecords(server, receiverUrl) {
+/** One of each record that belongs to a workspace. */
+export async function createWorkspaceRecords(server) {
+  const { receiverUrl } = server;
   const team = await createTeam(server);
   const { owner, workspace, stages } = team;
   const invitee = await signUp(server);
@@ -44,6 +46,9 @@ export async function createWorkspaceRecords(server, receiverUrl) {
     }),
     integration,
     delivery: (await listDeliveries(team, integration))[0],
+    unsubscribeToken: createUnsubscribeParts(server.services, invitee.user.email)
+      .unsubscribeUrl.split("/")
+      .at(-1),
     store: await connectShopify(team),
     importer: await createIntegration(team, "automation", { direction: "in" }),
   };

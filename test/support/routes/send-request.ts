@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { API_BASE_PATH, IDEMPOTENCY_HEADER } from "@cropmark/contract/http/route";
 import { buildRoutePath } from "@cropmark/contract/http/route-path";
+import { request } from "undici";
 
 const DRY_RUN_KEY_PREFIX = "dddddddd";
 
@@ -26,7 +27,7 @@ export async function sendRequest(
   { route, params, query, body, headers, token, isDryRun },
 ) {
   const url = `${server.url}${API_BASE_PATH}${buildRoutePath(route, params)}?${new URLSearchParams(query)}`;
-  const response = await fetch(url, {
+  const response = await request(url, {
     method: route.method,
     headers: {
       ...headers,
@@ -35,11 +36,8 @@ export async function sendRequest(
     },
     body: route.rawBodyType ? body : JSON.stringify(body),
   });
-  const text = await response.text();
-  return {
-    status: response.status,
-    headers: response.headers,
-    text,
-    error: response.ok ? undefined : JSON.parse(text || "{}").error,
-  };
+  const status = response.statusCode;
+  const text = await response.body.text();
+  const error = status < 400 ? undefined : JSON.parse(text || "{}").error;
+  return { status, headers: response.headers, text, error };
 }

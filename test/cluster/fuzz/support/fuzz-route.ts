@@ -2,9 +2,9 @@ import { routes } from "@cropmark/contract/route-table";
 import { compact, mapValues } from "es-toolkit";
 import fc from "fast-check";
 import { expect } from "vitest";
-import { toInputSchema } from "../routes/input-schemas.ts";
-import { sendRequest } from "../routes/send-request.ts";
-import { buildValidRequest } from "../routes/valid-requests.ts";
+import { toInputSchema } from "../../../support/routes/input-schemas.ts";
+import { sendRequest } from "../../../support/routes/send-request.ts";
+import { buildValidRequest } from "../../../support/routes/valid-requests.ts";
 import { createSchemaArbitrary } from "./schema-values.ts";
 import { numberArbitrary, textArbitrary } from "./values.ts";
 
@@ -29,6 +29,7 @@ function toUrlValues(values) {
 
 function createRequestArbitrary(name, records) {
   const request = buildValidRequest(name, records);
+  const grant = new URL(records.version.thumbnailUrl).searchParams.get("grant");
   const formats = {
     uuid: fc.constantFrom(...compact(Object.values(records).map((record) => record.id))),
     uri: textArbitrary.map((text) => `${records.receiverUrl}/${text}`),
@@ -46,7 +47,7 @@ function createRequestArbitrary(name, records) {
     )
     .map(([params, query, body, cursor]) => ({
       params: toUrlValues({ ...request.params, ...params, id: request.params.id ?? "" }),
-      query: { ...toUrlValues(query), ...(cursor && { cursor }) },
+      query: { grant, ...toUrlValues(query), ...(cursor && { cursor }) },
       body,
     }));
 }
