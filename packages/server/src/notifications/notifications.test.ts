@@ -162,3 +162,16 @@ test("a removed member keeps no notification from the workspace", async () => {
   await owner.api.call("removeMember", { params: { id: team.workspace.id, userId: sam.user.id } });
   expect([await listNotifications(sam), await countUnread(sam)]).toEqual([[], 0]);
 });
+
+test("a notification never quotes another project's comment that has its target's id", async () => {
+  const [foreign, { owner, sam, version }] = [
+    await createReview(server),
+    await createReview(server),
+  ];
+  const { id } = await addComment(foreign.owner, foreign.project.id, { body: "Secret" });
+  await server.services.database("writeReceipts").where({ key: id }).delete();
+  const body = { page: 1, shape: "pin", geometry: { x: 0, y: 0 }, color: "#ff0000", body: "@Sam" };
+  await owner.api.call("createAnnotation", { params: version, body }, { idempotencyKey: id });
+  await server.waitForJobs();
+  expect(await sam.api.listAll("listNotifications", {})).toMatchObject([{ body: "@Sam" }]);
+});
