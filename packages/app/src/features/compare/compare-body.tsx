@@ -11,6 +11,9 @@ import { FindingList } from "./findings/finding-list";
 import { CompareStage } from "./stage/compare-stage";
 import { type CompareMode, useCompare } from "./state/compare-context";
 
+/** In a shorter window, the list starts closed, or it would shrink the pages to a thumbnail. */
+const MIN_HEIGHT_FOR_OPEN_LIST = 760;
+
 const LIST_HEIGHT_RATIO = 0.28;
 
 export function CompareBody({ mode }: { mode: CompareMode }): ReactNode {
@@ -19,10 +22,12 @@ export function CompareBody({ mode }: { mode: CompareMode }): ReactNode {
   const { width, height } = useWindowDimensions();
   const bottomInset = useSafeAreaInsets().bottom;
   const [hadOpenFeedback, setHadOpenFeedback] = useState(false);
-  const [listChoice, setListChoice] = useState<boolean>();
+  const [listChoice, setListChoice] = useState(
+    height < MIN_HEIGHT_FOR_OPEN_LIST ? false : undefined,
+  );
   // The list starts open for a feedback check, and stays open once the last mark is resolved.
   if (!hadOpenFeedback && annotations.some(isOpen)) setHadOpenFeedback(true);
-  const isListOpen = listChoice ?? hadOpenFeedback;
+  const isListOpen = listChoice ?? (hadOpenFeedback && hasRoomForList);
 
   const unrendered = Object.values(versions).find(({ renderState }) => renderState !== "ready");
   if (unrendered) return <UnrenderedVersion version={unrendered} />;
