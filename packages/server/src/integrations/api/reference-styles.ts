@@ -14,8 +14,9 @@ export const REFERENCE_STYLES = `
     .auth-wrapper { justify-content: flex-start; }
     .btn { border-width: 1px; border-radius: 8px; box-shadow: none; }
     .btn:is(.authorize, .execute) { border-color: #a3218e; background: #a3218e; color: #fff; }
-    .btn.authorize svg { fill: #fff; }
+    .btn.authorize svg { color: #fff; fill: #fff; }
     .btn.cancel { border-color: currentcolor; color: #be2222; }
+    .json-schema-2020-12-expand-deep-button { color: #62626b; }
     .opblock-tag { border: 0; color: #1a1a1e; font-size: 18px; text-transform: capitalize; }
     .opblock { margin-bottom: 6px; border-radius: 8px; background: #fafafa; box-shadow: none; }
     :is(.opblock, .opblock-summary) { border-color: #e4e4e7; }
