@@ -67,7 +67,11 @@ function FileComparison({ proof, target, navigation }: FileComparisonProps): Rea
     );
   }
   return (
-    <CompareProvider key={versions.older.id + versions.newer.id} versions={versions}>
+    <CompareProvider
+      key={versions.older.id + versions.newer.id}
+      versions={versions}
+      initialPage={target.page}
+    >
       <CompareHeader proof={proof} navigation={navigation} mode={mode} onModeChange={setMode} />
       <CompareBody mode={mode} />
     </CompareProvider>

@@ -1,25 +1,18 @@
 import { getProjectPath, getViewerPath } from "@cropmark/contract/app-paths";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { navigateBack } from "@/components/ui/layout/header";
-import type { CompareNavigation } from "./compare-header";
 import { CompareScreen } from "./compare-screen";
+import { useCompareRoute } from "./use-compare-route";
 
 /** Compare under `/projects/:projectId/compare`. */
 export function MemberCompare(): ReactNode {
-  const { projectId, older, newer } = useLocalSearchParams<{
-    projectId: string;
-    older?: string;
-    newer?: string;
-  }>();
-  const backPath = newer
-    ? getViewerPath(projectId, { versionId: newer })
+  const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  const { target, setTarget } = useCompareRoute();
+  const versionId = target.newerVersionId;
+  const backPath = versionId
+    ? getViewerPath(projectId, { versionId })
     : getProjectPath({ projectId });
-  const navigation: CompareNavigation = {
-    setTarget: ({ olderVersionId, newerVersionId }) =>
-      router.setParams({ older: olderVersionId, newer: newerVersionId }),
-    goBack: () => navigateBack(backPath),
-  };
-  const target = { olderVersionId: older, newerVersionId: newer };
+  const navigation = { setTarget, goBack: () => navigateBack(backPath) };
   return <CompareScreen projectId={projectId} target={target} navigation={navigation} />;
 }

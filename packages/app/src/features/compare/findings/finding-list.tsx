@@ -25,7 +25,12 @@ function renderFinding({ item }: { item: Finding }): ReactElement {
   return <FindingRow finding={item} />;
 }
 
+/** Waits for the older marks, without which every change would be listed as unrequested. */
 export function FindingList(): ReactNode {
+  return <QueryState query={useCompare().annotationsQuery}>{() => <FindingRows />}</QueryState>;
+}
+
+function FindingRows(): ReactNode {
   const { versions, annotations, pair, comparisonQuery, selection } = useCompare();
   const comparison = comparisonQuery.data;
   const olderPage = usePageQuery(versions.older, pair.older).data;

@@ -1,4 +1,5 @@
 import type { Comparison } from "@cropmark/contract/comparisons/schemas";
+import type { Annotation } from "@cropmark/contract/feedback/schemas";
 import type { Version } from "@cropmark/contract/files/schemas";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { createContext, use } from "react";
@@ -21,6 +22,7 @@ export interface CompareState {
   versions: Record<Side, Version>;
   /** The older version's annotations that appear on its pages. */
   annotations: LocalAnnotation[];
+  annotationsQuery: UseQueryResult<Annotation[]>;
   pairs: PagePair[];
   pair: PagePair;
   /** Moves to the next (1) or previous (-1) pair, if there is one. */

@@ -10,31 +10,38 @@ const EMPTY_PAIR: PagePair = { older: null, newer: null };
 
 interface CompareProviderProps {
   versions: CompareState["versions"];
+  initialPage: number | undefined;
   children: ReactNode;
 }
 
 /** Holds the comparison of two versions. Remount it for other versions. */
-export function CompareProvider({ versions, children }: CompareProviderProps): ReactNode {
-  const annotations = useAnnotations(versions.older).annotations.filter(isDrawn);
+export function CompareProvider({
+  versions,
+  initialPage,
+  children,
+}: CompareProviderProps): ReactNode {
+  const { annotations: allAnnotations, query: annotationsQuery } = useAnnotations(versions.older);
+  const annotations = allAnnotations.filter(isDrawn);
   const [links, setLinks] = useState<PageLink[]>([]);
-  const [pairIndex, setPairIndex] = useState(0);
+  const [requestedIndex, setRequestedIndex] = useState((initialPage ?? 1) - 1);
   const [selection, setSelection] = useState<CompareSelection | null>(null);
 
   const pageCounts = { older: versions.older.pageCount, newer: versions.newer.pageCount };
   const pairs = listPagePairs(pageCounts, links);
+  const pairIndex = pairs[requestedIndex] ? requestedIndex : 0;
   const pair = pairs[pairIndex] ?? EMPTY_PAIR;
   const comparisonQuery = useComparison(versions, pair);
 
   function openPair(index: number): void {
     if (!pairs[index]) return;
-    setPairIndex(index);
+    setRequestedIndex(index);
     setSelection(null);
   }
 
   function linkPages(link: PageLink): void {
     const nextLinks = addPageLink(links, link);
     setLinks(nextLinks);
-    setPairIndex(listPagePairs(pageCounts, nextLinks).indexOf(link));
+    setRequestedIndex(listPagePairs(pageCounts, nextLinks).indexOf(link));
     setSelection(null);
   }
 
@@ -49,6 +56,7 @@ export function CompareProvider({ versions, children }: CompareProviderProps): R
   const state: CompareState = {
     versions,
     annotations,
+    annotationsQuery,
     pairs,
     pair,
     stepPair: (step) => openPair(pairIndex + step),
