@@ -92,7 +92,7 @@ test.describe("on a small phone", { tag: "@phone" }, () => {
 
     for (let pinch = 0; pinch < 4; pinch++) await zoomInAt(page, center);
 
-    // In the enlarged preview, no pixel of this text is darker than mid grey.
+    // In the preview this text is 3 px high, so only tiles can give it solid strokes.
     async function getSolidInkShare() {
       const levels = await readGreyLevels(page, expandBox(getBoundingBox([center]), 60));
       const ink = levels.filter((level) => level < 235);
@@ -162,8 +162,8 @@ test.describe("at a fractional pixel ratio", { tag: "@phone" }, () => {
     const tiles = page.locator('img[src*="/tiles/"]');
     await tiles.evaluateAll((images) => Promise.all(images.map((tile) => tile.decode())));
 
-    // The viewport's centre is near the corner of four of the 81 tiles.
-    await expect(tiles).toHaveCount(4);
+    // The viewport spans two columns and three rows of the 81 tiles, with a corner at its centre.
+    await expect(tiles).toHaveCount(6);
     const levels = await readGreyLevels(page, expandBox(getBoundingBox([center]), 150));
     expect([...new Set(levels)].filter((level) => Math.abs(level - expected) > 2)).toEqual([]);
   });

@@ -15,7 +15,7 @@ function interpolatePath(path: Point[]): Point[] {
   );
 }
 
-export function hasTouchScreen(page: Page) {
+function hasTouchScreen(page: Page) {
   return page.evaluate(() => navigator.maxTouchPoints > 0);
 }
 

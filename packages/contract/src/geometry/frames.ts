@@ -19,6 +19,6 @@ export function toPagePoint(framePoint: Point, frame: Box): Point {
   });
 }
 
-export function clampToPage({ x, y }: Point): Point {
+function clampToPage({ x, y }: Point): Point {
   return { x: Math.min(Math.max(x, 0), 1), y: Math.min(Math.max(y, 0), 1) };
 }

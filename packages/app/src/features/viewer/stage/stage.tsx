@@ -16,6 +16,7 @@ import { PageQueryState } from "@/features/canvas/page/preview-states";
 import { PreviewStatus } from "@/features/canvas/page/preview-status";
 import { usePreviewLoad } from "@/features/canvas/page/use-preview-load";
 import type { ActiveTool } from "@/features/canvas/tools/use-tool-gesture";
+import { useMarkVersionRead } from "@/features/notifications/use-mark-version-read";
 import { useReview } from "../review/review-context";
 import { recordSeenPage } from "../seen-pages-store";
 import { ToolHint } from "./tool-hint";
@@ -74,6 +75,7 @@ function PageStage({ page, viewport, bottomOffset, showsToolbar }: PageStageProp
   useMarkShortcuts(camera, bounds);
 
   const versionId = proof.version.id;
+  useMarkVersionRead(versionId);
   useEffect(() => {
     if (previewLoad.status === "loaded") void recordSeenPage(versionId, page.number);
   }, [previewLoad.status, versionId, page.number]);
