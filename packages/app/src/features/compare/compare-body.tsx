@@ -27,7 +27,7 @@ export function CompareBody({ mode }: { mode: CompareMode }): ReactNode {
   );
   // The list starts open for a feedback check, and stays open once the last mark is resolved.
   if (!hadOpenFeedback && annotations.some(isOpen)) setHadOpenFeedback(true);
-  const isListOpen = listChoice ?? (hadOpenFeedback && hasRoomForList);
+  const isListOpen = listChoice ?? hadOpenFeedback;
 
   const unrendered = Object.values(versions).find(({ renderState }) => renderState !== "ready");
   if (unrendered) return <UnrenderedVersion version={unrendered} />;

@@ -38,12 +38,12 @@ export function useProof(projectId: string, versionId: string | undefined): Proo
     { params: { id: id ?? "" } },
     {
       enabled: id !== undefined,
-      placeholderData: allAssets?.find((asset) => asset.currentVersionId === id)?.currentVersion,
       refetchInterval: ({ state }) =>
         state.data?.renderState === "pending" && PENDING_POLL_INTERVAL_MS,
     },
   );
-  const version = versionQuery.data;
+  const version =
+    versionQuery.data ?? allAssets?.find((asset) => asset.currentVersionId === id)?.currentVersion;
   const versionsQuery = useWholeList(
     "listVersions",
     { params: { id: version?.assetId ?? "" } },
