@@ -1,5 +1,6 @@
 import { getProjectPath, getReviewPath, getSignInCodePath } from "@cropmark/contract/app-paths";
 import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { Platform } from "react-native";
 import { getServerUrl, setServerUrl } from "@/data/server-url";
 import { getSession, setSession } from "@/data/session-store";
@@ -89,6 +90,16 @@ describe("a share link from a cold start", () => {
     await launchApp((await createShareLink()).url);
     await submitGuestEntry();
     expect(await screen.findByRole("button", { name: "Decide" })).toBeOnTheScreen();
+  });
+
+  test("replaces the proof of a link that is already open", async () => {
+    await launchApp(getReviewPath((await createShareLink()).token));
+    await submitGuestEntry();
+    const secondPath = getReviewPath((await createShareLink()).token);
+
+    act(() => router.navigate(secondPath));
+
+    expect(await screen.findByRole("button", { name: "Open proof" })).toBeOnTheScreen();
   });
 
   test("shows a 410 as an inactive link", async () => {
