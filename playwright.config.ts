@@ -4,7 +4,8 @@ import { DESKTOP, getLaunchOptions, PHONE } from "./test/support/browser/chromiu
 export default defineConfig({
   testDir: "test/journeys",
   fullyParallel: true,
-  workers: 2,
+  // A journey often waits, so three keep two cores busy.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",

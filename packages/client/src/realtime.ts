@@ -7,8 +7,11 @@ export type RealtimeMessage =
 
 export interface RealtimeListener {
   onMessage: (message: RealtimeMessage) => void;
-  /** Messages may have been missed, or access may have changed: refetch everything. */
-  onResync: () => void;
+  /**
+   * Messages may have been missed, or access may have changed, until `staleBefore` (epoch
+   * milliseconds, by default now). Refetch whatever was requested earlier.
+   */
+  onResync: (staleBefore?: number) => void;
 }
 
 export interface RealtimeClient {

@@ -7,13 +7,16 @@ import { createSocketRealtime } from "./socket-realtime.ts";
 const server = await setUpTestServer();
 
 function connectToWorkspace({ owner, workspace }, getToken = () => owner.token) {
-  const received = { resyncCount: 0, types: [] };
+  const received = { resyncCount: 0, staleBefore: undefined, types: [] };
   const realtime = createSocketRealtime({ serverUrl: server.url, getToken });
   const subscribe = () => realtime.subscribe({ resource: "workspace", id: workspace.id });
   subscribe();
   const disconnect = realtime.connect({
     onMessage: ({ type }) => received.types.push(type),
-    onResync: () => (received.resyncCount += 1),
+    onResync(staleBefore) {
+      received.resyncCount += 1;
+      received.staleBefore = staleBefore;
+    },
   });
   onTestFinished(disconnect);
   const waitForResync = (count) => expect.poll(() => received.resyncCount).toBe(count);
@@ -41,4 +44,15 @@ test("a refused token is retried with the renewed one", async () => {
   await createProject(team);
 
   await expect.poll(() => received.types).toEqual(["project.created"]);
+});
+
+test("the first resync covers a change made before the connection", async () => {
+  const team = await createTeam(server);
+  const requestTime = Date.now();
+  await createProject(team);
+
+  const { received, waitForResync } = connectToWorkspace(team);
+
+  await waitForResync(1);
+  expect(received.staleBefore).toBeGreaterThanOrEqual(requestTime);
 });

@@ -3,6 +3,7 @@ import {
   REALTIME_PATH,
   RESYNC_MESSAGE,
   type Subscription,
+  type SubscriptionReply,
 } from "@cropmark/contract/realtime";
 import { io } from "socket.io-client";
 import type {
@@ -28,13 +29,23 @@ export function createSocketRealtime({ serverUrl, getToken }: RealtimeOptions): 
   });
   const subscriptions = new Map<string, { subscription: Subscription; referenceCount: number }>();
 
+  /** Resolves to the reply's `idleMs`, or to 0 when the subscription fails. */
+  function sendSubscription(subscription: Subscription): Promise<number> {
+    return socket.emitWithAck("subscribe", subscription).then(
+      ({ idleMs = 0 }: SubscriptionReply) => idleMs,
+      () => 0,
+    );
+  }
+
   function connect({ onMessage, onResync }: RealtimeListener): () => void {
+    let hasFailed = false;
     let refusalCount = 0;
     let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
     // Socket.IO gives up once the server refuses or closes the socket. The refetch renews an
     // expired token, or shows that access has ended, before the next attempt.
-    function reconnectAfterRefusal(): void {
+    function handleFailure(): void {
+      hasFailed = true;
       if (socket.active) return;
       onResync();
       const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** refusalCount, MAX_RECONNECT_DELAY_MS);
@@ -44,17 +55,17 @@ export function createSocketRealtime({ serverUrl, getToken }: RealtimeOptions): 
 
     async function restoreSubscriptions(): Promise<void> {
       refusalCount = 0;
-      await Promise.allSettled(
-        [...subscriptions.values()].map(({ subscription }) =>
-          socket.emitWithAck("subscribe", subscription),
-        ),
+      const idleDurationsMs = await Promise.all(
+        [...subscriptions.values()].map(({ subscription }) => sendSubscription(subscription)),
       );
-      onResync();
+      // Requests may have failed along with the socket, so a failure makes everything stale.
+      const isIdleKnown = !hasFailed && idleDurationsMs.length > 0;
+      onResync(isIdleKnown ? Date.now() - Math.min(...idleDurationsMs) : undefined);
     }
 
     socket.on("connect", () => void restoreSubscriptions());
-    socket.on("connect_error", reconnectAfterRefusal);
-    socket.on("disconnect", reconnectAfterRefusal);
+    socket.on("connect_error", handleFailure);
+    socket.on("disconnect", handleFailure);
     socket.onAny((name: string, message: RealtimeMessage) => {
       if (name === RESYNC_MESSAGE) onResync();
       else if (name !== ACCESS_ENDED_MESSAGE) onMessage(message);
@@ -73,19 +84,17 @@ export function createSocketRealtime({ serverUrl, getToken }: RealtimeOptions): 
     subscriptions.set(key, entry);
     entry.referenceCount += 1;
     if (entry.referenceCount === 1 && socket.connected) {
-      socket.emit("subscribe", subscription, ignoreReply);
+      // A refusal is ignored: the screen's REST calls are refused too, and show the error.
+      void sendSubscription(subscription);
     }
 
     return () => {
       entry.referenceCount -= 1;
       if (entry.referenceCount > 0) return;
       subscriptions.delete(key);
-      if (socket.connected) socket.emit("unsubscribe", subscription, ignoreReply);
+      if (socket.connected) socket.emit("unsubscribe", subscription);
     };
   }
 
   return { connect, subscribe };
 }
-
-// The screen's REST calls are refused for the same reason as its subscription, and show the error.
-function ignoreReply(): void {}

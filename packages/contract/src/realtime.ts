@@ -14,7 +14,10 @@ export const subscriptionSchema = z.object({
 
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
-export type SubscriptionReply = Partial<ErrorResponse>;
+export interface SubscriptionReply extends Partial<ErrorResponse> {
+  /** No message that the socket now receives has been sent for at least this long. */
+  idleMs?: number;
+}
 
 /** The payload fields that a realtime message repeats. Clients fetch the records through REST. */
 export const eventSubjectSchema = z.object({

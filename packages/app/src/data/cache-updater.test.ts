@@ -26,7 +26,7 @@ function observeProject() {
     },
   });
   observer.subscribe(() => {});
-  const updater = createCacheUpdater({ queryClient }, RULES);
+  const updater = createCacheUpdater({ queryClient, createdAt: Date.now() }, RULES);
 
   function changeProject(message?) {
     server.revision += 1;
@@ -80,4 +80,14 @@ test("a resync fetches a change whose message was missed", async () => {
   updater.onResync();
 
   expect(await getSettledRevision()).toBe(7);
+});
+
+test("a resync for the time before the cache existed refetches nothing", async () => {
+  const staleBefore = Date.now() - 1;
+  const { server, updater, getSettledRevision } = observeProject();
+
+  updater.onResync(staleBefore);
+
+  await getSettledRevision();
+  expect(server.fetchCount).toBe(1);
 });

@@ -13,6 +13,13 @@ export interface CacheRule {
   getStaleKeys: (message: RealtimeMessage, queryClient: QueryClient, api: ApiClient) => QueryKey[];
 }
 
+export interface CacheScope {
+  queryClient: QueryClient;
+  api: ApiClient;
+  /** Epoch milliseconds. No request of this cache started earlier. */
+  createdAt: number;
+}
+
 /** A fetch in flight may predate the change, so it is awaited and then repeated. */
 async function refetchStaleQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
   const options = { cancelRefetch: false };
@@ -22,7 +29,7 @@ async function refetchStaleQueries(queryClient: QueryClient, queryKey: QueryKey)
 
 /** Routes realtime messages into the cache. A lone message acts at once; a burst is coalesced. */
 export function createCacheUpdater(
-  { queryClient, api }: { queryClient: QueryClient; api: ApiClient },
+  { queryClient, api, createdAt }: CacheScope,
   rules: readonly CacheRule[],
 ): RealtimeListener {
   const pendingKeys = new Map<string, QueryKey>();
@@ -47,6 +54,8 @@ export function createCacheUpdater(
       );
       markStale(matchingRules.flatMap((rule) => rule.getStaleKeys(message, queryClient, api)));
     },
-    onResync: () => markStale([ALL_QUERIES]),
+    onResync(staleBefore = Infinity) {
+      if (createdAt <= staleBefore) markStale([ALL_QUERIES]);
+    },
   };
 }

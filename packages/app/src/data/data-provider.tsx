@@ -1,11 +1,11 @@
 import { createApiClient } from "@cropmark/client/api-client";
 import type { Credentials } from "@cropmark/client/credentials";
 import type { ApiError } from "@cropmark/contract/http/errors";
-import { type QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
 import { OfflineProvider } from "@/features/offline/offline-provider";
 import { cacheRules } from "./cache-rule-table";
-import { createCacheUpdater } from "./cache-updater";
+import { type CacheScope, createCacheUpdater } from "./cache-updater";
 import { createId } from "./create-id";
 import {
   type DataClients,
@@ -27,12 +27,13 @@ interface ScopeOptions {
 
 function createScope(
   options: ScopeOptions & NetworkClients & { serverUrl: string },
-): DataClients & { queryClient: QueryClient } {
+): DataClients & CacheScope {
   const { serverUrl, transport, createRealtime, credentials, onRefusal } = options;
   return {
     api: createApiClient({ serverUrl, transport, createId, credentials, onRefusal }),
     realtime: createRealtime({ serverUrl, getToken: credentials.getToken }),
     queryClient: createQueryClient(),
+    createdAt: Date.now(),
   };
 }
 

@@ -4,6 +4,8 @@ import type { Logger } from "pino";
 interface AdapterPoolOptions {
   config: pg.PoolConfig;
   logger: Logger;
+  /** Called on each listening connection's first notification. */
+  onListening: () => void;
   /** Called when notifications arrive again after the listening connection was lost. */
   onListenerRestored: () => void;
 }
@@ -16,6 +18,7 @@ interface AdapterPoolOptions {
 export function createAdapterPool({
   config,
   logger,
+  onListening,
   onListenerRestored,
 }: AdapterPoolOptions): pg.Pool {
   const pool = new pg.Pool({ ...config, max: 2 });
@@ -38,6 +41,7 @@ export function createAdapterPool({
     });
     // The adapter publishes a heartbeat every 5 s, and receives its own.
     client.once("notification", () => {
+      onListening();
       if (hasLostListener) onListenerRestored();
     });
   });

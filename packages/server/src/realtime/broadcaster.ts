@@ -7,7 +7,7 @@ import {
 } from "@cropmark/contract/realtime";
 import type { SocketServer } from "./socket-server.ts";
 
-export interface Broadcaster extends Pick<SocketServer, "requestResync"> {
+export interface Broadcaster extends Pick<SocketServer, "requestResync" | "roomActivity"> {
   broadcastEvent(event: ActivityEvent & Pick<EventDefinition, "audience">): void;
   sendToUser(userId: string, message: UserMessage): void;
 }
@@ -23,10 +23,11 @@ interface Emission {
   message: RealtimeEvent | UserMessage;
 }
 
-export function createBroadcaster({ io, requestResync }: SocketServer): Broadcaster {
+export function createBroadcaster({ io, requestResync, roomActivity }: SocketServer): Broadcaster {
   const unrelayed: Emission[] = [];
 
   function emitLocally({ rooms, message }: Emission): void {
+    roomActivity.recordMessage(rooms);
     io.local.to(rooms).emit(message.type, message);
   }
 
@@ -44,6 +45,7 @@ export function createBroadcaster({ io, requestResync }: SocketServer): Broadcas
   io.on(RELAY_MESSAGE, (emissions: Emission[]) => emissions.forEach(emitLocally));
   return {
     requestResync,
+    roomActivity,
     broadcastEvent({ id, type, workspaceId, projectId, actorId, audience, payload }): void {
       const rooms = [getRoomName("workspace", workspaceId)];
       if (projectId) rooms.push(getRoomName("project", projectId));

@@ -8,6 +8,7 @@ import type { Logger } from "pino";
 import { Server } from "socket.io";
 import { waitForDatabase } from "../database/wait-for-database.ts";
 import { createAdapterPool } from "./adapter-pool.ts";
+import { createRoomActivity, type RoomActivity } from "./room-activity.ts";
 
 interface SocketServerOptions {
   httpServer: HttpServer;
@@ -17,6 +18,7 @@ interface SocketServerOptions {
 
 export interface SocketServer {
   io: Server;
+  roomActivity: RoomActivity;
   /** Has every server's sockets refetch, because a broadcast may have been lost. */
   requestResync: () => void;
   /** Closes the transports, which makes the clients reconnect to another server. */
@@ -36,10 +38,20 @@ export function createSocketServer({
   logger,
 }: SocketServerOptions): SocketServer {
   const closing = new AbortController();
-  const resyncLocalSockets = debounce(() => io.local.emit(RESYNC_MESSAGE), RESYNC_DEBOUNCE_MS, {
+  const roomActivity = createRoomActivity();
+  function emitResync(): void {
+    roomActivity.resetIdleTimes();
+    io.local.emit(RESYNC_MESSAGE);
+  }
+  const resyncLocalSockets = debounce(emitResync, RESYNC_DEBOUNCE_MS, {
     signal: closing.signal,
   });
-  const adapterPool = createAdapterPool({ config, logger, onListenerRestored: resyncLocalSockets });
+  const adapterPool = createAdapterPool({
+    config,
+    logger,
+    onListening: roomActivity.resetIdleTimes,
+    onListenerRestored: resyncLocalSockets,
+  });
   const io: Server = new Server(httpServer, {
     serveClient: false,
     cors: { origin: "*" },
@@ -77,5 +89,11 @@ export function createSocketServer({
     await adapterPool.end();
   }
 
-  return { io, requestResync, close, disconnectSockets: () => void io.engine.close() };
+  return {
+    io,
+    roomActivity,
+    requestResync,
+    close,
+    disconnectSockets: () => void io.engine.close(),
+  };
 }

@@ -22,16 +22,16 @@ function getSubscriptionRoom(caller: Caller, { resource, id }: Subscription): st
   return getRoomName(caller.kind === "guest" ? "guests" : resource, id);
 }
 
-/** Validates each `name` message and acknowledges it with `{}` or an API error. */
+/** Validates each `name` message and acknowledges it with the reply of `handle` or an API error. */
 function handleMessage(
   socket: Socket,
   name: string,
-  handle: (subscription: Subscription) => Promise<void>,
+  handle: (subscription: Subscription) => Promise<SubscriptionReply>,
 ): void {
   socket.on(name, async (input: unknown, acknowledge: unknown) => {
-    let reply: SubscriptionReply = {};
+    let reply: SubscriptionReply;
     try {
-      await handle(parseInput(subscriptionSchema, input));
+      reply = await handle(parseInput(subscriptionSchema, input));
     } catch (error) {
       const apiError = toApiError(error);
       // The client would stay connected and miss the room's events. A reconnection subscribes again.
@@ -42,7 +42,7 @@ function handleMessage(
   });
 }
 
-function serveSocket({ database, logger }: Services, socket: Socket): void {
+function serveSocket({ database, logger, broadcaster }: Services, socket: Socket): void {
   const caller: Caller = socket.data.caller;
   const subscriptionsByRoom = new Map<string, Subscription>();
 
@@ -70,11 +70,13 @@ function serveSocket({ database, logger }: Services, socket: Socket): void {
     const room = getSubscriptionRoom(caller, subscription);
     subscriptionsByRoom.set(room, subscription);
     await socket.join(room);
+    return { idleMs: broadcaster.roomActivity.getIdleMs(socket.rooms) };
   });
   handleMessage(socket, "unsubscribe", async (subscription) => {
     const room = getSubscriptionRoom(caller, subscription);
     subscriptionsByRoom.delete(room);
     await socket.leave(room);
+    return {};
   });
 
   if (caller.kind === "user") void socket.join(getRoomName("user", caller.id));
