@@ -126,6 +126,17 @@ describe("errors", () => {
     expect(await failure).toBeInstanceOf(TimeoutError);
   });
 
+  test("an upload survives a suspension of the app's timers", () => {
+    vi.useFakeTimers();
+    const { api, requests } = createClient(waitForAbort);
+    void api.upload("uploadAvatar", { file: FILE });
+
+    // Fires each overdue timer once, as a phone does on returning to the foreground.
+    setInterval.clock.jump(300_000);
+
+    expect(requests[0].signal.aborted).toBe(false);
+  });
+
   test("an aborted upload is a CancelledError", async () => {
     const controller = new AbortController();
     const upload = createClient(waitForAbort).api.upload(
