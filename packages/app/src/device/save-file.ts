@@ -1,6 +1,9 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+/** Path separators, and what expo-file-system leaves unescaped although Android's URI refuses it. */
+const UNSAFE_NAME_PATTERN = /[/\\[\]|^]/g;
+
 export interface RemoteFile {
   /** An absolute URL that needs no Authorization header. */
   url: string;
@@ -19,7 +22,7 @@ function getDownloadDirectory(): Directory {
 export async function saveFile({ url, name, mimeType }: RemoteFile): Promise<void> {
   const directory = getDownloadDirectory();
   directory.create({ idempotent: true });
-  const destination = new File(directory, name.replaceAll(/[/\\]/g, "-"));
+  const destination = new File(directory, name.replaceAll(UNSAFE_NAME_PATTERN, "-"));
   const file = await File.downloadFileAsync(url, destination, { idempotent: true });
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
