@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { extractLink, waitForMail } from "../../dev/scenario/mail.ts";
 import { createProject, createProof, uploadVersion } from "../../dev/scenario/proofs.ts";
+import { inviteReviewer } from "../../dev/scenario/reviewers.ts";
 import { generateEmail, type Team } from "../../dev/scenario/team.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
 import { test } from "../support/browser/fixtures.ts";
@@ -8,7 +9,7 @@ import { clickButton } from "../support/browser/forms.ts";
 import { submitGuestEntry } from "../support/browser/guest-entry.ts";
 import { signIn } from "../support/browser/sign-in.ts";
 import { addPin, getProofFrame, openCommentList } from "../support/browser/viewer.ts";
-import { inviteByMail, listReviewers } from "../support/reviews.ts";
+import { approveVersion, inviteByMail, listReviewers } from "../support/reviews.ts";
 
 function createLink({ owner }: Team, projectId: string, options = {}) {
   const body = { permission: "comment", ...options } as const;
@@ -93,6 +94,18 @@ test("a view-only guest can neither mark nor decide", { tag: "@phone" }, async (
   await getProofFrame(page);
 
   await expect(page.getByRole("button", { name: /^(Pin|Decide)$/ })).toHaveCount(0);
+});
+
+test("a view-only guest sees who decided", { tag: "@phone" }, async ({ page, team }) => {
+  const { project, version } = await createProof(team);
+  await approveVersion(await inviteReviewer(team, project.id, { name: "Rita Vale" }), version);
+  await page.goto((await createLink(team, project.id, { permission: "view" })).url);
+  await submitGuestEntry(page);
+
+  await clickButton(page, "Approved. Show decisions");
+
+  await expect(page.getByRole("dialog")).toContainText("Approved by Rita Vale");
+  await expectAccessible(page);
 });
 
 test("an expired link says that it is no longer active, and whom to ask", async ({

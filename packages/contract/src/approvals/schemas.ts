@@ -10,7 +10,7 @@ const MAX_STEP = 100;
 
 export const stepSchema = z.int().min(1).max(MAX_STEP, `Use at most ${MAX_STEP} steps`);
 
-const decisionKindSchema = z.enum(
+export const decisionKindSchema = z.enum(
   ["approved", "changes_requested"],
   "Choose approved or changes_requested",
 );

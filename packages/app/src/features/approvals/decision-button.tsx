@@ -11,6 +11,7 @@ import { useApiQuery, useWholeList } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
 import { DecisionFlow } from "./decision/decision-flow";
 import { findDecision } from "./decision/file-selection";
+import { DecisionsOverview } from "./decisions-overview";
 
 interface DecisionButtonProps {
   project: ProjectSummary;
@@ -68,7 +69,7 @@ export function DecisionButton(props: DecisionButtonProps): ReactNode {
   if (project.status === "archived") return <StatusChip status="archived" />;
   if (asset.withdrawnAt !== null) return null;
   if (identity.kind === "guest" && identity.permission === "view") {
-    return version.id === asset.currentVersionId && <StatusChip status={asset.status} />;
+    return version.id === asset.currentVersionId && <DecisionsOverview asset={asset} />;
   }
   return <DecideButton {...props} />;
 }

@@ -30,6 +30,12 @@ export const approvals = {
     requestChanges_one: "Request changes",
     requestChanges_other: "Request changes to {{count}} files",
   },
+  overview: {
+    open: "{{status}}. Show decisions",
+    title: "Decisions",
+    subtitle: "{{title}} · Version {{number}}",
+    empty: "Nobody has decided on this version yet.",
+  },
   newVersion: {
     title: "There’s a newer version",
     message: "{{title}} is now at version {{number}}. Have a look at it before you decide.",

@@ -13,24 +13,15 @@ import { Touchable } from "@/components/ui/touchable";
 import { Thumbnail } from "@/features/files/thumbnail";
 import { useSeenPages } from "@/features/viewer/seen-pages-store";
 import { formatDateTime } from "@/i18n/format";
+import { describeDeciders } from "../describe-deciders";
 import { findDecision } from "./file-selection";
-
-const DECISION_KINDS = ["approved", "changes_requested"] as const;
 
 function describeDecisions(versionId: string, summary: DecisionSummary): string[] {
   const own = findDecision(summary.ownDecisions, versionId);
-  const otherLines = DECISION_KINDS.map((kind) => {
-    const names = summary.otherDecisions
-      .filter((decision) => decision.versionId === versionId && decision.kind === kind)
-      .map(({ reviewerName: name, confirmation }) =>
-        confirmation === "none" ? t("approvals.sheet.unconfirmedName", { name }) : name,
-      )
-      .join(", ");
-    return names && t(`approvals.sheet.otherDecisions.${kind}`, { names });
-  });
+
   return compact([
     own && t(`approvals.sheet.ownDecision.${own.kind}`, { time: formatDateTime(own.createdAt) }),
-    ...otherLines,
+    ...describeDeciders(summary.otherDecisions, versionId),
   ]);
 }
 

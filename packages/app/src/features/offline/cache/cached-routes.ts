@@ -24,6 +24,7 @@ export const CACHED_ROUTES: readonly ReadRouteName[] = [
   "listDiscussionThreads",
   "listMentionCandidates",
   "listReviewers",
+  "listDecisions",
   "getDecisionSummary",
 ];
 
