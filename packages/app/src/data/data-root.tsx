@@ -1,7 +1,8 @@
 import { createApiClient } from "@cropmark/client/api-client";
 import { createSessionCredentials, type Credentials } from "@cropmark/client/credentials";
 import type { Transport } from "@cropmark/client/transport";
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
+import { cancelAllUploads } from "@/features/files/uploads/upload-queue";
 import { createId } from "./create-id";
 import { type Identity, type NetworkClients, NetworkClientsContext } from "./data-context";
 import { DataProvider } from "./data-provider";
@@ -39,6 +40,8 @@ export function DataRoot({ clients, children }: DataRootProps): ReactElement {
     () => createUserCredentials({ userId, serverUrl, transport: clients.transport }),
     [userId, serverUrl, clients.transport],
   );
+  // The queue outlives screens, so the next account would see the file names in it.
+  useEffect(() => (userId ? cancelAllUploads : undefined), [userId]);
   const identity: Identity = user
     ? { kind: "user", id: user.id, name: user.displayName }
     : ANONYMOUS;

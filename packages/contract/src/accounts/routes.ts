@@ -21,7 +21,11 @@ export const accountRoutes = {
     path: "/auth/options",
     summary: "Get the ways to sign in that this server offers",
     access: "public",
-    response: z.object({ smsEnabled: z.boolean(), signUp: z.enum(["open", "invited"]) }),
+    response: z.object({
+      smsEnabled: z.boolean(),
+      signUp: z.enum(["open", "invited"]),
+      publicUrl: z.string().describe("The origin of this server's links and media URLs"),
+    }),
   }),
   requestSignInCode: defineRoute({
     method: "POST",

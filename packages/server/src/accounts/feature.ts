@@ -15,6 +15,7 @@ export const accountsFeature: Feature = {
     handleRead("getSignInOptions", async ({ settings, smsSender }) => ({
       smsEnabled: smsSender !== undefined,
       signUp: settings.signUp,
+      publicUrl: settings.publicUrl,
     })),
     handleWrite("requestSignInCode", requestSignInCode),
     handleWrite("verifySignInCode", (write, { body }) => verifySignInCode(write, body)),

@@ -3,11 +3,13 @@ import { memoize } from "es-toolkit/function";
 import { createContext, use } from "react";
 import { createStore, useStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { useServerUrl } from "@/data/server-url";
 import { secureStorage, watchSecureStorage } from "@/device/secure-storage";
 import { eraseGuestCache } from "@/features/offline/cache/persist-cache";
 
 /** What the device remembers of a visit through one link. */
 export interface StoredGuestSession extends GuestSession {
+  serverUrl: string;
   linkToken: string;
   isPersonalLink: boolean;
   /** The picture that loaded before the guest entered. */
@@ -27,8 +29,11 @@ const getSessionStore = memoize((linkToken: string) => {
   return store;
 });
 
+/** Returns null for a session of another server, whose token must not reach the current one. */
 export function useStoredGuestSession(linkToken: string): StoredGuestSession | null {
-  return useStore(getSessionStore(linkToken), (state) => state.session);
+  const serverUrl = useServerUrl();
+  const session = useStore(getSessionStore(linkToken), (state) => state.session);
+  return session?.serverUrl === serverUrl ? session : null;
 }
 
 export function saveGuestSession(session: StoredGuestSession): void {

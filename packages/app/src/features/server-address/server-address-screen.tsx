@@ -1,7 +1,8 @@
 import { createApiClient } from "@cropmark/client/api-client";
 import { parseServerAddress } from "@cropmark/client/server-address";
 import { appPathSchema } from "@cropmark/contract/accounts/schemas";
-import { router, useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams, useNavigation } from "expo-router";
+import { CommonActions } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -16,12 +17,14 @@ import { getSession, useUser } from "@/data/session-store";
 import { useFormSubmit } from "@/data/use-form-submit";
 import { EntryLayout } from "@/features/accounts/entry-layout";
 import { useSignOut } from "@/features/accounts/use-sign-out";
+import { findServerProblem } from "./find-server-problem";
 
 /** The phone app's first screen, and the confirmation for a link that belongs to another server. */
 export function ServerAddressScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ address?: string; next?: string }>();
   const currentUrl = useServerUrl();
+  const navigation = useNavigation();
   const user = useUser();
   const signOut = useSignOut();
   const { transport } = useNetworkClients();
@@ -32,14 +35,17 @@ export function ServerAddressScreen(): ReactNode {
     if (!serverUrl) return form.setError("address", { message: t("shell.server.invalid") });
 
     const api = createApiClient({ serverUrl, transport, createId });
-    const health = await api.call("getHealth", {}).catch(() => null);
-    if (health?.status !== "ready")
-      return form.setError("address", { message: t("shell.server.unreachable") });
+    const problem = await findServerProblem(api, serverUrl);
+    if (problem) return form.setError("address", { message: problem });
 
     if (serverUrl !== currentUrl) {
       await signOut();
       // The user chose to stay signed in because of unsent comments.
       if (getSession()) return;
+      // A screen left in the stack would send its link or guest token to the new server.
+      navigation.dispatch((state) =>
+        CommonActions.reset({ ...state, index: 0, routes: state.routes.slice(-1) }),
+      );
       setServerUrl(serverUrl);
     }
     router.replace(appPathSchema.catch("/").parse(params.next));

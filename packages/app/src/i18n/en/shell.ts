@@ -18,6 +18,10 @@ export const shell = {
     change: "Server: {{host}}. Change",
     invalid: "Enter an address such as proofs.example.com",
     unreachable: "No Cropmark server answered there. Check the address and your connection.",
+    unreachableHttp:
+      "No Cropmark server answered there. Phones block most http:// addresses, so try https://.",
+    otherAddress:
+      "This server’s address is {{publicUrl}}. Connect to that, or ask your admin to correct its PUBLIC_URL setting.",
     signOutWarning:
       "Connecting to another server signs you out of {{server}}. Continue only if you trust the address.",
   },

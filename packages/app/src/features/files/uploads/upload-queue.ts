@@ -95,3 +95,7 @@ export function cancelUpload(upload: Upload): void {
   if (upload.state === "sending") upload.controller.abort();
   removeUpload(upload.id);
 }
+
+export function cancelAllUploads(): void {
+  useUploadStore.getState().forEach(cancelUpload);
+}
