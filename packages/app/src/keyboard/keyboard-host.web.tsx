@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from "react";
 import { findShortcut } from "./shortcut";
 import { ShortcutHelp } from "./shortcut-help";
 import { getActiveShortcutGroups } from "./use-shortcuts";
-import { handleWidgetKey } from "./widget-keys";
+import { handleWidgetKey } from "./widget-keys.web";
 
 /** Whether the focused control handles `key` itself, as a button does Enter. */
 function isControlKey(key: string, target: HTMLElement): boolean {

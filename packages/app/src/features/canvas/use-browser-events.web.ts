@@ -1,7 +1,7 @@
 import { type RefObject, useEffect } from "react";
 import type { View } from "react-native";
 import type { CameraController } from "./camera/use-camera";
-import { createWheelListener } from "./camera/wheel-listener";
+import { createWheelListener } from "./camera/wheel-listener.web";
 
 /** The click that follows a tap would land on the composer that the tap has just opened. */
 function suppressClick(event: TouchEvent): void {

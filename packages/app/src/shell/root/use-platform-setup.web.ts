@@ -1,6 +1,6 @@
 import { useEffect } from "react";
-import { registerServiceWorker } from "@/features/offline/register-service-worker";
-import { useFirstPaintRemoval } from "./use-first-paint";
+import { registerServiceWorker } from "@/features/offline/register-service-worker.web";
+import { useFirstPaintRemoval } from "./use-first-paint.web";
 
 /** Safari covers the page with its keyboard instead of resizing it, so the page resizes itself. */
 function fitPageAboveKeyboard(): void {
