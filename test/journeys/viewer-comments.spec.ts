@@ -3,6 +3,7 @@ import { toFramePoint } from "@cropmark/contract/geometry/frames";
 import { expect } from "@playwright/test";
 import { createProof } from "../../dev/scenario/proofs.ts";
 import { inviteReviewer } from "../../dev/scenario/reviewers.ts";
+import { addMember } from "../../dev/scenario/team.ts";
 import { createPdf } from "../support/artwork.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
 import { test } from "../support/browser/fixtures.ts";
@@ -19,6 +20,7 @@ import {
   openViewer,
   postComment,
 } from "../support/browser/viewer.ts";
+import { addComment } from "../support/feedback.ts";
 
 async function createBrochure(team) {
   const content = await createPdf({ pageCount: 3, width: 595, height: 842 });
@@ -154,3 +156,25 @@ test(
     await expect(page.getByRole("dialog")).toContainText("Comment at the centre of the view");
   },
 );
+
+test("a reply in a long thread becomes read only once it is on screen", async ({ page, team }) => {
+  const sam = await addMember(team);
+  const { project, version } = await createProof(team);
+  const mark = await createMark(sam, version);
+  for (let number = 1; number <= 25; number++) {
+    await addComment(sam, project.id, { annotationId: mark.id, body: `Reply ${number}.` });
+  }
+  async function listUnreadBodies() {
+    const input = { params: { id: project.id }, query: { threadId: mark.id } };
+    const replies = await team.owner.api.listAll("listComments", input);
+    return replies.filter(({ isUnread }) => isUnread).map(({ body }) => body);
+  }
+  await openViewer(page, { account: team.owner, version });
+
+  await (await openCommentList(page)).getByRole("button", { name: "Please check" }).click();
+  await expect.poll(listUnreadBodies).not.toContain("Reply 1.");
+  expect(await listUnreadBodies()).toContain("Reply 25.");
+
+  await page.getByText("Reply 25.").scrollIntoViewIfNeeded();
+  await expect.poll(listUnreadBodies).not.toContain("Reply 25.");
+});

@@ -1,4 +1,5 @@
 // The mocks that the native libraries ship, since Jest has no native side.
+import "expo-router/testing-library";
 import "react-native-unistyles/mocks";
 import "@/styles/unistyles";
 import "@/i18n/i18n";

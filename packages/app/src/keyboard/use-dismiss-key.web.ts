@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent } from "react";
+import { useIsScreenFocused } from "./use-is-screen-focused";
 
 const listeners = new Set<(event: KeyboardEvent) => void>();
 
-export function useDismissKey(onDismiss: () => void, isEnabled: boolean): void {
+export function useDismissKey(onDismiss: () => void, isEnabled: boolean = true): void {
   const dismiss = useEffectEvent(onDismiss);
+  const isListening = useIsScreenFocused() && isEnabled;
   useEffect(() => {
-    if (!isEnabled) return undefined;
+    if (!isListening) return undefined;
     function handleKeyDown(event: KeyboardEvent): void {
       const isTopmost = [...listeners].at(-1) === handleKeyDown;
       if (event.key !== "Escape" || event.isComposing || !isTopmost) return;
@@ -19,5 +21,5 @@ export function useDismissKey(onDismiss: () => void, isEnabled: boolean): void {
       listeners.delete(handleKeyDown);
       window.removeEventListener("keydown", handleKeyDown, true);
     };
-  }, [isEnabled]);
+  }, [isListening]);
 }

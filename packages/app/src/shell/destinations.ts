@@ -61,7 +61,7 @@ export function useDestinations(): Destination[] {
         role: "link",
         "aria-label": count > 0 ? t("shell.unreadLabel", { label, count }) : label,
         "aria-current": isActive ? "page" : undefined,
-        accessibilityState: { selected: isActive },
+
         onPress: () => navigate(path ?? "/workspaces"),
       },
     };

@@ -12,6 +12,8 @@ export function ThemedStack({ instantRoutes }: ThemedStackProps): ReactNode {
     <Stack
       screenOptions={({ route }) => ({
         headerShown: false,
+        // From iOS 26 a swipe from anywhere would go back, and take pans, strokes and card drags.
+        fullScreenGestureEnabled: false,
         animation: instantRoutes?.includes(route.name) ? "none" : "default",
       })}
     />

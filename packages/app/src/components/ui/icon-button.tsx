@@ -39,7 +39,7 @@ export function IconButton({
       aria-label={label}
       aria-busy={loading}
       aria-pressed={selected}
-      accessibilityState={{ selected }}
+
       {...anchorProps}
       {...props}
       onPress={loading ? undefined : onPress}

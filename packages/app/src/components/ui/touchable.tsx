@@ -19,9 +19,12 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "children
 /** A Pressable with the app's hover, pressed and disabled states. Its default role is "button". */
 export function Touchable({ feedback = "highlight", style, ...props }: TouchableProps): ReactNode {
   const isHighlight = feedback === "highlight";
+  // iOS and Android ignore both attributes, and have a "selected" state instead.
+  const isSelected = Boolean(props["aria-pressed"] || props["aria-current"]);
   return (
     <Pressable
       role="button"
+      accessibilityState={{ selected: isSelected }}
       {...props}
       style={({ hovered, pressed }) => [
         style,

@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text";
 import { NextPageStatus } from "@/data/next-page-status";
 import { useInfiniteList } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
-import { useToday } from "@/features/projects/use-today";
+import { useToday } from "@/device/clock";
 import { formatDate, toCalendarDate } from "@/i18n/format";
 import { ActivityRow } from "./activity-row";
 import { describeEvent, isDescribable } from "./descriptions/describe-event";

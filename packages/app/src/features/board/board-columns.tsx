@@ -16,6 +16,8 @@ import {
   getColumnWidth,
   OVERVIEW_HEIGHT,
 } from "./board-layout";
+import { followCard } from "./card/card-focus";
+import type { CardActions } from "./card/card-menu";
 import { applyMove } from "./column-updates";
 import { DragPreview } from "./drag/drag-preview";
 import { useBoardViewport } from "./drag/use-board-viewport";
@@ -63,7 +65,8 @@ function DraggableColumns({
   const stages = savedColumns.map((column) => column.stage);
   const columnWidth = getColumnWidth(size.width, columns.length);
   const hasOverview = !canFitColumns(size.width, columns.length);
-  const actions = { stages, moveProject: useMoveProject(stages), ...useArchiveActions() };
+  const moveProject = useMoveProject(stages);
+  const archiveActions = useArchiveActions();
   const { viewport, scrollViewProps, registerList } = useBoardViewport({
     columns,
     columnWidth,
@@ -72,9 +75,18 @@ function DraggableColumns({
   const { gesture, pointer, isDragging } = useCardDrag({
     viewport,
     enabled: useIsOnline() && filters.status !== "archived",
-    onDrop: actions.moveProject,
+    onDrop: moveProject,
   });
   const isSnapping = layoutSize === "phone" && !isDragging;
+  const actions: CardActions = {
+    ...archiveActions,
+    stages,
+    moveProject(card, position) {
+      // A list mounts only the cards near its viewport, and an unmounted card cannot take focus.
+      if (position.afterProjectId === null) viewport.scrollColumnToTop(position.stageId);
+      return followCard(card.id, moveProject(card, position));
+    },
+  };
 
   return (
     <>

@@ -10,7 +10,7 @@ import { SearchField } from "@/components/ui/forms/search-field";
 import { IconButton } from "@/components/ui/icon-button";
 import { Menu } from "@/components/ui/overlays/menu";
 import { useUser } from "@/data/session-store";
-import { useToday } from "@/features/projects/use-today";
+import { useToday } from "@/device/clock";
 import { useShortcuts } from "@/keyboard/use-shortcuts";
 import { useLayoutSize } from "@/styles/use-layout-size";
 import { getFilterGroups } from "./board-filters";

@@ -49,6 +49,7 @@ export function StageColumn({
     return (
       <ProjectCard
         card={item}
+        index={index}
         isInFinalStage={stage.isFinal}
         menu={<CardMenu card={item} index={index} columnCards={items} actions={actions} />}
       />

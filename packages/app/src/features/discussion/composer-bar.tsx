@@ -1,14 +1,12 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { useBottomInset } from "@/components/ui/layout/use-bottom-inset";
 
 /** Holds a composer at the bottom of a pane, above the home indicator or the keyboard. */
 export function ComposerBar({ children }: PropsWithChildren): ReactNode {
-  const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  return <View style={styles.bar(isKeyboardVisible ? 0 : insets.bottom)}>{children}</View>;
+  const bottomInset = useBottomInset();
+  return <View style={styles.bar(bottomInset)}>{children}</View>;
 }
 
 const styles = StyleSheet.create((theme) => ({

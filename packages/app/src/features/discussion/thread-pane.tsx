@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -26,7 +25,7 @@ export function ThreadPane({
   ...target
 }: ThreadTarget & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  useDismissKey(onClose, useIsFocused());
+  useDismissKey(onClose);
   return (
     <View role="region" aria-label={t("discussion.thread")} style={styles.pane}>
       <View style={styles.header}>

@@ -13,8 +13,9 @@ import type { LocalAnnotation, LocalMessage } from "./data/pending-messages";
 import { useCanComment } from "./data/use-can-comment";
 import { useCreateComment } from "./data/use-comments";
 import { useMarkRead } from "./data/use-mark-read";
-import { type Replies, useReplies } from "./data/use-replies";
+import type { Replies } from "./data/use-replies";
 import { MessageView } from "./messages/message-view";
+import { type ScrollViewGetter, useVisibleRows } from "./use-visible-rows";
 
 interface ThreadProps {
   /** The annotation or Discussion message that began the thread. */
@@ -39,12 +40,18 @@ function AnnotationChips({ annotation }: { annotation: LocalAnnotation }): React
 }
 
 interface ThreadMessagesProps extends ThreadProps, Replies {
+  getScrollView: ScrollViewGetter;
   highlightedId?: string;
   onReplyLayout?: (id: string, layout: LayoutRectangle) => void;
 }
 
+/** Marks the root as read at once, and each reply when it comes into view. */
 export function ThreadMessages(props: ThreadMessagesProps): ReactNode {
-  const { root, replies, query, highlightedId, onReplyLayout } = props;
+  const { root, replies, query, getScrollView, highlightedId, onReplyLayout } = props;
+  const unreadIds = replies.filter((reply) => reply.isUnread).map(({ id }) => id);
+  const { visibleIds, registerRow } = useVisibleRows(unreadIds, getScrollView);
+  useMarkRead(root.projectId, [root, ...replies.filter(({ id }) => visibleIds.includes(id))]);
+
   const threadKind = getThreadKind(root);
   const isUnconfirmedParticipant = [root, ...replies].some(
     ({ isOwn, authorKind }) => isOwn && authorKind === "unconfirmed_guest",
@@ -58,6 +65,7 @@ export function ThreadMessages(props: ThreadMessagesProps): ReactNode {
       {replies.map((reply) => (
         <View
           key={reply.id}
+          ref={(row) => registerRow(reply.id, row)}
           style={reply.id === highlightedId && styles.highlight}
           onLayout={({ nativeEvent }) => onReplyLayout?.(reply.id, nativeEvent.layout)}
         >
@@ -67,13 +75,6 @@ export function ThreadMessages(props: ThreadMessagesProps): ReactNode {
       {isUnconfirmedParticipant && <GuestMailSwitch />}
     </View>
   );
-}
-
-/** A whole thread inside the caller's own list. Opening it marks its messages as read. */
-export function Thread({ root }: ThreadProps): ReactNode {
-  const { replies, query } = useReplies(root);
-  useMarkRead(root.projectId, [root, ...replies]);
-  return <ThreadMessages root={root} replies={replies} query={query} />;
 }
 
 interface ReplyComposerProps extends ThreadProps {

@@ -14,7 +14,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useCurrentMinute } from "@/features/feedback/messages/use-current-minute";
+import { useCurrentMinute } from "@/device/clock";
 import type { notifications } from "@/i18n/en/notifications";
 import { formatRelativeTime } from "@/i18n/format";
 import type { ForegroundColor } from "@/styles/themes";

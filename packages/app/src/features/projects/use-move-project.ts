@@ -1,7 +1,7 @@
 import { isReopeningMove } from "@cropmark/contract/projects/rules";
 import type { Project } from "@cropmark/contract/projects/schemas";
 import type { Stage } from "@cropmark/contract/workspaces/schemas";
-import { useQueryClient } from "@tanstack/react-query";
+import { notifyManager, useQueryClient } from "@tanstack/react-query";
 import { t } from "i18next";
 import { create } from "zustand";
 import { confirm } from "@/components/ui/overlays/confirm";
@@ -38,6 +38,11 @@ function confirmReopening(project: MovableProject, sourceStage: Stage): Promise<
   });
 }
 
+/** React Query hands refetched data to components one task after the refetch resolves. */
+function waitForQueryObservers(): Promise<void> {
+  return new Promise((resolve) => notifyManager.schedule(resolve));
+}
+
 export function useMoveProject(stages: Stage[]): MoveProject {
   const queryClient = useQueryClient();
   const { mutateAsync: updateProject } = useApiMutation("updateProject", {
@@ -63,6 +68,7 @@ export function useMoveProject(stages: Stage[]): MoveProject {
     } catch (error) {
       showToast(t("projects.move.failed", { reason: getErrorMessage(error) }), { tone: "danger" });
     }
+    await waitForQueryObservers();
     usePendingMoves.setState((moves) => moves.filter((other) => other !== move), true);
   };
 }

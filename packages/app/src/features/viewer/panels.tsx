@@ -1,18 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { useBottomInset } from "@/components/ui/layout/use-bottom-inset";
 
 interface PanelProps {
   label: string;
   children: ReactNode;
-}
-
-/** The keyboard covers the home indicator, so nothing needs to stay clear of it then. */
-function useBottomInset(): number {
-  const { bottom } = useSafeAreaInsets();
-  return useKeyboardState((keyboard) => keyboard.isVisible) ? 0 : bottom;
 }
 
 export function SidePanel({ label, children }: PanelProps): ReactNode {

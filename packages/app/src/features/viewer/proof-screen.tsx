@@ -1,4 +1,3 @@
-import { Stack } from "expo-router";
 import FileQuestionMark from "lucide-react-native/icons/file-question-mark";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,9 +8,6 @@ import { EmptyState } from "@/components/ui/status/empty-state";
 import { hasErrorCode } from "@/data/error-messages";
 import { QueryState } from "@/data/query-state";
 import { type Proof, useProof } from "./use-proof";
-
-/** On iOS a swipe from anywhere would go back, which takes rightward pans and strokes. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 interface ProofScreenProps {
   projectId: string;
@@ -27,12 +23,7 @@ export function ProofScreen(props: ProofScreenProps): ReactNode {
   const { t } = useTranslation();
   const query = useProof(projectId, versionId);
   if (query.data && !hasErrorCode(query.error, "not_found")) {
-    return (
-      <Screen>
-        <Stack.Screen options={SCREEN_OPTIONS} />
-        {children(query.data)}
-      </Screen>
-    );
+    return <Screen>{children(query.data)}</Screen>;
   }
   return (
     <Screen>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useAnnouncement } from "../status/use-announcement";
 import { Text } from "../text";
 
 export interface FieldProps {
@@ -30,6 +31,7 @@ export function Field({
   messageId,
   children,
 }: FieldLayoutProps): ReactNode {
+  useAnnouncement(error);
   const { t } = useTranslation();
   return (
     <View style={styles.field}>

@@ -1,4 +1,4 @@
-import { type Href, Stack, useIsFocused } from "expo-router";
+import { type Href, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -26,12 +26,10 @@ export function FormScreen({
   children,
   ...headerProps
 }: FormScreenProps): ReactNode {
-  const isFocused = useIsFocused();
-
   async function requestBack(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard())) navigateBack(backHref);
   }
-  useDismissKey(requestBack, hasUnsavedChanges && isFocused);
+  useDismissKey(requestBack, hasUnsavedChanges);
 
   return (
     <Screen>

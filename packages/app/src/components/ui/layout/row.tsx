@@ -64,7 +64,7 @@ export function Row({
       {onPress ? (
         <Touchable
           aria-current={selected ? "true" : undefined}
-          accessibilityState={{ selected }}
+
           disabled={disabled}
           onPress={() => onPress()}
           style={styles.content}

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { hasFinePointer } from "@/device/pointer";
 import { useThemeColors } from "@/styles/use-theme-colors";
 import { KeyboardSafeView } from "../layout/keyboard-safe-view";
+import { useBottomInset } from "../layout/use-bottom-inset";
 import { ModalLayer } from "./modal-layer";
 import { Overlay } from "./overlay-provider";
 import type { SheetFrameProps } from "./sheet-parts";
@@ -13,6 +14,8 @@ import { usePresence } from "./use-presence";
 
 const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 const HANDLE_HEIGHT = 16;
+/** Only a vertical drag moves the sheet, or Android would never scroll a horizontal list in it. */
+const DRAG_ACTIVATION_OFFSETS: [number, number] = [-8, 8];
 
 interface BottomSheetFrameProps extends SheetFrameProps {
   swipeToClose: boolean;
@@ -40,6 +43,7 @@ function SlidingSheet({
   fullHeight,
 }: BottomSheetFrameProps): ReactNode {
   const colors = useThemeColors();
+  const bottomInset = useBottomInset();
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
@@ -73,6 +77,7 @@ function SlidingSheet({
             // An attached sheet hides its overflow, which a browser scrolls to reach a focused input.
             detached
             enableOverDrag={false}
+            activeOffsetY={DRAG_ACTIVATION_OFFSETS}
             enablePanDownToClose={swipeToClose}
             // With a mouse, dragging over the content selects text.
             enableContentPanningGesture={!hasFinePointer}
@@ -90,7 +95,7 @@ function SlidingSheet({
             </BottomSheetScrollView>
             <View
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-              style={styles.footer}
+              style={styles.footer(bottomInset)}
             >
               {footer}
             </View>
@@ -129,5 +134,5 @@ const styles = StyleSheet.create((theme, runtime) => ({
     borderRadius: theme.radius.full,
     backgroundColor: theme.colors.borderStrong,
   },
-  footer: { paddingBottom: runtime.insets.bottom },
+  footer: (paddingBottom: number) => ({ paddingBottom }),
 }));

@@ -95,7 +95,7 @@ function MenuRow({ item, onPress }: { item: MenuItem; onPress: () => void }): Re
     <Touchable
       role="menuitem"
       aria-current={item.checked ? "true" : undefined}
-      accessibilityState={{ selected: item.checked }}
+
       disabled={item.disabled}
       onPress={onPress}
       style={styles.row}

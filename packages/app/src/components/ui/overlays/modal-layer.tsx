@@ -1,8 +1,10 @@
 import { type ReactNode, useRef } from "react";
 import { Pressable, type StyleProp, View, type ViewStyle } from "react-native";
+import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import { StyleSheet } from "react-native-unistyles";
 import { useDismissKey } from "@/keyboard/use-dismiss-key";
 import { useFocusTrap } from "@/keyboard/use-focus-trap";
+import { useModalStackEntry } from "./modal-stack";
 
 export interface ModalLayerProps {
   /** The accessible name. */
@@ -13,6 +15,11 @@ export interface ModalLayerProps {
   active?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
+}
+
+/** On Android, a touch on a transparent view that has no gesture reaches the gestures under it. */
+function createBackdropGesture(): PanGesture {
+  return Gesture.Pan();
 }
 
 /** A full-window layer that holds keyboard and screen reader focus until it is dismissed. */
@@ -26,6 +33,7 @@ export function ModalLayer({
   const layerRef = useRef<View>(null);
   useDismissKey(onDismiss, active);
   useFocusTrap(layerRef, active);
+  const { isCovered } = useModalStackEntry(active);
   return (
     <View
       ref={layerRef}
@@ -33,17 +41,20 @@ export function ModalLayer({
       aria-label={label}
       aria-modal={active}
       aria-hidden={!active}
+      importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
       tabIndex={-1}
       onAccessibilityEscape={onDismiss}
       style={[styles.layer, !active && styles.inert, style]}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        disabled={!active}
-        onPress={onDismiss}
-        style={styles.layer}
-      />
+      <GestureDetector gesture={createBackdropGesture()}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={!active}
+          onPress={onDismiss}
+          style={styles.layer}
+        />
+      </GestureDetector>
       {children}
     </View>
   );

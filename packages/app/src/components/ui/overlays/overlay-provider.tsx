@@ -1,17 +1,29 @@
 import { Portal, PortalProvider } from "@gorhom/portal";
-import { Fragment, type PropsWithChildren, type ReactNode, useId } from "react";
+import { Fragment, type PropsWithChildren, type ReactNode, useId, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { ModalStackContext } from "./modal-stack";
 
 /**
  * Hosts the sheets, menus and tooltips of its subtree. Their content sees the React context of the
  * nearest OverlayProvider, so mount another one below any provider that an overlay needs.
  */
 export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
+  const [modalIds, setModalIds] = useState<string[]>([]);
   return (
-    <View style={styles.host}>
-      <PortalProvider>{children}</PortalProvider>
-    </View>
+    <ModalStackContext value={{ modalIds, setModalIds }}>
+      <View style={styles.fill}>
+        <PortalProvider>
+          <View
+            collapsable={false}
+            importantForAccessibility={modalIds.length > 0 ? "no-hide-descendants" : "auto"}
+            style={styles.fill}
+          >
+            {children}
+          </View>
+        </PortalProvider>
+      </View>
+    </ModalStackContext>
   );
 }
 
@@ -26,4 +38,4 @@ export function Overlay({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ host: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -12,6 +12,7 @@ import { getToneForeground, type Tone } from "@/styles/themes";
 import { Icon } from "../icon";
 import { IconButton } from "../icon-button";
 import { Text } from "../text";
+import { useAnnouncement } from "./use-announcement";
 
 const TONE_ICONS: Partial<Record<Tone, LucideIcon>> = {
   warning: TriangleAlert,
@@ -41,6 +42,7 @@ export function Banner({
   fullBleed,
 }: BannerProps): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(tone === "danger" ? message : undefined);
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "../button";
 import { EmptyState } from "./empty-state";
+import { useAnnouncement } from "./use-announcement";
 
 interface ErrorStateProps {
   title: string;
@@ -23,6 +24,7 @@ export function ErrorState({
   retrying,
 }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(title);
   const retryButton = onRetry && (
     <Button label={t("common.retry")} loading={retrying} onPress={() => onRetry()} />
   );

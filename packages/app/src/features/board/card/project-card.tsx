@@ -8,17 +8,24 @@ import { CARD_GAP } from "../board-layout";
 import { useDragStore } from "../drag/drag-store";
 import { DropIndicator } from "../drag/drop-indicator";
 import { CardContent, type CardContentProps, CardSurface } from "./card-content";
+import { useCardFocus } from "./card-focus";
 
 interface ProjectCardProps extends CardContentProps {
+  /** The card's index in its column. */
+  index: number;
   menu: ReactNode;
 }
 
-export function ProjectCard({ card, isInFinalStage, menu }: ProjectCardProps): ReactNode {
+export function ProjectCard({ card, index, isInFinalStage, menu }: ProjectCardProps): ReactNode {
+  const focusRef = useCardFocus(card.id, index);
   const isDragged = useDragStore((state) => state.source?.card.id === card.id);
   return (
     <View style={styles.cell}>
       <CardSurface style={isDragged && styles.dragged}>
-        <Touchable onPress={() => router.push(getProjectPath({ projectId: card.id }))}>
+        <Touchable
+          ref={focusRef}
+          onPress={() => router.push(getProjectPath({ projectId: card.id }))}
+        >
           <CardContent card={card} isInFinalStage={isInFinalStage} />
         </Touchable>
         {/* The key closes an open menu when the list recycles this cell for another card. */}

@@ -16,6 +16,7 @@ export interface BoardViewport {
   /** Whether at least half of a column is visible. */
   isColumnInView: (stageId: string) => boolean;
   subscribeToScroll: (listener: () => void) => () => void;
+  scrollColumnToTop: (stageId: string) => void;
 }
 
 interface ViewportOptions {
@@ -104,6 +105,7 @@ export function useBoardViewport({
       revealColumn,
       isColumnInView,
       subscribeToScroll: scrollXStore.subscribe,
+      scrollColumnToTop: (stageId) => listsRef.current.get(stageId)?.scrollToTop(),
     },
     scrollViewProps: {
       ref: scrollViewRef,

@@ -10,6 +10,7 @@ import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
+import { useAnnouncement } from "@/components/ui/status/use-announcement";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 
@@ -85,14 +86,14 @@ export function MentionQuestion({
   const name = text.slice(match.start, match.end);
   const [onlyPerson] = match.people.length === 1 ? match.people : [];
   const hasOutsider = match.people.some((person) => !canSeeThread(person, threadKind));
+  const question = onlyPerson
+    ? t("feedback.mentions.mailQuestion", { name: onlyPerson.name })
+    : t("feedback.mentions.whichQuestion", { name });
+  useAnnouncement(question);
   return (
     <View>
       <View role="alert" style={styles.question}>
-        <Text variant="label">
-          {onlyPerson
-            ? t("feedback.mentions.mailQuestion", { name: onlyPerson.name })
-            : t("feedback.mentions.whichQuestion", { name })}
-        </Text>
+        <Text variant="label">{question}</Text>
         {hasOutsider && (
           <Text variant="small" color="muted">
             {t("feedback.mentions.mailWarning")}

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Text } from "@/components/ui/text";
+import { useCurrentMinute } from "@/device/clock";
 import { formatRelativeTime } from "@/i18n/format";
-import { useCurrentMinute } from "./use-current-minute";
 
 /** The author, what kind of author they are, and when they wrote. */
 export function MessageByline({

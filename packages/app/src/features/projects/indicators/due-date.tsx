@@ -7,8 +7,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useToday } from "@/device/clock";
 import { formatDate } from "@/i18n/format";
-import { useToday } from "../use-today";
 
 export function DueDate({ project }: { project: ProjectSummary }): ReactNode {
   const { t } = useTranslation();

@@ -35,7 +35,11 @@ function MarkRows(): ReactNode {
       onViewableItemsChanged={handleViewableItems}
       renderItem={({ item: annotation }) =>
         annotation.id === selected?.id ? (
-          <InlineThread key={annotation.id} annotation={annotation} />
+          <InlineThread
+            key={annotation.id}
+            annotation={annotation}
+            getScrollView={() => scrollProps.ref.current?.getNativeScrollRef()}
+          />
         ) : (
           <MarkRow
             annotation={annotation}

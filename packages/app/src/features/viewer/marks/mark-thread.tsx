@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Link from "lucide-react-native/icons/link";
 import X from "lucide-react-native/icons/x";
@@ -10,9 +9,11 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useServerUrl } from "@/data/server-url";
 import { copyText } from "@/device/clipboard";
 import type { LocalAnnotation } from "@/features/feedback/data/pending-messages";
+import { useReplies } from "@/features/feedback/data/use-replies";
 import { ResolveButton } from "@/features/feedback/resolve-button";
 import { ScrollingThread } from "@/features/feedback/scrolling-thread";
-import { ReplyComposer, Thread } from "@/features/feedback/thread";
+import { ReplyComposer, ThreadMessages } from "@/features/feedback/thread";
+import type { ScrollViewGetter } from "@/features/feedback/use-visible-rows";
 import { useDismissKey } from "@/keyboard/use-dismiss-key";
 import { useReview } from "../review/review-context";
 import { MarkHeading } from "./mark-heading";
@@ -33,7 +34,7 @@ function ThreadHeading({ annotation, children }: PropsWithChildren<MarkThreadPro
     selectAnnotation(undefined);
   }
 
-  useDismissKey(closeThread, useIsFocused());
+  useDismissKey(closeThread);
   return (
     <>
       <MarkHeading autoFocus title={t("viewer.thread.title", { label })} mark={annotation}>
@@ -53,14 +54,19 @@ function ThreadHeading({ annotation, children }: PropsWithChildren<MarkThreadPro
   );
 }
 
+interface InlineThreadProps extends MarkThreadProps {
+  getScrollView: ScrollViewGetter;
+}
+
 /** The selected row of the side panel's list. */
-export function InlineThread({ annotation }: MarkThreadProps): ReactNode {
+export function InlineThread({ annotation, getScrollView }: InlineThreadProps): ReactNode {
+  const replies = useReplies(annotation);
   return (
     <View style={styles.inline}>
       <View style={styles.selectionBar} />
       <ThreadHeading annotation={annotation} />
       <View style={styles.messages}>
-        <Thread root={annotation} />
+        <ThreadMessages {...replies} root={annotation} getScrollView={getScrollView} />
       </View>
       <View style={styles.reply}>
         <ReplyComposer root={annotation} />

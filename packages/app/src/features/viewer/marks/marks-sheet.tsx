@@ -1,5 +1,4 @@
 import BottomSheet from "@gorhom/bottom-sheet";
-import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -29,7 +28,7 @@ export function getSheetHeights(containerHeight: number, bottomInset: number): S
 export function MarksSheet({ heights }: { heights: SheetHeights }): ReactNode {
   const { t } = useTranslation();
   const { isListOpen, setIsListOpen } = useReview();
-  useDismissKey(() => setIsListOpen(false), useIsFocused() && isListOpen);
+  useDismissKey(() => setIsListOpen(false), isListOpen);
   return (
     <BottomSheet
       accessible={false}

@@ -73,7 +73,7 @@ function Thumbnail({ page, markCount, isCurrent, onPress }: ThumbnailProps): Rea
     <Touchable
       aria-label={t("viewer.pages.thumbnail", { number: page.number, count: markCount })}
       aria-current={isCurrent ? "page" : undefined}
-      accessibilityState={{ selected: isCurrent }}
+
       onPress={onPress}
       style={styles.thumbnail}
     >

@@ -2,7 +2,7 @@ import type { Page } from "@cropmark/contract/files/schemas";
 import { toFrameBox } from "@cropmark/contract/geometry/frames";
 import { getMarkBounds } from "@cropmark/contract/geometry/marks";
 import type { Shape, Size } from "@cropmark/contract/geometry/schemas";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useCamera } from "@/features/canvas/camera/use-camera";
 import { Canvas } from "@/features/canvas/canvas";
 import { BackdropMenu } from "@/features/canvas/controls/backdrop-menu";
@@ -18,7 +18,7 @@ import { usePreviewLoad } from "@/features/canvas/page/use-preview-load";
 import type { ActiveTool } from "@/features/canvas/tools/use-tool-gesture";
 import { useMarkVersionRead } from "@/features/notifications/use-mark-version-read";
 import { useReview } from "../review/review-context";
-import { recordSeenPage } from "../seen-pages-store";
+import { useRecordSeenPage } from "../seen-pages-store";
 import { ToolHint } from "./tool-hint";
 import { Toolbar } from "./toolbar";
 import { useMarkShortcuts } from "./use-mark-shortcuts";
@@ -74,11 +74,8 @@ function PageStage({ page, viewport, bottomOffset, showsToolbar }: PageStageProp
   });
   useMarkShortcuts(camera, bounds);
 
-  const versionId = proof.version.id;
-  useMarkVersionRead(versionId);
-  useEffect(() => {
-    if (previewLoad.status === "loaded") void recordSeenPage(versionId, page.number);
-  }, [previewLoad.status, versionId, page.number]);
+  useMarkVersionRead(proof.version.id);
+  useRecordSeenPage(proof.version.id, previewLoad.status === "loaded" ? page.number : null);
 
   const hasTools = canComment && showsToolbar;
   const tool: ActiveTool | null = activeShape && {
