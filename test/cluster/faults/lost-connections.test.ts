@@ -1,4 +1,5 @@
 import { hash, randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
 import pg from "pg";
 import { afterAll, expect, onTestFinished, test } from "vitest";
 import { createNodeClient } from "../../../dev/scenario/client.ts";
@@ -8,6 +9,9 @@ import { createPng } from "../../support/artwork.ts";
 import { startCluster } from "../support/cluster.ts";
 import { fetchSha256 } from "../support/expect-nothing-lost.ts";
 import { connectRealtime } from "../support/realtime.ts";
+
+/** The longest that the Socket.IO adapter waits before it reconnects. */
+const ADAPTER_RETRY_MS = 3000;
 
 const environment = { LOG_LEVEL: "silent" };
 const cluster = await startCluster({ roles: ["api", "api", "worker"], environment });
@@ -74,6 +78,21 @@ test("a socket whose subscription fails on a lost connection subscribes again", 
     return received.eventTypes;
   }
   await expect.poll(writeAndListEventTypes).toContain("project.created");
+});
+
+test("a server that loses its connection during LISTEN still publishes", async () => {
+  const [onWriter, onReader] = await Promise.all(
+    [writer, reader].map(({ url }) => connectRealtime(team, url)),
+  );
+  const dropping = writer.databaseProxy.dropReply(/LISTEN "socket\.io/);
+  writer.databaseProxy.resetConnections();
+  (await dropping).destroy();
+  await sleep(ADAPTER_RETRY_MS);
+  await expect.poll(() => onWriter.resyncCount).toBeGreaterThan(0);
+
+  await writerApi.call("createProject", { params: team.workspace, body: { name: "A" } });
+
+  await expect.poll(() => onReader.eventTypes).toContain("project.created");
 });
 
 test("a socket whose server is killed reconnects to another one and resyncs", async () => {

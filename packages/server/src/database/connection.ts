@@ -53,8 +53,8 @@ export function createDatabase(config: ConnectionConfig, logger: Logger): Knex {
 }
 
 /** A plain pool for the libraries that take one: the job queue, socket adapter and rate limiter. */
-export function createPool(config: ConnectionConfig, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ ...config, max: 12 });
+export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({ max: 12, ...config });
   function logConnectionError(error: Error): void {
     logger.warn({ err: error }, "PostgreSQL connection failed");
   }

@@ -1,5 +1,6 @@
-import pg from "pg";
+import type pg from "pg";
 import type { Logger } from "pino";
+import { createPool } from "../database/connection.ts";
 
 interface AdapterPoolOptions {
   config: pg.PoolConfig;
@@ -10,34 +11,35 @@ interface AdapterPoolOptions {
   onListenerRestored: () => void;
 }
 
+interface AdapterPool {
+  pool: pg.Pool;
+  /** Call it after the adapter has closed. */
+  end(): Promise<void>;
+}
+
 /**
- * Creates the Socket.IO adapter's own pool. One connection listens and one publishes, which keeps
- * broadcasts in order. The adapter neither handles errors on its listening connection nor releases
- * it when it ends, so this pool does both.
+ * Gives the Socket.IO adapter one connection for `connect`, on which it listens, and one for
+ * `query`, which keeps broadcasts in order. They are pooled apart because the adapter reconnects
+ * twice after a failed LISTEN, and would take both. It also never releases a connection that ended.
  */
 export function createAdapterPool({
   config,
   logger,
   onListening,
   onListenerRestored,
-}: AdapterPoolOptions): pg.Pool {
-  const pool = new pg.Pool({ ...config, max: 2 });
-  const acquiredClients = new Set<pg.PoolClient>();
+}: AdapterPoolOptions): AdapterPool {
+  const listenerPool = createPool({ ...config, max: 1 }, logger);
+  const publisherPool = createPool({ ...config, max: 1 }, logger);
+  let listener: pg.PoolClient | undefined;
   let hasLostListener = false;
 
-  function logError(error: Error): void {
-    logger.warn({ err: error }, "realtime database connection failed");
-  }
-
-  pool.on("error", logError);
-  pool.on("acquire", (client) => acquiredClients.add(client));
-  pool.on("release", (_error, client) => acquiredClients.delete(client));
-  pool.on("connect", (client) => {
-    client.on("error", logError);
+  listenerPool.on("acquire", (client) => (listener = client));
+  listenerPool.on("release", () => (listener = undefined));
+  listenerPool.on("connect", (client) => {
     client.once("end", () => {
-      if (!acquiredClients.has(client)) return;
-      client.release(true);
+      if (client !== listener) return;
       hasLostListener = true;
+      client.release(true);
     });
     // The adapter publishes a heartbeat every 5 s, and receives its own.
     client.once("notification", () => {
@@ -45,5 +47,13 @@ export function createAdapterPool({
       if (hasLostListener) onListenerRestored();
     });
   });
-  return pool;
+
+  return {
+    pool: Object.assign(listenerPool, { query: publisherPool.query.bind(publisherPool) }),
+    end(): Promise<void> {
+      // Not awaited: an adapter that closed in the middle of connecting keeps that connection.
+      void listenerPool.end();
+      return publisherPool.end();
+    },
+  };
 }

@@ -58,7 +58,7 @@ export function createSocketServer({
     maxHttpBufferSize: 16_384,
     // Leaves WebSocket upgrades on other paths to their own listeners.
     destroyUpgrade: false,
-    adapter: createAdapter(adapterPool, {
+    adapter: createAdapter(adapterPool.pool, {
       payloadThreshold: PAYLOAD_THRESHOLD_BYTES,
       errorHandler(error) {
         logger.warn({ err: error }, "realtime fan-out failed");
@@ -73,7 +73,7 @@ export function createSocketServer({
     if (isResyncPending) return;
     isResyncPending = true;
     await sleep(RESYNC_DEBOUNCE_MS);
-    await waitForDatabase(adapterPool, closing.signal);
+    await waitForDatabase(adapterPool.pool, closing.signal);
     isResyncPending = false;
     if (closing.signal.aborted) return;
     resyncLocalSockets();
@@ -84,7 +84,7 @@ export function createSocketServer({
     closing.abort();
     // The broadcaster relays on the next turn, and the pool runs its queries in order.
     await setImmediate();
-    await adapterPool.query("select 1").catch(noop);
+    await adapterPool.pool.query("select 1").catch(noop);
     await io.close();
     await adapterPool.end();
   }
