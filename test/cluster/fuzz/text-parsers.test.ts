@@ -124,6 +124,14 @@ test.each([
   },
 );
 
+test("an order whose only title cannot be stored is named by its number", () => {
+  const { order } = STORE_PLATFORMS.shopify.parseNotice("", {
+    name: "#7",
+    line_items: [{ name: "\uD800" }],
+  });
+  expect(describeOrder(order).name).toBe("Order #7");
+});
+
 test("an import is refused or names only HTTP files", () => {
   const example = {
     name: "Menu",

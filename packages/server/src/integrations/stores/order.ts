@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { toStorableText } from "../fit-text.ts";
 
 export const MAX_ORDER_ITEMS = 1_000;
 export const MAX_ITEM_PROPERTIES = 250;
@@ -41,11 +42,7 @@ export type StoreNotice =
 export const looseTextSchema = z
   .union([z.string(), z.number()])
   .nullish()
-  .transform((value) =>
-    String(value ?? "")
-      .replaceAll("\0", "")
-      .trim(),
-  );
+  .transform((value) => toStorableText(String(value ?? "")));
 
 /** Sorts snapshots. Stores give times in whole seconds, so ties go by the order's life cycle. */
 export function getRevision({ updatedAt, isFirstSnapshot, isCancelled }: Order): number {
