@@ -1,3 +1,4 @@
+import { projectImportSchema } from "@cropmark/contract/integrations/project-import";
 import { routes } from "@cropmark/contract/route-table";
 import { compact, mapValues } from "es-toolkit";
 import fc from "fast-check";
@@ -30,12 +31,17 @@ function toUrlValues(values) {
 function createRequestArbitrary(name, records) {
   const request = buildValidRequest(name, records);
   const grant = new URL(records.version.thumbnailUrl).searchParams.get("grant");
+  // This route takes any JSON, and its handler applies the schema.
+  const schemas = {
+    ...request.route,
+    ...(name === "receiveImport" && { body: projectImportSchema }),
+  };
   const formats = {
     uuid: fc.constantFrom(...compact(Object.values(records).map((record) => record.id))),
     uri: textArbitrary.map((text) => `${records.receiverUrl}/${text}`),
   };
   function createPartArbitrary(part) {
-    const [schema, example] = [request.route[part], request[part]];
+    const [schema, example] = [schemas[part], request[part]];
     return schema
       ? createSchemaArbitrary(toInputSchema(schema), { example, formats })
       : fc.constant(example);
