@@ -21,7 +21,7 @@ type ResourceGrant<Access> = Access extends { resource: WorkspaceResourceKind }
 
 type GrantOf<Access> = Access extends ResourceAccess ? ResourceGrant<Access> : null;
 
-export interface AuthorizedRequest<Definition extends Route> extends RouteRequest<Definition> {
+interface AuthorizedRequest<Definition extends Route> extends RouteRequest<Definition> {
   caller: CallerOf<Definition["access"]>;
   grant: GrantOf<Definition["access"]>;
   /** The caller's IP address, for rate limits. */

@@ -43,7 +43,7 @@ function getPageOffset({
 }
 
 /** The box that the whole page fills, relative to the figure: zoomed in on `mark` if there is one. */
-export function getFigureFrame(page: Size, mark?: Mark): Box {
+function getFigureFrame(page: Size, mark?: Mark): Box {
   const bounds = mark ? getMarkBounds(mark) : { x: 0, y: 0, width: 1, height: 1 };
   const maxScale = Math.sqrt(
     (FIGURE_SIZE.width * FIGURE_SIZE.height) / (MIN_VISIBLE_FRACTION * page.width * page.height),
