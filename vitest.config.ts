@@ -7,7 +7,7 @@ export default defineConfig({
     setupFiles: ["test/support/property-seed.ts"],
     // A worker imports the server once for all its files. No test mocks a module.
     isolate: false,
-    // A server opens up to 30 connections, and PostgreSQL allows 100 by default.
+    // A server opens up to 27 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,

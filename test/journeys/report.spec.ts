@@ -4,7 +4,9 @@ import { inviteReviewer } from "../../dev/scenario/reviewers.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
 import { test } from "../support/browser/fixtures.ts";
 import { signIn } from "../support/browser/sign-in.ts";
+import { addPin } from "../support/feedback.ts";
 import { readPdfText } from "../support/reports.ts";
+import { approveVersion } from "../support/reviews.ts";
 
 test("a manager previews and downloads the report of an approved project", async ({
   page,
@@ -15,21 +17,9 @@ test("a manager previews and downloads the report of an approved project", async
     Maya: await inviteReviewer(team, project.id, { name: "Maya" }),
     Jonas: await inviteReviewer(team, project.id, { name: "Jonas" }),
   };
-  for (const [name, { api }] of Object.entries(reviewers)) {
-    await api.call("createAnnotation", {
-      params: { id: version.id },
-      body: {
-        page: 1,
-        shape: "pin",
-        geometry: { x: 0.5, y: 0.5 },
-        color: "#dc2626",
-        body: `Note from ${name}`,
-      },
-    });
-    await api.call("createDecision", {
-      params: { id: project.id },
-      body: { versionId: version.id, kind: "approved" },
-    });
+  for (const [name, reviewer] of Object.entries(reviewers)) {
+    await addPin(reviewer, version.id, { body: `Note from ${name}` });
+    await approveVersion(reviewer, version);
   }
   await signIn(page, team.owner);
   await page.goto(`/projects/${project.id}`);
@@ -52,5 +42,5 @@ test("a manager previews and downloads the report of an approved project", async
   );
 
   if (isPhone) await page.getByRole("button", { name: "Reports" }).click();
-  await expect(page.getByText("Made at approval")).toBeVisible();
+  await expect(page.getByRole("button", { name: /Made at approval/ })).toBeVisible();
 });

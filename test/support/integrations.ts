@@ -1,4 +1,3 @@
-import type { Version } from "@cropmark/contract/files/schemas";
 import type { ChatConfig, IntegrationKind } from "@cropmark/contract/integrations/configs";
 import { createNodeClient } from "../../dev/scenario/client.ts";
 import type { Team } from "../../dev/scenario/team.ts";
@@ -80,15 +79,4 @@ export async function listProofs({ owner: { api }, workspace }: Team) {
       return { ...project, versions: assets.map((asset) => asset.currentVersion), reviewers };
     }),
   );
-}
-
-export function decideAsOwner(
-  { owner }: Team,
-  version: Version,
-  kind: "approved" | "changes_requested" = "approved",
-) {
-  return owner.api.call("createDecision", {
-    params: { id: version.projectId },
-    body: { versionId: version.id, kind },
-  });
 }

@@ -2,6 +2,7 @@ import { wouldRemovalApprove } from "@cropmark/contract/approvals/status";
 import { requireRow } from "../database/rows.ts";
 import { type Feature, handleJob } from "../feature.ts";
 import { handleRead, handleWrite } from "../http/handlers.ts";
+import { lockProject } from "../projects/project-rows.ts";
 import type { Services } from "../services.ts";
 import { runJobWrite } from "../writes/run-write.ts";
 import type { Write } from "../writes/write.ts";
@@ -10,7 +11,6 @@ import { getDecisionSummary } from "./decision-summary.ts";
 import { listDecisions } from "./list-decisions.ts";
 import { listReviewers } from "./list-reviewers.ts";
 import { loadReview } from "./load-review.ts";
-import { lockProject } from "./lock-project.ts";
 import {
   findDueRemindersJob,
   sendInvitationsJob,

@@ -7,7 +7,8 @@ import type { Caller, GuestCaller, UserCaller } from "../access/callers.ts";
 import type { ProjectGrant } from "../access/policy.ts";
 import { requireRow } from "../database/rows.ts";
 import type { ReviewerRow } from "../sharing/tables.ts";
-import { confirmReviewer, findMemberByEmail, findReviewerByEmail } from "./reviewer-rows.ts";
+import { findMemberByEmail, loadWorkspace } from "../workspaces/workspace-rows.ts";
+import { confirmReviewer, findReviewerByEmail } from "./reviewer-rows.ts";
 
 interface Decider {
   reviewer: ReviewerRow;
@@ -41,7 +42,7 @@ export async function resolveDecider(
   const existing = await findReviewerByEmail(database, { projectId, email });
 
   if (person.kind === "guest" && confirmation === "none") {
-    const workspace = requireRow(await database("workspaces").where({ id: workspaceId }));
+    const workspace = await loadWorkspace(database, workspaceId);
     const isOtherReviewer = existing !== undefined && existing.id !== person.reviewerId;
     if (member || isOtherReviewer || workspace.requireDecisionCode) {
       throw new ApiError({

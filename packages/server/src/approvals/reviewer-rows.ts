@@ -8,16 +8,6 @@ export function findReviewerByEmail(
   return database("reviewers").where({ projectId, email, removedAt: null }).first();
 }
 
-export function findMemberByEmail(
-  database: Knex,
-  { workspaceId, email }: { workspaceId: string; email: string },
-): Promise<{ id: string; displayName: string } | undefined> {
-  return database("users")
-    .join("memberships", "memberships.userId", "users.id")
-    .where({ workspaceId, email })
-    .first("id", "displayName");
-}
-
 /** Records that the address's owner has appeared, and detaches the guests who only typed it. */
 export async function confirmReviewer(database: Knex, reviewer: ReviewerRow): Promise<void> {
   const now = new Date().toISOString();

@@ -2,21 +2,16 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import http from "node:http";
 import { routes } from "@cropmark/contract/route-table";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createNodeClient } from "../../../../dev/scenario/client.ts";
 import { createProject } from "../../../../dev/scenario/proofs.ts";
 import { addMember, createTeam } from "../../../../dev/scenario/team.ts";
 import { createApiKey } from "../../../../test/support/integrations.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { features } from "../features.ts";
 
-let server, team;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  team = await createTeam(server);
-});
-afterAll(() => server.stop());
+const server = await setUpTestServer();
+const team = await createTeam(server);
 
 async function sendRequest(path, init = {}) {
   const response = await fetch(`${server.url}/api/v1${path}`, {

@@ -1,4 +1,4 @@
-import { ApiError, type ErrorResponse } from "@cropmark/contract/http/errors";
+import { ApiError, createConflictError, type ErrorResponse } from "@cropmark/contract/http/errors";
 import type { NextFunction, Request, Response } from "express";
 import { z } from "zod";
 import { isDatabaseUnavailable, isWriteConflict } from "../database/errors.ts";
@@ -47,10 +47,7 @@ export function toApiError(error: unknown): ApiError {
     });
   }
   if (isWriteConflict(error)) {
-    return new ApiError({
-      code: "conflict",
-      message: "This conflicts with another change. Try again.",
-    });
+    return createConflictError("This conflicts with another change. Try again.");
   }
   const requestError = requestErrorSchema.safeParse(error);
   if (requestError.success) return convertRequestError(requestError.data);

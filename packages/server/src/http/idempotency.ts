@@ -3,11 +3,12 @@ import { idSchema } from "@cropmark/contract/http/fields";
 import { IDEMPOTENCY_HEADER, type Route } from "@cropmark/contract/http/route";
 import type { Request } from "express";
 import type { Caller } from "../access/callers.ts";
+import { MINUTE_MS } from "../durations.ts";
 import type { Services } from "../services.ts";
 import type { Idempotency } from "../writes/receipts.ts";
 import { RECEIPT_RETENTION_MS } from "../writes/run-write.ts";
 
-const SECRET_RETENTION_MS = 10 * 60 * 1_000;
+const SECRET_RETENTION_MS = 10 * MINUTE_MS;
 
 interface KeyedRequest {
   route: Route;

@@ -2,6 +2,7 @@ import { createFieldError } from "@cropmark/contract/http/errors";
 import type { Knex } from "knex";
 import { isUniqueViolation } from "../database/errors.ts";
 import { requireRow } from "../database/rows.ts";
+import type { Write } from "../writes/write.ts";
 import type { ProjectRow } from "./tables.ts";
 
 type ProjectValues = Knex.DbRecord<ProjectRow>;
@@ -17,6 +18,11 @@ function rethrowOrderNumberConflict(error: unknown): never {
 
 export async function loadProject(database: Knex, projectId: string): Promise<ProjectRow> {
   return requireRow(await database("projects").where({ id: projectId }));
+}
+
+/** Takes the project's row lock where no access policy has: in a job or on a guest's own route. */
+export async function lockProject({ database }: Write, projectId: string): Promise<ProjectRow> {
+  return requireRow(await database("projects").where({ id: projectId }).forNoKeyUpdate());
 }
 
 export async function insertProjectRow(database: Knex, values: ProjectValues): Promise<ProjectRow> {

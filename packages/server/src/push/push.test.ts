@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 import { createProject } from "../../../../dev/scenario/proofs.ts";
 import { addMember, createTeam } from "../../../../dev/scenario/team.ts";
-import { startPushProviders } from "../../../../test/support/push-providers.ts";
+import { startPushProviders } from "../../../../test/support/stand-ins/push-providers.ts";
 import { startTestServer } from "../../../../test/support/test-server.ts";
 import { phoneAppSettingsSchema } from "../phone-app-settings.ts";
 import { getPushSenders } from "./senders.ts";

@@ -2,7 +2,7 @@ import { beforeAll, describe, expect, test } from "vitest";
 import { createProject, createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
-import { addComment } from "../../../../test/support/feedback.ts";
+import { addComment, addPin } from "../../../../test/support/feedback.ts";
 import { generateReport, readReport } from "../../../../test/support/reports.ts";
 import { approveVersion, requestChanges } from "../../../../test/support/reviews.ts";
 import { setUpTestServer } from "../../../../test/support/test-server.ts";
@@ -10,14 +10,6 @@ import { setUpTestServer } from "../../../../test/support/test-server.ts";
 const server = await setUpTestServer();
 const team = await createTeam(server);
 const { api } = team.owner;
-
-function createPin(author, version, fields) {
-  const pin = { page: 1, shape: "pin", geometry: { x: 0.5, y: 0.5 }, color: "#dc2626" };
-  return author.api.call("createAnnotation", {
-    params: { id: version.id },
-    body: { ...pin, ...fields },
-  });
-}
 
 describe("an approved project", () => {
   let project, firstVersion, report;
@@ -36,12 +28,12 @@ describe("an approved project", () => {
     await inviteReviewer(team, project.id, { name: "Silent Sid", email: "sid@example.com" });
     const guest = await enterAsGuest(team, project.id, { name: "Gail", email: "gail@example.com" });
 
-    const mark = await createPin(guest, firstVersion, { body: "Logo too small" });
+    const mark = await addPin(guest, firstVersion.id, { body: "Logo too small" });
     await api.call("createComment", {
       params,
       body: { annotationId: mark.id, body: "Will enlarge" },
     });
-    const teamMark = await createPin(team.owner, firstVersion, {
+    const teamMark = await addPin(team.owner, firstVersion.id, {
       body: "Secret mark",
       teamOnly: true,
     });
@@ -52,7 +44,7 @@ describe("an approved project", () => {
     const topic = await addComment(team.owner, project.id, { body: "Secret discussion" });
     const answer = await addComment(team.owner, project.id, { parentId: topic.id });
     await addComment(team.owner, project.id, { parentId: answer.id, body: "Secret rejoinder" });
-    const deletedMark = await createPin(team.owner, firstVersion, { body: "Regretted remark" });
+    const deletedMark = await addPin(team.owner, firstVersion.id, { body: "Regretted remark" });
     await api.call("deleteAnnotation", { params: { id: deletedMark.id } });
     const { assetId } = await uploadVersion(team.owner, { projectId: project.id });
     await api.call("renameAsset", { params: { id: assetId }, body: { title: "Secret file" } });
@@ -138,7 +130,7 @@ describe("the report kept at approval", () => {
   beforeAll(async () => {
     const { project, version } = await createProof(team);
     await approveVersion(await inviteReviewer(team, project.id, { name: "Maya" }), version);
-    await createPin(team.owner, version, { body: "Afterthought" });
+    await addPin(team.owner, version.id, { body: "Afterthought" });
     await uploadVersion(team.owner, { projectId: project.id, assetId: version.assetId });
     [keptReport] = await api.listAll("listReports", { params: { id: project.id } });
   });

@@ -2,11 +2,11 @@ import type { Decision } from "@cropmark/contract/approvals/schemas";
 import type { ReportInput } from "@cropmark/contract/reports/schemas";
 import type { Knex } from "knex";
 import { loadDecisions } from "../approvals/list-decisions.ts";
-import { requireRow } from "../database/rows.ts";
 import type { AnnotationRow, CommentRow } from "../feedback/tables.ts";
 import type { AssetRow, VersionRow } from "../files/tables.ts";
 import { loadProject } from "../projects/project-rows.ts";
 import type { ProjectRow } from "../projects/tables.ts";
+import { loadWorkspace } from "../workspaces/workspace-rows.ts";
 
 /** Everything in a report that can still change. The log cannot, so it is read later. */
 export interface ReportSnapshot extends ReportInput {
@@ -47,7 +47,7 @@ export async function takeSnapshot(
   { projectId, ...input }: ReportInput & { projectId: string },
 ): Promise<ReportSnapshot> {
   const project = await loadProject(database, projectId);
-  const workspace = requireRow(await database("workspaces").where({ id: project.workspaceId }));
+  const workspace = await loadWorkspace(database, project.workspaceId);
   const unconfirmedGuests = await database("guests")
     .whereIn("shareLinkId", database("shareLinks").where({ projectId }).select("id"))
     .whereNull("confirmedAt")

@@ -8,14 +8,11 @@ import { loadReviewers } from "../approvals/list-reviewers.ts";
 import { loadCurrentVersions } from "../approvals/load-review.ts";
 import { sendDueInvitations } from "../approvals/mail/send-due-mail.ts";
 import { refreshProjectStatus } from "../approvals/refresh-status.ts";
-import {
-  detachUnconfirmedGuests,
-  findMemberByEmail,
-  findReviewerByEmail,
-} from "../approvals/reviewer-rows.ts";
+import { detachUnconfirmedGuests, findReviewerByEmail } from "../approvals/reviewer-rows.ts";
 import { requireRow } from "../database/rows.ts";
 import { loadProject } from "../projects/project-rows.ts";
 import { INVITATIONS_PER_WORKSPACE } from "../workspaces/invitation-limit.ts";
+import { findMemberByEmail } from "../workspaces/workspace-rows.ts";
 import type { Write } from "../writes/write.ts";
 import { ensurePersonalLink } from "./personal-links.ts";
 import type { ReviewerRow } from "./tables.ts";

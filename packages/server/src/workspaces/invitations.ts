@@ -2,6 +2,7 @@ import { getInvitationPath } from "@cropmark/contract/app-paths";
 import { ApiError, createFieldError } from "@cropmark/contract/http/errors";
 import type { MemberInvitation, Workspace } from "@cropmark/contract/workspaces/schemas";
 import { requireRow } from "../database/rows.ts";
+import { DAY_MS } from "../durations.ts";
 import type { ApiRequest } from "../http/api-request.ts";
 import { composeMail } from "../mail/layout.ts";
 import type { MailMessage } from "../mail/mail-sender.ts";
@@ -10,7 +11,7 @@ import { linkReviewersToMember } from "../sharing/member-reviewers.ts";
 import type { Write } from "../writes/write.ts";
 import { INVITATIONS_PER_WORKSPACE } from "./invitation-limit.ts";
 import { createInvitationEndedError, getInvitation } from "./invitation-queries.ts";
-import { lockWorkspace } from "./lock-workspace.ts";
+import { findMemberByEmail, lockWorkspace } from "./workspace-rows.ts";
 import { getWorkspace } from "./workspaces.ts";
 
 const LIFETIME_DAYS = 14;
@@ -43,17 +44,13 @@ export async function inviteMember(
   const { database } = write;
   const { workspaceId } = grant;
   await lockWorkspace(write, workspaceId);
-  const member = await database("memberships")
-    .join("users", "users.id", "memberships.userId")
-    .where({ workspaceId, email })
-    .first("userId");
-  if (member) {
+  if (await findMemberByEmail(database, { workspaceId, email })) {
     const message = "This person is already a member";
     throw createFieldError({ field: "email", code: "conflict", message });
   }
   await write.rateLimiter.consume(INVITATIONS_PER_WORKSPACE, workspaceId);
 
-  const expiresAt = new Date(Date.now() + LIFETIME_DAYS * 24 * 60 * 60 * 1_000).toISOString();
+  const expiresAt = new Date(Date.now() + LIFETIME_DAYS * DAY_MS).toISOString();
   const { id } = requireRow(
     await database("memberInvitations")
       .insert({ id: write.key, workspaceId, email, role, inviterName: caller.name, expiresAt })

@@ -1,8 +1,8 @@
 import { createConflictError } from "@cropmark/contract/http/errors";
 import type { Write } from "../writes/write.ts";
-import { lockWorkspace } from "./lock-workspace.ts";
 import { removeMember } from "./members.ts";
 import type { WorkspaceRow } from "./tables.ts";
+import { lockWorkspace } from "./workspace-rows.ts";
 
 /** Nobody is left who could revoke the workspace's links, keys and invitations, so they all end. */
 async function closeWorkspace(write: Write, workspace: WorkspaceRow): Promise<void> {

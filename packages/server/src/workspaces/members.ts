@@ -1,5 +1,9 @@
 import type { MemberRole } from "@cropmark/contract/access/permissions";
-import { ApiError, createFieldError, createForbiddenError } from "@cropmark/contract/http/errors";
+import {
+  createConflictError,
+  createFieldError,
+  createForbiddenError,
+} from "@cropmark/contract/http/errors";
 import type { List } from "@cropmark/contract/http/pagination";
 import type { Membership } from "@cropmark/contract/workspaces/schemas";
 import type { Knex } from "knex";
@@ -10,7 +14,7 @@ import type { ApiRequest } from "../http/api-request.ts";
 import type { Services } from "../services.ts";
 import { revokePersonalLinks } from "../sharing/member-reviewers.ts";
 import type { Write } from "../writes/write.ts";
-import { lockWorkspace } from "./lock-workspace.ts";
+import { lockWorkspace } from "./workspace-rows.ts";
 
 type MemberRow = Omit<Membership, "avatarUrl"> & { avatarId: string | null };
 
@@ -46,8 +50,7 @@ async function lockMember(write: Write, key: MemberKey): Promise<Membership> {
 
 function assertNotOwner({ role }: Membership): void {
   if (role !== "owner") return;
-  const message = "The owner must transfer ownership to another member first";
-  throw new ApiError({ code: "conflict", message });
+  throw createConflictError("The owner must transfer ownership to another member first");
 }
 
 async function setRole(write: Write, member: Membership, role: MemberRole): Promise<void> {

@@ -7,7 +7,7 @@ import { requireRow } from "../database/rows.ts";
 import type { ApiRequest } from "../http/api-request.ts";
 import type { Services } from "../services.ts";
 import type { Write } from "../writes/write.ts";
-import { lockWorkspace } from "./lock-workspace.ts";
+import { lockWorkspace } from "./workspace-rows.ts";
 
 const DEFAULT_STAGE_NAMES = ["Initiated", "Under Review", "Client Feedback", "Approved"];
 

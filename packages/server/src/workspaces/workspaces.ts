@@ -7,12 +7,13 @@ import type { ApiRequest } from "../http/api-request.ts";
 import type { Services } from "../services.ts";
 import type { Write } from "../writes/write.ts";
 import { createDefaultStages } from "./stages.ts";
+import { loadWorkspace } from "./workspace-rows.ts";
 
 export async function getWorkspace(
   { database }: Services,
   { workspaceId, callerId }: { workspaceId: string; callerId: string },
 ): Promise<Workspace> {
-  const workspace = requireRow(await database("workspaces").where({ id: workspaceId }));
+  const workspace = await loadWorkspace(database, workspaceId);
   const membership = await database("memberships").where({ workspaceId, userId: callerId }).first();
   return { ...workspace, role: membership?.role ?? null };
 }

@@ -1,4 +1,4 @@
-import { ApiError } from "@cropmark/contract/http/errors";
+import { createConflictError } from "@cropmark/contract/http/errors";
 import { isDatabaseUnavailable } from "../database/errors.ts";
 import type { Services } from "../services.ts";
 
@@ -52,10 +52,7 @@ export async function runOrReplay<Result>(
     const receipt = await database("writeReceipts").where({ key: idempotency.key }).first();
     if (!receipt) throw error;
     if (receipt.fingerprint !== idempotency.fingerprint) {
-      throw new ApiError({
-        code: "conflict",
-        message: "This Idempotency-Key was already used for a different request",
-      });
+      throw createConflictError("This Idempotency-Key was already used for a different request");
     }
     await idempotency.authorizeReplay?.(error);
     return JSON.parse(cipher.decrypt(receipt.encryptedResult)).result;

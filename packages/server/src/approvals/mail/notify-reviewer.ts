@@ -1,11 +1,11 @@
 import type { MailPurpose } from "@cropmark/contract/approvals/schemas";
-import { requireRow } from "../../database/rows.ts";
 import { composeMail } from "../../mail/layout.ts";
 import type { MailMessage } from "../../mail/mail-sender.ts";
 import { queueMail } from "../../mail/queue-mail.ts";
 import { isMailEnabled } from "../../notifications/mail-preferences.ts";
 import { createUnsubscribeParts } from "../../notifications/unsubscribe.ts";
 import { findActivePersonalLink } from "../../sharing/links.ts";
+import { loadWorkspace } from "../../workspaces/workspace-rows.ts";
 import type { Write } from "../../writes/write.ts";
 import type { ProjectReview } from "../load-review.ts";
 import { type EvaluatedReviewer, getRoundSequence } from "./due-mail.ts";
@@ -34,7 +34,7 @@ async function composeRequestMail(
   const url = await findReviewUrl(write, { reviewer, versionId });
   if (!url) return null;
 
-  const workspace = requireRow(await database("workspaces").where({ id: project.workspaceId }));
+  const workspace = await loadWorkspace(database, project.workspaceId);
   const link = await findActivePersonalLink(database, reviewer.id);
   const sender = { senderName: link?.senderName ?? null, workspaceName: workspace.name };
   const to = reviewer.email;

@@ -2,10 +2,11 @@ import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { createProject } from "../../../../../dev/scenario/proofs.ts";
 import { createTeam, type Team } from "../../../../../dev/scenario/team.ts";
-import { startIntegrationServer } from "../../../../../test/support/integration-server.ts";
+import { STAND_IN_ENVIRONMENT } from "../../../../../test/support/stand-ins/http-stand-in.ts";
+import { setUpTestServer } from "../../../../../test/support/test-server.ts";
 import { resetRestoredTransactionIds } from "../../database/restored-events.ts";
 
-const server = await startIntegrationServer();
+const server = await setUpTestServer({ environment: STAND_IN_ENVIRONMENT });
 
 async function readProjectNames({ owner, workspace }: Team) {
   const events = await owner.api.listAll("listWorkspaceEvents", {

@@ -5,17 +5,18 @@ import { createProject, createProof, uploadVersion } from "../../../../../dev/sc
 import { inviteReviewer } from "../../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../../dev/scenario/team.ts";
 import { createPng } from "../../../../../test/support/artwork.ts";
-import { startIntegrationServer } from "../../../../../test/support/integration-server.ts";
 import {
   connectWebhookReceiver,
   createApiKey,
   createIntegration,
-  decideAsOwner,
   getIntegration,
 } from "../../../../../test/support/integrations.ts";
+import { approveVersion } from "../../../../../test/support/reviews.ts";
+import { STAND_IN_ENVIRONMENT } from "../../../../../test/support/stand-ins/http-stand-in.ts";
 import { startWebhookReceiver } from "../../../../../test/support/stand-ins/webhook-receiver.ts";
+import { setUpTestServer } from "../../../../../test/support/test-server.ts";
 
-const server = await startIntegrationServer();
+const server = await setUpTestServer({ environment: STAND_IN_ENVIRONMENT });
 
 test("every project event arrives signed, with a working thumbnail and no personal link", async () => {
   const team = await createTeam(server);
@@ -39,7 +40,7 @@ test("an approval keeps linking to the approved bytes, and its loss is an event"
     events: ["project.approved", "project.approval_lost"],
   });
   const { version } = await createProof(team);
-  await decideAsOwner(team, version);
+  await approveVersion(team.owner, version);
   await server.waitForJobs();
   await uploadVersion(team.owner, {
     ...version,

@@ -1,24 +1,25 @@
 import { expect, test } from "vitest";
 import { createProject, createProof } from "../../../../../dev/scenario/proofs.ts";
 import { createTeam } from "../../../../../dev/scenario/team.ts";
-import { startIntegrationServer } from "../../../../../test/support/integration-server.ts";
 import {
   connectChatChannel,
   createIntegration,
-  decideAsOwner,
   getIntegration,
   listDeliveries,
 } from "../../../../../test/support/integrations.ts";
+import { approveVersion } from "../../../../../test/support/reviews.ts";
 import { startChatChannel } from "../../../../../test/support/stand-ins/chat-channel.ts";
+import { STAND_IN_ENVIRONMENT } from "../../../../../test/support/stand-ins/http-stand-in.ts";
+import { setUpTestServer } from "../../../../../test/support/test-server.ts";
 
-const server = await startIntegrationServer();
+const server = await setUpTestServer({ environment: STAND_IN_ENVIRONMENT });
 
 test("by default, progress, comments with their text and approval are posted with a link", async () => {
   const team = await createTeam(server);
   await using channel = await connectChatChannel(team);
   const { project, version } = await createProof(team);
   await team.owner.api.call("createComment", { params: project, body: { body: "Logo too small" } });
-  await decideAsOwner(team, version);
+  await approveVersion(team.owner, version);
   await server.waitForJobs();
 
   const expectedTexts = [

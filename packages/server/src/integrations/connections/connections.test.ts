@@ -1,15 +1,16 @@
 import { expect, test } from "vitest";
 import { createProof } from "../../../../../dev/scenario/proofs.ts";
 import { addMember, createTeam } from "../../../../../dev/scenario/team.ts";
-import { startIntegrationServer } from "../../../../../test/support/integration-server.ts";
 import {
   connectShopify,
   createApiKey,
   createIntegration,
   getIntegration,
 } from "../../../../../test/support/integrations.ts";
+import { STAND_IN_ENVIRONMENT } from "../../../../../test/support/stand-ins/http-stand-in.ts";
+import { setUpTestServer } from "../../../../../test/support/test-server.ts";
 
-const server = await startIntegrationServer();
+const server = await setUpTestServer({ environment: STAND_IN_ENVIRONMENT });
 const FORBIDDEN = { status: 403 };
 
 test("no secret appears in the list, in the events or unencrypted in its table", async () => {

@@ -1,10 +1,11 @@
 import { randomBytes } from "node:crypto";
-import { ApiError } from "@cropmark/contract/http/errors";
+import { createConflictError } from "@cropmark/contract/http/errors";
 import type { IntegrationInput } from "@cropmark/contract/integrations/configs";
 import { integrationRoutes } from "@cropmark/contract/integrations/routes";
 import type { Integration } from "@cropmark/contract/integrations/schemas";
 import type { Knex } from "knex";
 import { generateToken, hashToken, TOKEN_PREFIXES } from "../../crypto/tokens.ts";
+import { lockWorkspace } from "../../workspaces/workspace-rows.ts";
 import type { Write } from "../../writes/write.ts";
 import { chooseOrderPrefix } from "../stores/order-prefix.ts";
 import { findConnections, loadConnection, type Setup } from "./connection.ts";
@@ -48,7 +49,7 @@ function generateCredential(write: Write, { kind, config }: IntegrationInput): C
 async function assertNotPersonId(database: Knex, id: string): Promise<void> {
   for (const table of ["users", "guests", "reviewers"]) {
     if (await database(table).where({ id }).first("id")) {
-      throw new ApiError({ code: "conflict", message: "This Idempotency-Key is already in use" });
+      throw createConflictError("This Idempotency-Key is already in use");
     }
   }
 }
@@ -60,11 +61,12 @@ export async function createIntegration(
   const { database, key: id } = write;
   await assertNotPersonId(database, id);
   // Serialises creation, so that the count and the order prefixes are checked against every row.
-  await database("workspaces").where({ id: workspaceId }).forNoKeyUpdate();
+  await lockWorkspace(write, workspaceId);
   const siblings = await findConnections(write, { workspaceId });
   if (siblings.length >= MAX_INTEGRATIONS_PER_WORKSPACE) {
-    const message = `A workspace can have ${MAX_INTEGRATIONS_PER_WORKSPACE} integrations. Revoke one first.`;
-    throw new ApiError({ code: "conflict", message });
+    throw createConflictError(
+      `A workspace can have ${MAX_INTEGRATIONS_PER_WORKSPACE} integrations. Revoke one first.`,
+    );
   }
 
   const { token, signingSecret, shownOnce } = generateCredential(write, input);

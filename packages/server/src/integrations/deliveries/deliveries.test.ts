@@ -1,17 +1,20 @@
 import { expect, test } from "vitest";
 import { createProject } from "../../../../../dev/scenario/proofs.ts";
 import { createTeam } from "../../../../../dev/scenario/team.ts";
-import { startIntegrationServer } from "../../../../../test/support/integration-server.ts";
 import {
   connectWebhookReceiver,
   createIntegration,
   getIntegration,
   listDeliveries,
 } from "../../../../../test/support/integrations.ts";
-import { startHttpStandIn } from "../../../../../test/support/stand-ins/http-stand-in.ts";
+import {
+  STAND_IN_ENVIRONMENT,
+  startHttpStandIn,
+} from "../../../../../test/support/stand-ins/http-stand-in.ts";
+import { setUpTestServer } from "../../../../../test/support/test-server.ts";
 import { getRetryDelayMs } from "./failures.ts";
 
-const server = await startIntegrationServer();
+const server = await setUpTestServer({ environment: STAND_IN_ENVIRONMENT });
 
 test("a failed delivery is retried by itself, with the same id and body", async () => {
   const team = await createTeam(server);

@@ -1,11 +1,10 @@
+import { HOUR_MS, MINUTE_MS } from "../../durations.ts";
 import { toApiError } from "../../http/error-handler.ts";
 import { OutboundError } from "../../outbound/errors.ts";
 import { classifyStatus } from "../../outbound/send-request.ts";
 import type { Services } from "../../services.ts";
 import { fitText } from "../fit-text.ts";
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 const MAX_JITTER = 0.1;
 const MAX_MESSAGE_LENGTH = 1_000;
 

@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
-import { lockProject } from "../../approvals/lock-project.ts";
 import { addVersion } from "../../files/add-version.ts";
 import type { JobAttempt } from "../../jobs/job.ts";
+import { lockProject } from "../../projects/project-rows.ts";
 import type { ProjectRow } from "../../projects/tables.ts";
 import type { Services } from "../../services.ts";
 import { runJobWrite } from "../../writes/run-write.ts";

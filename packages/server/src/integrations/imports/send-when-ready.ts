@@ -1,8 +1,8 @@
 import { ApiError } from "@cropmark/contract/http/errors";
 import type { Knex } from "knex";
 import { z } from "zod";
-import { lockProject } from "../../approvals/lock-project.ts";
 import { defineJob } from "../../jobs/job.ts";
+import { lockProject } from "../../projects/project-rows.ts";
 import { sendHeldInvitations } from "../../sharing/invite-reviewers.ts";
 import type { Write } from "../../writes/write.ts";
 

@@ -3,11 +3,12 @@ import { afterAll, expect, test } from "vitest";
 import { createProject } from "../../../../../dev/scenario/proofs.ts";
 import { createTeam } from "../../../../../dev/scenario/team.ts";
 import { createPng } from "../../../../../test/support/artwork.ts";
-import { startIntegrationServer } from "../../../../../test/support/integration-server.ts";
 import { createApiKey } from "../../../../../test/support/integrations.ts";
 import { startFileHost } from "../../../../../test/support/stand-ins/file-host.ts";
+import { STAND_IN_ENVIRONMENT } from "../../../../../test/support/stand-ins/http-stand-in.ts";
+import { setUpTestServer } from "../../../../../test/support/test-server.ts";
 
-const server = await startIntegrationServer();
+const server = await setUpTestServer({ environment: STAND_IN_ENVIRONMENT });
 const team = await createTeam(server);
 const { api } = await createApiKey(team);
 const host = await startFileHost();

@@ -2,21 +2,22 @@ import { expect, test } from "vitest";
 import { createProject, uploadVersion } from "../../../../../dev/scenario/proofs.ts";
 import { createTeam } from "../../../../../dev/scenario/team.ts";
 import { createPng } from "../../../../../test/support/artwork.ts";
-import { startIntegrationServer } from "../../../../../test/support/integration-server.ts";
 import {
   connectShopify,
-  decideAsOwner,
   listDeliveries,
   listProofs,
 } from "../../../../../test/support/integrations.ts";
+import { approveVersion } from "../../../../../test/support/reviews.ts";
 import { startFileHost } from "../../../../../test/support/stand-ins/file-host.ts";
+import { STAND_IN_ENVIRONMENT } from "../../../../../test/support/stand-ins/http-stand-in.ts";
 import {
   createShopifyOrder,
   signShopifyWebhook,
 } from "../../../../../test/support/stand-ins/shopify-store.ts";
+import { setUpTestServer } from "../../../../../test/support/test-server.ts";
 import { INVITATIONS_PER_WORKSPACE } from "../../workspaces/invitation-limit.ts";
 
-const server = await startIntegrationServer();
+const server = await setUpTestServer({ environment: STAND_IN_ENVIRONMENT });
 const [RED, BLUE] = [await createPng({ color: "#ff0000" }), await createPng({ color: "#0000ff" })];
 
 /** The owner is also the customer, so that their decision approves the project. */
@@ -66,7 +67,7 @@ test("unchanged artwork makes no version, even from a new URL and after staff up
 
 test("an update that changes nothing keeps the approval", async () => {
   await using shop = await openShop();
-  await decideAsOwner(shop.team, (await shop.sendOrder()).versions[0]!);
+  await approveVersion(shop.team.owner, (await shop.sendOrder()).versions[0]!);
   shop.serve("/logo.png", { status: 403 });
 
   expect((await shop.sendOrder()).status).toBe("approved");
@@ -74,7 +75,7 @@ test("an update that changes nothing keeps the approval", async () => {
 
 test("new bytes at the same URL make a version and reopen approval", async () => {
   await using shop = await openShop();
-  await decideAsOwner(shop.team, (await shop.sendOrder()).versions[0]!);
+  await approveVersion(shop.team.owner, (await shop.sendOrder()).versions[0]!);
   shop.serve("/logo.png", { body: BLUE });
 
   expect(await shop.sendOrder()).toMatchObject({ status: "active", versions: [{ number: 2 }] });
@@ -82,7 +83,7 @@ test("new bytes at the same URL make a version and reopen approval", async () =>
 
 test("replaced artwork that cannot be fetched reopens approval", async () => {
   await using shop = await openShop();
-  await decideAsOwner(shop.team, (await shop.sendOrder()).versions[0]!);
+  await approveVersion(shop.team.owner, (await shop.sendOrder()).versions[0]!);
 
   expect((await shop.sendOrder({ Artwork: `${shop.url}/missing.png` })).status).toBe("active");
 });
@@ -90,7 +91,7 @@ test("replaced artwork that cannot be fetched reopens approval", async () => {
 test("changed personalisation reopens approval and moves the card back", async () => {
   await using shop = await openShop();
   const { versions, stageId } = await shop.sendOrder();
-  await decideAsOwner(shop.team, versions[0]!);
+  await approveVersion(shop.team.owner, versions[0]!);
 
   expect(await shop.sendOrder({ Name: "Anne" })).toMatchObject({
     status: "active",

@@ -1,7 +1,6 @@
 import { expect, test } from "vitest";
 import { createProject } from "../../../../../dev/scenario/proofs.ts";
 import { createTeam, generateEmail } from "../../../../../dev/scenario/team.ts";
-import { startIntegrationServer } from "../../../../../test/support/integration-server.ts";
 import {
   connectShopify,
   connectWooCommerce,
@@ -9,6 +8,7 @@ import {
   listDeliveries,
   listProofs,
 } from "../../../../../test/support/integrations.ts";
+import { STAND_IN_ENVIRONMENT } from "../../../../../test/support/stand-ins/http-stand-in.ts";
 import {
   createShopifyOrder,
   signShopifyWebhook,
@@ -17,11 +17,12 @@ import {
   createWooCommerceOrder,
   signWooCommerceWebhook,
 } from "../../../../../test/support/stand-ins/woocommerce-store.ts";
+import { setUpTestServer } from "../../../../../test/support/test-server.ts";
 
 const LATER = "2027-01-08T10:05:00-05:00";
 const LATEST = "2027-01-08T10:09:00-05:00";
 
-const server = await startIntegrationServer();
+const server = await setUpTestServer({ environment: STAND_IN_ENVIRONMENT });
 
 async function openShop() {
   const team = await createTeam(server);

@@ -1,5 +1,5 @@
-import { lockProject } from "../../approvals/lock-project.ts";
 import { archiveProject } from "../../projects/archive-project.ts";
+import { lockProject } from "../../projects/project-rows.ts";
 import type { Services } from "../../services.ts";
 import { runJobWrite } from "../../writes/run-write.ts";
 import type { Write } from "../../writes/write.ts";

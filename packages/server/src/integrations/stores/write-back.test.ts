@@ -1,15 +1,16 @@
 import { expect, test } from "vitest";
 import { uploadVersion } from "../../../../../dev/scenario/proofs.ts";
+import { createDecision } from "../../../../../dev/scenario/reviewers.ts";
 import { createTeam, type Team } from "../../../../../dev/scenario/team.ts";
 import { createPng } from "../../../../../test/support/artwork.ts";
-import { startIntegrationServer } from "../../../../../test/support/integration-server.ts";
 import {
   connectShopify,
   connectWooCommerce,
-  decideAsOwner,
   listDeliveries,
   listProofs,
 } from "../../../../../test/support/integrations.ts";
+import { approveVersion } from "../../../../../test/support/reviews.ts";
+import { STAND_IN_ENVIRONMENT } from "../../../../../test/support/stand-ins/http-stand-in.ts";
 import {
   createShopifyOrder,
   signShopifyWebhook,
@@ -20,8 +21,9 @@ import {
   signWooCommerceWebhook,
   startWooCommerceStore,
 } from "../../../../../test/support/stand-ins/woocommerce-store.ts";
+import { setUpTestServer } from "../../../../../test/support/test-server.ts";
 
-const server = await startIntegrationServer();
+const server = await setUpTestServer({ environment: STAND_IN_ENVIRONMENT });
 const ORDER_ID = createShopifyOrder().admin_graphql_api_id;
 
 async function addMockup(team: Team, name = "mockup.png") {
@@ -48,7 +50,7 @@ test.each([
   shopify.tagsByOrderId.set(ORDER_ID, ["vip"]);
   const { team, version } = await receiveShopifyOrder(shopify.writeBackConfig);
 
-  await decideAsOwner(team, version, kind);
+  await createDecision(team.owner, version, { kind });
   await server.waitForJobs();
   expect(shopify.tagsByOrderId.get(ORDER_ID)).toEqual(["vip", tag]);
 
@@ -64,7 +66,7 @@ test("a throttled write is retried, and never reports an approval that has since
     { json: { access_token: "token" } },
     { json: { errors: [{ message: "Throttled", extensions: { code: "THROTTLED" } }] } },
   );
-  await decideAsOwner(team, version);
+  await approveVersion(team.owner, version);
   await server.waitForJobs();
   const [throttled] = await listDeliveries(team, store);
   expect(throttled).toMatchObject({ state: "queued", lastError: "Shopify answered: Throttled" });
@@ -103,7 +105,7 @@ test.each([false, true])(
       store.webhookUrl!,
       signWooCommerceWebhook(createWooCommerceOrder({ billing: null })),
     );
-    await decideAsOwner(team, await addMockup(team, "<b>poster.png"));
+    await approveVersion(team.owner, await addMockup(team, "<b>poster.png"));
     await server.waitForJobs();
 
     expect(wooCommerce.notes).toEqual([
