@@ -1,14 +1,11 @@
 import type { Samples } from "../../color/color-converter.ts";
 import type { Pixels } from "../reader.ts";
 
-export interface SpotInk {
+export interface SpotPlate {
   /** The solid ink on white, in 8-bit sRGB. */
   color: Uint8Array;
   /** From 0 for a transparent ink to 1 for one that hides what lies under it. */
   solidity: number;
-}
-
-export interface SpotPlate extends SpotInk {
   /** A sample for each pixel, in which 0 is solid ink. */
   plane: Samples;
 }

@@ -87,6 +87,7 @@ test.each([
   ["a damaged picture", createSvg('<image href="data:image/png;base64,AAAA"/>'), "damaged"],
   ["a linked picture", createSvg('<image href="photo.png"/>'), "linked_image"],
   ["HTML text", createSvg("<foreignObject><p>Sale</p></foreignObject>"), "embedded_html"],
+  ["an impossible size", createSvg(RED_SQUARE, 'width="1e30" height="1e30"'), "damaged"],
   ["no end", createSvg(RED_SQUARE).slice(0, -10), "damaged"],
 ])("an SVG with %s fails", async (_description, svg, code) => {
   await expect(renderPreview(svg)).rejects.toMatchObject({ code });

@@ -3,6 +3,7 @@ import type { Element } from "@xmldom/xmldom";
 import sharp from "sharp";
 import { decodeXml } from "../../file-format.ts";
 import { extractPixels } from "../../images/pixels.ts";
+import { RenderError } from "../../render-error.ts";
 import {
   getLongSide,
   getPhysicalSize,
@@ -28,6 +29,9 @@ interface Artwork {
 
 const BLOCK_SIZE = 1024;
 
+/** Far larger lengths crash librsvg. */
+const MAX_SIDE = 1e9;
+
 /** libvips draws an SVG once for every 2,000 px, so a block with its margins stays within that. */
 const MAX_FILTER_MARGIN = (2000 - BLOCK_SIZE) / 2;
 
@@ -48,6 +52,9 @@ function createBackground(root: Element, { width, height }: Size): string {
 
 function prepareArtwork(root: Element): Artwork {
   const size = readSvgSize(root);
+  if (getLongSide(size) > MAX_SIDE) {
+    throw new RenderError("damaged", `${size.width}x${size.height} exceeds ${MAX_SIDE} px a side`);
+  }
   root.setAttribute("width", String(size.width));
   root.setAttribute("height", String(size.height));
   // The root is about to be nested, where these two would start to apply.
