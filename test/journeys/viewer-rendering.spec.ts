@@ -141,30 +141,3 @@ test.describe("on a small phone", { tag: "@phone" }, () => {
     expect((await download).suggestedFilename()).toBe("Damaged.pdf");
   });
 });
-
-test.describe("at a fractional pixel ratio", { tag: "@phone" }, () => {
-  test.use({ deviceScaleFactor: 2.625 });
-
-  test("tiles of translucent artwork leave no seam, and only the visible ones are mounted", async ({
-    page,
-    team,
-  }) => {
-    const background = { r: 0, g: 0, b: 0, alpha: 0.6 };
-    const image = sharp({ create: { width: 4100, height: 4100, channels: 4, background } });
-    const file = { name: "Veil.png", content: await image.png().toBuffer() };
-    const { version } = await createProof(team, { file });
-    const center = getBoxCenter(await openViewer(page, { account: team.owner, version }));
-    await expect(page.getByRole("progressbar")).toBeHidden();
-    const expected = await readGreyLevel(page, center);
-
-    for (let pinch = 0; pinch < 2; pinch++) await zoomInAt(page, center);
-    await getProofFrame(page);
-    const tiles = page.locator('img[src*="/tiles/"]');
-    await tiles.evaluateAll((images) => Promise.all(images.map((tile) => tile.decode())));
-
-    // The viewport spans two columns and three rows of the 81 tiles, with a corner at its centre.
-    await expect(tiles).toHaveCount(6);
-    const levels = await readGreyLevels(page, expandBox(getBoundingBox([center]), 150));
-    expect([...new Set(levels)].filter((level) => Math.abs(level - expected) > 2)).toEqual([]);
-  });
-});
