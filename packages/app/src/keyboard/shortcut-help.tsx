@@ -42,7 +42,7 @@ export function ShortcutHelp(): ReactNode {
       onClose={() => useHelpStore.setState({ isOpen: false })}
       title={t("shell.shortcuts.title")}
     >
-      <View tabIndex={0} style={styles.groups}>
+      <View style={styles.groups}>
         {groupTitles.map((title) => (
           <Section key={title} title={title}>
             {entries
@@ -69,7 +69,7 @@ function ShortcutRow({ shortcut }: { shortcut: Shortcut }): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  groups: { gap: theme.spacing[6], _web: { outlineOffset: 4 } },
+  groups: { gap: theme.spacing[6] },
   row: { flexDirection: "row", alignItems: "center", gap: theme.spacing[1] },
   description: { flex: 1 },
 }));

@@ -88,7 +88,7 @@ function SlidingSheet({
             <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
               {header}
             </View>
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
               <View onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}>
                 {children}
               </View>

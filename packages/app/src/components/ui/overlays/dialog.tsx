@@ -29,7 +29,11 @@ export function Dialog({
           <View pointerEvents="box-none" style={[styles.viewport, alignTop && styles.alignTop]}>
             <View style={styles.dialog(maxWidth)}>
               {header}
-              <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+              >
                 {children}
               </ScrollView>
               {footer}
