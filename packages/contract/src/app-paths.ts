@@ -94,3 +94,8 @@ export function getSignInPath(target: Partial<CodeRequest> = {}): string {
 export function getSignInCodePath(target: Partial<CodeRequest> & { code?: string }): string {
   return appendQuery("/sign-in/code", target);
 }
+
+/** Opens a review in the phone app, whichever server the app was built for. */
+export function getReviewAppLink(token: string, serverUrl: string): string {
+  return appendQuery(`cropmark:/${getReviewPath(token)}`, { server: serverUrl });
+}

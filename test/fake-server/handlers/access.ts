@@ -24,7 +24,12 @@ export function requireActiveLink(link) {
 
 export const accessHandlers = {
   getHealth: () => ({ status: "ready" }),
-  getSignInOptions: () => ({ smsEnabled: false, signUp: "open", publicUrl: FAKE_SERVER_URL }),
+  getSignInOptions: () => ({
+    smsEnabled: false,
+    signUp: "open",
+    hasPhoneApp: true,
+    publicUrl: FAKE_SERVER_URL,
+  }),
 
   logIn(records, { body }) {
     const user = records.users.find(body);

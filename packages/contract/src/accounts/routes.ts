@@ -24,6 +24,7 @@ export const accountRoutes = {
     response: z.object({
       smsEnabled: z.boolean(),
       signUp: z.enum(["open", "invited"]),
+      hasPhoneApp: z.boolean().describe("Whether the operator has set up a phone app"),
       publicUrl: z.string().describe("The origin of this server's links and media URLs"),
     }),
   }),

@@ -15,6 +15,7 @@ export const accountsFeature: Feature = {
     handleRead("getSignInOptions", async ({ settings, smsSender }) => ({
       smsEnabled: smsSender !== undefined,
       signUp: settings.signUp,
+      hasPhoneApp: Boolean(settings.phoneApp.iosAppId || settings.phoneApp.androidAppId),
       publicUrl: settings.publicUrl,
     })),
     handleWrite("requestSignInCode", requestSignInCode),

@@ -23,6 +23,7 @@ import { useLayoutSize } from "@/styles/use-layout-size";
 import { describeSender } from "./describe-sender";
 import { LinkArtwork } from "./link-artwork";
 import { type OpenedLink, useEnterLink } from "./use-enter-link";
+import { useOpenInApp } from "./use-open-in-app";
 
 /** Offered, not forced, because a member may want to see what their client sees. */
 function MemberBanner({ projectId }: { projectId: string }): ReactNode {
@@ -50,6 +51,7 @@ function EntryForm(props: OpenedLink): ReactNode {
     defaultValues: { name: user?.displayName ?? "", email: user?.email ?? "", mailOptIn: false },
   });
   const mailOptIn = useController({ control: form.control, name: "mailOptIn" }).field;
+  const openInApp = useOpenInApp(props.linkToken);
   const enterLink = useEnterLink(props);
   const submission = useFormSubmit(form, (details) =>
     enterLink.mutateAsync({ body: { token: props.linkToken, ...details } }),
@@ -85,6 +87,7 @@ function EntryForm(props: OpenedLink): ReactNode {
         />
       )}
       <SubmitButton label={t("guest.entry.submit")} submission={submission} />
+      {openInApp && <Button label={t("guest.openInApp")} variant="link" onPress={openInApp} />}
     </View>
   );
 }

@@ -1,7 +1,9 @@
 import { displayNameSchema } from "@cropmark/contract/accounts/schemas";
 import { getReviewComparePath, getReviewPath } from "@cropmark/contract/app-paths";
+import { compact } from "es-toolkit/array";
 import { router, useLocalSearchParams } from "expo-router";
 import LogOut from "lucide-react-native/icons/log-out";
+import Smartphone from "lucide-react-native/icons/smartphone";
 import UserPen from "lucide-react-native/icons/user-pen";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,6 +15,7 @@ import { useApiMutation } from "@/data/use-api-mutation";
 import type { ViewerNavigation } from "@/features/viewer/viewer-navigation";
 import { ViewerScreen } from "@/features/viewer/viewer-screen";
 import { deleteGuestSession, saveGuestSession, useGuestSession } from "./guest-sessions";
+import { useOpenInApp } from "./use-open-in-app";
 import { useWithdrawnFileRedirect } from "./use-withdrawn-file-redirect";
 
 /** The Viewer under `/review/:token`. */
@@ -23,6 +26,7 @@ export function GuestViewer(): ReactNode {
   const { name } = session.guest;
   const query = useLocalSearchParams<{ version?: string; page?: string; annotation?: string }>();
   useWithdrawnFileRedirect(query.version);
+  const openInApp = useOpenInApp(linkToken);
   const nameSheet = useSheet();
   const renameGuest = useApiMutation("renameGuest", {
     invalidates: [getRouteKey("listAnnotations")],
@@ -55,6 +59,11 @@ export function GuestViewer(): ReactNode {
     icon: LogOut,
     onSelect: requestLeaving,
   };
+  const appItem = openInApp && {
+    label: t("guest.openInApp"),
+    icon: Smartphone,
+    onSelect: openInApp,
+  };
   const target = {
     versionId: query.version,
     page: query.page ? Number(query.page) : undefined,
@@ -67,7 +76,7 @@ export function GuestViewer(): ReactNode {
         projectId={projectId}
         target={target}
         navigation={navigation}
-        menuItems={isPersonalLink ? [renameItem] : [renameItem, leaveItem]}
+        menuItems={compact([appItem, renameItem, !isPersonalLink && leaveItem])}
       />
       <NameSheet
         key={nameSheet.key}

@@ -1,3 +1,4 @@
+import { getReviewAppLink } from "@cropmark/contract/app-paths";
 import { expect, test } from "vitest";
 import { resolveDeepLink } from "./resolve-deep-link";
 
@@ -7,6 +8,7 @@ test.each([
   [`${SERVER_URL}/review/abc?page=2`, "/review/abc?page=2"],
   ["cropmark://review/abc", "/review/abc"],
   ["cropmark:///", "/"],
+  [getReviewAppLink("abc", SERVER_URL), "/review/abc"],
   [`cropmark://notifications?server=${SERVER_URL}`, "/notifications"],
 ])("the link %s opens %s", (link, expected) => {
   expect(resolveDeepLink(link, SERVER_URL)).toBe(expected);

@@ -1,5 +1,6 @@
 export const guest = {
   sender: "{{senderName}} at {{workspaceName}}",
+  openInApp: "Open in app",
   entry: {
     introduction: {
       comment: "{{sender}} would like your feedback on this proof.",
