@@ -43,3 +43,7 @@ export function extractCode(mail: MailMessage): string {
 export function extractLink(mail: MailMessage, pathPrefix = "/"): string {
   return extractMatch(mail, new RegExp(`https?://[^/\\s]+${pathPrefix}\\S*`));
 }
+
+export function extractReviewToken(mail: MailMessage): string {
+  return new URL(extractLink(mail, "/review/")).pathname.replace("/review/", "");
+}

@@ -4,7 +4,7 @@ import { getReviewPath } from "@cropmark/contract/app-paths";
 import type { Decision } from "@cropmark/contract/approvals/schemas";
 import type { Version } from "@cropmark/contract/files/schemas";
 import { createNodeClient } from "./client.ts";
-import { extractLink, waitForMail } from "./mail.ts";
+import { extractReviewToken, waitForMail } from "./mail.ts";
 import { generateEmail, type Team } from "./team.ts";
 
 export interface GuestAccess {
@@ -43,7 +43,7 @@ export async function inviteReviewer(
     body: { emails: [name ? `${name} <${email}>` : email] },
   });
   const mail = await waitForMail(team.server, { to: email, matching: /\/review\//, fromIndex });
-  const token = new URL(extractLink(mail, "/review/")).pathname.replace("/review/", "");
+  const token = extractReviewToken(mail);
   return enterWithLink(team, { token, email, name });
 }
 

@@ -1,6 +1,11 @@
 import type { ApiClient } from "@cropmark/client/api-client";
 import type { Version } from "@cropmark/contract/files/schemas";
-import { CODE_PATTERN, extractCode, extractLink, waitForMail } from "../../dev/scenario/mail.ts";
+import {
+  CODE_PATTERN,
+  extractCode,
+  extractReviewToken,
+  waitForMail,
+} from "../../dev/scenario/mail.ts";
 import { createDecision, type GuestAccess } from "../../dev/scenario/reviewers.ts";
 import type { Team } from "../../dev/scenario/team.ts";
 
@@ -21,7 +26,7 @@ export async function inviteByMail({ server, owner }: Team, projectId: string, e
   const fromIndex = server.sentMail.length;
   await owner.api.call("inviteReviewers", { params: { id: projectId }, body: { emails: [email] } });
   const mail = await waitForMail(server, { to: email, matching: /^Please review/, fromIndex });
-  return new URL(extractLink(mail, "/review/")).pathname.replace("/review/", "");
+  return extractReviewToken(mail);
 }
 
 export async function confirmAddress({ server }: Team, { api, email }: GuestAccess) {

@@ -1,7 +1,7 @@
 import type { WriteReceiptRow } from "./receipts.ts";
 import type { RecordedEvent } from "./write.ts";
 
-export interface ActivityEventRow extends Omit<RecordedEvent, "payload"> {
+interface ActivityEventRow extends Omit<RecordedEvent, "payload"> {
   payload: unknown;
   sequence: number;
   transactionId: string;
