@@ -54,8 +54,9 @@ test("a request for changes shows on the team's chip and in the activity log", a
   await clickButtons(page, "Request changes");
 
   await expect(page.getByText("You requested changes", { exact: true })).toBeVisible();
-  await expect(ownerPage.getByText("Changes requested", { exact: true }).first()).toBeVisible();
   await expect(ownerPage.getByText(/Rita Vale requested changes/)).toBeVisible();
+  await ownerPage.getByRole("tab", { name: "Files" }).click();
+  await expect(ownerPage.getByText("Changes requested", { exact: true }).first()).toBeVisible();
 });
 
 test("the second approval of version 2 moves the card to the final stage", async ({

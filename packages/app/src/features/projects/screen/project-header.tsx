@@ -2,6 +2,7 @@ import { getBoardPath, getReportPath } from "@cropmark/contract/app-paths";
 import type { Project } from "@cropmark/contract/projects/schemas";
 import { router } from "expo-router";
 import Archive from "lucide-react-native/icons/archive";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
 import FileText from "lucide-react-native/icons/file-text";
 import Link from "lucide-react-native/icons/link";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -12,8 +13,10 @@ import { Button } from "@/components/ui/button";
 import { Header } from "@/components/ui/layout/header";
 import { Menu, type MenuItem } from "@/components/ui/overlays/menu";
 import { Banner } from "@/components/ui/status/banner";
+import { useWholeList } from "@/data/queries";
 import { useLayoutSize } from "@/styles/use-layout-size";
 import { useArchiveActions } from "../use-archive-actions";
+import { useMoveProject } from "../use-move-project";
 
 interface ProjectHeaderProps {
   project: Project;
@@ -31,6 +34,8 @@ export function ProjectHeader({
   const { t } = useTranslation();
   const isPhone = useLayoutSize() === "phone";
   const { archiveProject, restoreProject } = useArchiveActions();
+  const { data: stages = [] } = useWholeList("listStages", { params: { id: project.workspaceId } });
+  const moveProject = useMoveProject(stages);
   const disabled = project.status === "archived";
 
   const frequentActions: MenuItem[] = [
@@ -41,6 +46,16 @@ export function ProjectHeader({
     },
     { label: t("projects.actions.invite"), icon: UserPlus, disabled, onSelect: onInvite },
   ];
+  const moveActions: MenuItem[] = stages
+    .filter((stage) => stage.id !== project.stageId)
+    .map(({ id: stageId, name }, index) => ({
+      key: stageId,
+      label: t("board.card.moveTo", { stage: name }),
+      icon: ArrowRight,
+      disabled,
+      startsGroup: index === 0,
+      onSelect: () => moveProject(project, { stageId, afterProjectId: null }),
+    }));
   const otherActions: MenuItem[] = [
     {
       label: t("projects.actions.edit"),
@@ -71,7 +86,7 @@ export function ProjectHeader({
       />
       <Menu
         label={t("projects.actions.menu")}
-        items={isPhone ? [...frequentActions, ...otherActions] : otherActions}
+        items={isPhone ? [...frequentActions, ...moveActions, ...otherActions] : otherActions}
       />
     </>
   );
