@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useLayoutSize } from "@/styles/use-layout-size";
 import { Sidebar } from "./navigation/sidebar";
 import { TabBar } from "./navigation/tab-bar";
-import { ThemedStack } from "./themed-stack";
+import { ScreenStack } from "./screen-stack";
 
 const TOP_LEVEL_ROUTES = [
   "notifications",
@@ -37,7 +37,7 @@ export function ShellLayout(): ReactNode {
       {hasSidebar && <Sidebar />}
       <View style={styles.fill}>
         <SafeAreaInsetsContext value={remainingInsets}>
-          <ThemedStack instantRoutes={TOP_LEVEL_ROUTES} />
+          <ScreenStack instantRoutes={TOP_LEVEL_ROUTES} />
         </SafeAreaInsetsContext>
       </View>
       {hasTabBar && <TabBar bottomInset={insets.bottom} />}

@@ -5,7 +5,7 @@ import { RequireSession } from "@/features/accounts/require-session";
 import { CommandPalette } from "@/features/command-palette/command-palette";
 import { OfflineFrame } from "@/features/offline/offline-frame";
 import { usePushNotifications } from "@/features/push/use-push-notifications";
-import { ThemedStack } from "./themed-stack";
+import { ScreenStack } from "./screen-stack";
 import { useCurrentWorkspace, useTrackCurrentWorkspace } from "./use-current-workspace";
 
 export function SignedInLayout(): ReactNode {
@@ -23,7 +23,7 @@ function SignedInScreens(): ReactNode {
   const workspace = useCurrentWorkspace();
   return (
     <OfflineFrame>
-      <ThemedStack />
+      <ScreenStack />
       {workspace && <CommandPalette workspaceId={workspace.id} />}
     </OfflineFrame>
   );

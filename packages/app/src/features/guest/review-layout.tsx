@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ThemedStack } from "@/shell/themed-stack";
+import { ScreenStack } from "@/shell/screen-stack";
 import { GuestScope } from "./guest-scope";
 import { useStoredGuestSession } from "./guest-sessions";
 import { LinkGate } from "./link-gate";
@@ -12,7 +12,7 @@ export function ReviewLayout(): ReactNode {
   if (!session) return <LinkGate key={linkToken} linkToken={linkToken} />;
   return (
     <GuestScope key={session.token} session={session}>
-      <ThemedStack />
+      <ScreenStack />
     </GuestScope>
   );
 }

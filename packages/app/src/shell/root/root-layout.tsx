@@ -9,7 +9,7 @@ import { useConnectivity } from "@/features/offline/use-connectivity";
 import { KeyboardHost } from "@/keyboard/keyboard-host";
 import { useThemePreference } from "@/styles/theme-preference";
 import { useThemeColors, useThemeName } from "@/styles/use-theme-colors";
-import { ThemedStack } from "../themed-stack";
+import { ScreenStack } from "../screen-stack";
 import { ConfirmHost } from "./confirm-host";
 import { ToastHost } from "./toast-host";
 import { usePlatformSetup } from "./use-platform-setup";
@@ -31,7 +31,7 @@ export function RootLayout(): ReactNode {
         <ThemeProvider value={navigationTheme}>
           <SystemBars style={{ statusBar: "auto", navigationBar: "auto" }} />
           <OverlayProvider>
-            <ThemedStack />
+            <ScreenStack />
             <KeyboardHost />
             <ConfirmHost />
           </OverlayProvider>

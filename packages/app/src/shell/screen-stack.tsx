@@ -1,13 +1,13 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
-interface ThemedStackProps {
+interface ScreenStackProps {
   /** The names of routes that appear without a transition, as tabs do. */
   instantRoutes?: readonly string[];
 }
 
 /** The navigator of every layout. Screens draw their own Header. */
-export function ThemedStack({ instantRoutes }: ThemedStackProps): ReactNode {
+export function ScreenStack({ instantRoutes }: ScreenStackProps): ReactNode {
   return (
     <Stack
       screenOptions={({ route }) => ({
