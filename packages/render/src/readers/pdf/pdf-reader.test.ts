@@ -15,6 +15,7 @@ import {
   WHITE,
 } from "../../../../../test/support/render/picture.ts";
 import { setUpRenderer } from "../../../../../test/support/render/test-renderer.ts";
+import { createGammaProfile } from "../../color/rgb-profile.ts";
 
 const { renderPreview } = setUpRenderer();
 
@@ -24,6 +25,33 @@ const HELVETICA = {
   Subtype: "Type1",
   BaseFont: "Helvetica",
   Encoding: "WinAnsiEncoding",
+};
+
+const GRAY_FILL = ".5 .5 .5 rg 0 0 100 100 re f";
+const LINEAR_RGB_RESOURCES = {
+  ColorSpace: { DefaultRGB: ["ICCBased", new PdfStreamSource(createGammaProfile(1), { N: 3 })] },
+  XObject: {
+    Form: new PdfStreamSource(GRAY_FILL, {
+      Subtype: "Form",
+      BBox: [0, 0, 100, 100],
+      Resources: {},
+    }),
+    Image: new PdfStreamSource(Uint8Array.of(128, 128, 128), {
+      Subtype: "Image",
+      Width: 1,
+      Height: 1,
+      BitsPerComponent: 8,
+      ColorSpace: "DeviceRGB",
+    }),
+  },
+  Shading: {
+    Gray: {
+      ShadingType: 2,
+      ColorSpace: "DeviceRGB",
+      Coords: [0, 0, 100, 0],
+      Function: { FunctionType: 2, Domain: [0, 1], N: 1, C0: [0, 0, 0], C1: [1, 1, 1] },
+    },
+  },
 };
 
 function createTextPage(text, font = HELVETICA) {
@@ -155,6 +183,19 @@ describe.each([
       };
 
       expectColor((await renderPage(page)).picture.getColor(), [188, 188, 188], 5);
+    });
+
+    test.each([
+      ["a fill", GRAY_FILL],
+      ["a stroke", ".5 .5 .5 RG 100 w 0 50 m 100 50 l S"],
+      ["a fill that names DeviceRGB", "/DeviceRGB cs .5 .5 .5 sc 0 0 100 100 re f"],
+      ["a form", "/Form Do"],
+      ["a shading", "/Gray sh"],
+      ["an image", "100 0 0 100 0 0 cm /Image Do"],
+    ])("converts %s through DefaultRGB", async (_description, content) => {
+      const { picture } = await renderPage({ content, Resources: LINEAR_RGB_RESOURCES });
+
+      expectColor(picture.getColor(), [188, 188, 188], 5);
     });
 
     test("shows its form fields", async () => {

@@ -9,10 +9,12 @@ import {
   POINTS_PER_INCH,
 } from "../page-geometry.ts";
 import type { DocumentReader, PageInfo, PageReader, Size } from "../reader.ts";
+import { checkPageImages } from "./images/check-images.ts";
 import { openPdfiumDocument } from "./pdfium/pdfium-document.ts";
 import { openPdfiumPage, type PdfiumPage } from "./pdfium/pdfium-page.ts";
 import { isGhostscriptAvailable } from "./press/ghostscript.ts";
 import { openPressView } from "./press/press-view.ts";
+import { applyDefaultRgb, hasCustomDefaultRgb } from "./screen/default-rgb.ts";
 import { openScreenView } from "./screen/screen-view.ts";
 import { convertCalibratedSpaces, listCalibratedSpaces } from "./structure/calibrated-spaces.ts";
 import {
@@ -66,13 +68,23 @@ async function createPageReader(
   const { content } = pageStructure;
   const info = await getPageInfo(size, pageStructure);
   const edits = listCalibratedSpaces(content).length > 0 ? [convertCalibratedSpaces] : [];
+  if (info.pressView !== "shown" && hasCustomDefaultRgb(content)) edits.push(applyDefaultRgb);
   const source = { filePath: structure.filePath, pageNumber, edits };
   const view = await (info.pressView === "shown"
     ? openPressView({ ...source, content, size, profile: structure.readPressProfile() })
     : openScreenView(page, { ...source, maxScale: info.fullSize.width / size.width }));
+  let imageCheck: Promise<void> | undefined;
   return {
     ...view,
     info,
+    renderRegion: async (region) => {
+      imageCheck ??= checkPageImages(content, structure.loadStream);
+      const pixels = view.renderRegion(region);
+      // Waiting for both keeps a Ghostscript process from outliving its task.
+      await Promise.allSettled([imageCheck, pixels]);
+      await imageCheck;
+      return pixels;
+    },
     readWords: page.readWords,
     close: () => {
       view.close?.();

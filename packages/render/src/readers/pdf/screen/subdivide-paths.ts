@@ -1,12 +1,13 @@
 import { PdfStream, type PdfDict } from "@libpdf/core";
 import { compose, identity, type Matrix } from "transformation-matrix";
 import {
-  getContentStreams,
-  listValues,
-  readNumbers,
-  type PageContent,
-  type Resolver,
-} from "../structure/pdf-objects.ts";
+  createOperationPattern,
+  listPageStreams,
+  NAME_PATTERN,
+  readOperators,
+  writePageOperators,
+} from "../structure/content-operators.ts";
+import { readNumbers, type PageContent, type Resolver } from "../structure/pdf-objects.ts";
 import { splitSegment, type Point, type Segment, type SegmentLimit } from "./segments.ts";
 
 interface StreamContext extends SegmentLimit {
@@ -16,17 +17,10 @@ interface StreamContext extends SegmentLimit {
   resolve: Resolver;
 }
 
-/** Inline images, strings, comments and names are matched only to step over their content. */
-const OPERATION_PATTERN = new RegExp(
-  [
-    String.raw`\bID\s.*?\sEI\b`,
-    String.raw`\((?:\\.|\([^()\\]*\)|[^\\)])*\)`,
-    String.raw`<[^<>]*>|%[^\r\n]*`,
-    String.raw`/([^\s/[<(%]*)(\s+Do\b)?`,
-    String.raw`((?:[-+.\d]+\s+){0,6})([A-Za-z]+)`,
-  ].join("|"),
-  "gs",
-);
+const OPERATION_PATTERN = createOperationPattern([
+  String.raw`${NAME_PATTERN}(\s+Do\b)?`,
+  String.raw`((?:[-+.\d]+\s+){0,6})([A-Za-z]+)`,
+]);
 
 /** These close the current subpath with a line. Their starred forms match too. */
 const CLOSING_OPERATORS = new Set(["h", "s", "b", "f", "F", "W"]);
@@ -61,15 +55,11 @@ function subdivideRectangle(operands: number[], limit: SegmentLimit): string | u
   return pieces.length > 4 ? ` ${formatPoints([{ x, y }])} m${formatSegments(pieces)}h` : undefined;
 }
 
-function readOperators(stream: PdfStream): string {
-  return Buffer.from(stream.getDecodedData()).toString("latin1");
-}
-
 function subdivideForm(name: string, context: StreamContext): void {
   const { resolve, ancestors } = context;
   const form = context.resources.getDict("XObject", resolve)?.get(name, resolve);
   if (!(form instanceof PdfStream) || !form.has("BBox") || ancestors.includes(form)) return;
-  const operators = readOperators(form);
+  const operators = readOperators([form]);
   const subdividedOperators = subdivideOperators(operators, {
     ...context,
     matrix: compose(context.matrix, createMatrix(readNumbers(form.getArray("Matrix", resolve)))),
@@ -123,14 +113,13 @@ function subdivideOperators(operators: string, initialContext: StreamContext): s
 
 /** Splits each curve and diagonal of the page that is longer than `maxLength` user space units. */
 export function subdividePaths(content: PageContent, maxLength: number): void {
-  const { document, page, resolve } = content;
-  const streams = listValues(getContentStreams(content), resolve);
-  const operators = subdivideOperators(
-    streams
-      .filter((stream) => stream instanceof PdfStream)
-      .map(readOperators)
-      .join("\n"),
-    { matrix: identity(), maxLength, resources: page.getResources(), ancestors: [], resolve },
-  );
-  page.dict.set("Contents", document.createStream({}, Buffer.from(operators, "latin1")));
+  const { page, resolve } = content;
+  const operators = subdivideOperators(readOperators(listPageStreams(content)), {
+    matrix: identity(),
+    maxLength,
+    resources: page.getResources(),
+    ancestors: [],
+    resolve,
+  });
+  writePageOperators(content, operators);
 }

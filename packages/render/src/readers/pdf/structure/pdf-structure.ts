@@ -1,4 +1,5 @@
 // Reads the parts of a PDF's object graph that PDFium's API does not expose.
+import { readFile } from "node:fs/promises";
 import { PDF, PdfArray, PdfName, PdfStream, type PdfDict, type PdfObject } from "@libpdf/core";
 import {
   collectPageContent,
@@ -6,7 +7,7 @@ import {
   type PageContent,
   type Resolver,
 } from "./pdf-objects.ts";
-import { readObjectBytes } from "./read-object-bytes.ts";
+import { readObjectBytes, readSkippedBytes } from "./read-object-bytes.ts";
 
 export interface PageStructure {
   content: PageContent;
@@ -17,8 +18,12 @@ export interface PageStructure {
   needsPressView: boolean;
 }
 
+/** Gives `stream` with its data, which the structure leaves unread. */
+export type StreamLoader = (stream: PdfStream) => PdfStream;
+
 export interface PdfStructure {
   filePath: string;
+  loadStream: StreamLoader;
   /** The CMYK profile of the output intent. */
   readPressProfile(): Uint8Array | undefined;
   readPage(pageNumber: number): PageStructure;
@@ -70,13 +75,18 @@ function usesPressFeatures({ objects, graphicsStates, resolve }: PageContent): b
 
 /** Objects are parsed on demand, so the cost follows the page and not the document. */
 export async function openPdfStructure(filePath: string): Promise<PdfStructure> {
-  const document = await PDF.load(readObjectBytes(filePath));
+  const sparseDocument = await PDF.load(readObjectBytes(filePath));
+  // Streams are decrypted as they are parsed, so their data cannot be read later.
+  const { isEncrypted } = sparseDocument;
+  const document = isEncrypted ? await PDF.load(await readFile(filePath)) : sparseDocument;
   const resolve: Resolver = (reference) => document.getObject(reference);
   const intents = listDictionaries(document.getCatalog().get("OutputIntents", resolve), resolve);
   const pressIntent = intents.find((intent) => isPressIntent(intent, resolve));
 
   return {
     filePath,
+    loadStream: (stream) =>
+      isEncrypted ? stream : new PdfStream(stream, readSkippedBytes(filePath, stream.data)),
     readPressProfile: () => {
       const profile = pressIntent?.get("DestOutputProfile", resolve);
       return isCmykProfile(profile, resolve) ? profile.getDecodedData() : undefined;

@@ -46,3 +46,15 @@ export function readObjectBytes(filePath: string): Buffer {
     closeSync(descriptor);
   }
 }
+
+/** Reads the file's bytes for `view`, a subarray of the result of `readObjectBytes`. */
+export function readSkippedBytes(filePath: string, view: Uint8Array): Buffer {
+  const descriptor = openSync(filePath, "r");
+  try {
+    const bytes = Buffer.alloc(view.length);
+    readSync(descriptor, bytes, { position: view.byteOffset });
+    return bytes;
+  } finally {
+    closeSync(descriptor);
+  }
+}
