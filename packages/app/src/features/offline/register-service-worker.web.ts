@@ -17,7 +17,7 @@ async function offerNewRelease(registration: ServiceWorkerRegistration): Promise
   if (document.hidden) return;
   // The update rejects while the server is unreachable.
   await Promise.allSettled([registration.update()]);
-  if (!registration.installing || !registration.active) return;
+  if (!registration.installing) return;
   showToast(t("offline.update.available"), {
     action: { label: t("offline.update.reload"), onPress: () => window.location.reload() },
   });
@@ -33,5 +33,6 @@ export async function registerServiceWorker(): Promise<void> {
   ]);
   // Private windows and blocked site data refuse the registration. The app then works online only.
   if (result.status === "rejected") return;
-  document.addEventListener("visibilitychange", () => offerNewRelease(result.value));
+  const registration = await navigator.serviceWorker.ready;
+  document.addEventListener("visibilitychange", () => offerNewRelease(registration));
 }
