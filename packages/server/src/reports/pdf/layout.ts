@@ -1,6 +1,6 @@
 import type { Point } from "@cropmark/contract/geometry/schemas";
 import PdfDocument from "pdfkit";
-import { COLORS, type TextStyle } from "./styles.ts";
+import { COLORS, TEXT_STYLES, type TextStyle } from "./styles.ts";
 import { type Line, wrapParagraph } from "./text/lines.ts";
 import { analyzeText } from "./text/words.ts";
 
@@ -22,12 +22,13 @@ export class Layout {
   /** Where the next content starts on the current page. */
   y = PAGE.margin;
   pageCount = 1;
+  private readonly title: string;
 
-  constructor(info: PDFKit.DocumentInfo) {
+  constructor(info: PDFKit.DocumentInfo & { Title: string }) {
+    this.title = info.Title;
     this.document = new PdfDocument({
       size: [PAGE.width, PAGE.height],
       margin: 0,
-      bufferPages: true,
       lang: "en",
       info,
     });
@@ -36,9 +37,16 @@ export class Layout {
   /** Starts a new page unless `height` still fits on this one. */
   reserveHeight(height: number): void {
     if (this.y + height <= PAGE.bottom) return;
+    this.drawFooter(`Page ${this.pageCount}`);
     this.document.addPage();
     this.pageCount++;
     this.y = PAGE.margin;
+  }
+
+  /** Only the last footer has the total, because keeping finished pages in memory is costly. */
+  endDocument(): void {
+    this.drawFooter(`Page ${this.pageCount} of ${this.pageCount}`);
+    this.document.end();
   }
 
   addSpace(height: number): void {
@@ -77,6 +85,13 @@ export class Layout {
   drawLabel(text: string, style: TextStyle, { x, y, width }: Point & { width: number }): void {
     const [line] = this.wrapText(text, style, width);
     if (line) this.drawLine(line, style, { x, y: y - (style.size * LINE_HEIGHT) / 2, width });
+  }
+
+  private drawFooter(pageLabel: string): void {
+    const position = { x: PAGE.margin, y: PAGE.bottom + 26 };
+    const style = TEXT_STYLES.caption;
+    this.drawLabel(this.title, style, { ...position, width: CONTENT_WIDTH - 100 });
+    this.drawLabel(pageLabel, { ...style, align: "right" }, { ...position, width: CONTENT_WIDTH });
   }
 
   private wrapText(text: string, style: TextStyle, maxWidth: number): Line[] {

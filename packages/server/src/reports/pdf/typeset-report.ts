@@ -3,14 +3,13 @@ import { flattenToJpeg } from "@cropmark/render/images/flatten-to-jpeg";
 import type { PageImage } from "../page-images.ts";
 import type { ReportContent } from "./content.ts";
 import type { EmbeddedPage } from "./figures.ts";
-import { CONTENT_WIDTH, Layout, PAGE } from "./layout.ts";
+import { Layout } from "./layout.ts";
 import { addDecisionHistory, addSignOff } from "./sections/decisions.ts";
 import { addDiscussion } from "./sections/feedback.ts";
 import { addLog } from "./sections/log.ts";
 import { addOverview } from "./sections/overview.ts";
 import type { ReportContext } from "./sections/section.ts";
 import { addVersions } from "./sections/versions.ts";
-import { TEXT_STYLES } from "./styles.ts";
 
 declare global {
   namespace PDFKit {
@@ -42,19 +41,6 @@ async function embedPages(
   return (versionId, pageNumber) => pages.get(`${versionId}/${pageNumber}`);
 }
 
-function addFooters(layout: Layout, title: string): void {
-  const position = { x: PAGE.margin, y: PAGE.bottom + 26 };
-  for (let pageIndex = 0; pageIndex < layout.pageCount; pageIndex++) {
-    layout.document.switchToPage(pageIndex);
-    layout.drawLabel(title, TEXT_STYLES.caption, { ...position, width: CONTENT_WIDTH - 100 });
-    layout.drawLabel(
-      `Page ${pageIndex + 1} of ${layout.pageCount}`,
-      { ...TEXT_STYLES.caption, align: "right" },
-      { ...position, width: CONTENT_WIDTH },
-    );
-  }
-}
-
 export async function typesetReport(content: ReportContent): Promise<ReportPdf> {
   const title = `${content.includeInternal ? "Internal" : "Proof"} report: ${content.project.name}`;
   const layout = new Layout({
@@ -79,7 +65,6 @@ export async function typesetReport(content: ReportContent): Promise<ReportPdf> 
     formatInstant: (instant) => instantFormat.format(new Date(instant)),
   };
   for (const addSection of SECTIONS) addSection(context);
-  addFooters(layout, title);
-  layout.document.end();
+  layout.endDocument();
   return { bytes: await buffer(layout.document), pageCount: layout.pageCount };
 }
