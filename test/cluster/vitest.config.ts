@@ -3,7 +3,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     include: ["test/cluster/**/*.test.ts"],
-    globalSetup: ["test/cluster/support/seaweedfs.ts"],
+    globalSetup: ["test/cluster/support/postgres-setup.ts", "test/cluster/support/seaweedfs.ts"],
     setupFiles: ["test/support/property-seed.ts"],
     // Fault tests mostly wait for timeouts, so files overlap even on two cores.
     maxWorkers: 3,

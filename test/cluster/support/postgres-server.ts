@@ -13,6 +13,9 @@ const binaryDirectory = (await runCommand("pg_config", ["--bindir"])).stdout.tri
 // PostgreSQL refuses to run as root.
 const NOBODY = { uid: 65_534, gid: 65_534 };
 
+// Three test files run at once, each with up to five processes of up to 27 connections.
+const MAX_CONNECTIONS = 450;
+
 export function runPostgresTool(name: string, toolArguments: string[], options = {}) {
   return runCommand(path.join(binaryDirectory, name), toolArguments, options);
 }
@@ -27,7 +30,18 @@ export async function startEmptyPostgres() {
 
   const port = await findFreePort();
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
-  const serverArguments = ["-D", "data", "-h", "127.0.0.1", "-p", String(port), "-k", ""];
+  const serverArguments = [
+    "-D",
+    "data",
+    "-h",
+    "127.0.0.1",
+    "-p",
+    String(port),
+    "-k",
+    "",
+    "-N",
+    String(MAX_CONNECTIONS),
+  ];
   const server = spawn(path.join(binaryDirectory, "postgres"), serverArguments, {
     ...options,
     stdio: "ignore",
