@@ -1,13 +1,12 @@
 import { EventEmitter, once } from "node:events";
 import { RESYNC_MESSAGE } from "@cropmark/contract/realtime";
 import { unlockAbandonedJobs } from "@cropmark/server/jobs/heartbeat";
-import pg from "pg";
 import { io } from "socket.io-client";
 import { afterAll, expect, onTestFinished, test } from "vitest";
 import { createNodeClient } from "../../dev/scenario/client.ts";
 import { createTeam, generateEmail } from "../../dev/scenario/team.ts";
 import { startDatabaseProxy } from "../support/database-proxy.ts";
-import { createScratchDatabase } from "../support/scratch-database.ts";
+import { createScratchDatabase, createTestPool } from "../support/scratch-database.ts";
 import { startTestServer } from "../support/test-server.ts";
 
 const database = await createScratchDatabase();
@@ -62,7 +61,7 @@ test("connected sockets are told to resync after an outage", async () => {
 });
 
 test("only the jobs of a worker whose heartbeat has timed out are unlocked", async () => {
-  const pool = new pg.Pool({ connectionString: database.url });
+  const pool = createTestPool(database.url);
   onTestFinished(() => pool.end());
   await pool.query(`
     insert into worker_heartbeats values ('dead', now() - interval '1 minute'), ('alive', now());

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import pg from "pg";
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -13,4 +14,11 @@ export async function createScratchDatabase() {
   );
   await createDatabaseIfMissing(url);
   return { url, drop: () => dropDatabase(url) };
+}
+
+/** `end()` resolves before the sockets close, so dropping the database can still raise an error. */
+export function createTestPool(connectionString: string, config: pg.PoolConfig = {}) {
+  const pool = new pg.Pool({ connectionString, ...config });
+  pool.on("error", (error) => console.warn(`Idle test connection failed: ${error.message}`));
+  return pool;
 }

@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import path from "node:path";
 import { parseSettings } from "@cropmark/server/settings";
 import { createStorage } from "@cropmark/server/storage/create-storage";
-import pg from "pg";
 import { startDatabaseProxy } from "../../support/database-proxy.ts";
 import { spawnServerProcess } from "../../support/production-server.ts";
+import { createTestPool } from "../../support/scratch-database.ts";
 import { createScratchEnvironment } from "../../support/scratch-environment.ts";
 import { startSmtpServer } from "../../support/smtp-server.ts";
 import { startTcpProxy } from "../../support/tcp-proxy.ts";
@@ -53,7 +53,7 @@ export async function startCluster(options: ClusterOptions = {}) {
     TRUST_PROXY: "1",
     ...options.environment,
   };
-  const pool = new pg.Pool({ connectionString: environment.DATABASE_URL, max: 2 });
+  const pool = createTestPool(environment.DATABASE_URL, { max: 2 });
 
   async function startProcess(role: Role) {
     const databaseProxy = await startDatabaseProxy(environment.DATABASE_URL);
