@@ -7,7 +7,6 @@ import {
   T_CHANNELS,
   TYPE_RGB_8,
 } from "lcms-wasm";
-import { resolvePackageFile } from "../package-files.ts";
 import { tabulateCmykConversion } from "./cmyk-table.ts";
 
 export type Samples = Uint8Array | Uint16Array;
@@ -29,7 +28,9 @@ export interface ColorConverter {
 }
 
 /** Approximates SWOP, which PDFium also assumes, so untagged CMYK matches across formats. */
-const DEFAULT_CMYK_PROFILE = "pdfjs-dist/iccs/CGATS001Compat-v2-micro.icc";
+const DEFAULT_CMYK_PROFILE_URL = new URL(
+  import.meta.resolve("pdfjs-dist/iccs/CGATS001Compat-v2-micro.icc"),
+);
 
 const PROFILE_SPACES_BY_MODEL: Record<SampleFormat["model"], string[]> = {
   gray: ["GRAY", "RGB"],
@@ -64,7 +65,7 @@ function openProfile(bytes: Uint8Array): number {
 }
 
 function openDefaultProfile(model: SampleFormat["model"]): number {
-  if (model === "cmyk") return openProfile(readFileSync(resolvePackageFile(DEFAULT_CMYK_PROFILE)));
+  if (model === "cmyk") return openProfile(readFileSync(DEFAULT_CMYK_PROFILE_URL));
   return model === "lab" ? lcms.cmsCreateLab4Profile() : lcms.cmsCreate_sRGBProfile();
 }
 

@@ -1,6 +1,5 @@
 import { writeFileSync } from "node:fs";
 import path from "node:path";
-import { resolvePackageFile } from "../../package-files.ts";
 import { getScratchDirectory } from "../../pool/worker-settings.ts";
 import { getFontPath, SCRIPT_FAMILIES, TEXT_FAMILIES } from "../fonts.ts";
 
@@ -17,7 +16,7 @@ export function listFontPaths(): string[] {
     ...TEXT_FAMILIES.map((family) => getFontPath(family, { isBold })),
     ...TEXT_FAMILIES.map((family) => getFontPath(family, { isBold, isItalic: true })),
     ...SCRIPT_FAMILIES.map((family) => getFontPath(family, { isBold })),
-    resolvePackageFile(`dejavu-fonts-ttf/ttf/DejaVuSans${isBold ? "-Bold" : ""}.ttf`),
+    getFontPath("DejaVu Sans", { isBold }),
   ]);
 }
 

@@ -1,12 +1,11 @@
 import { readFileSync } from "node:fs";
 import { initWasm, Resvg } from "@resvg/resvg-wasm";
 import type { Element } from "@xmldom/xmldom";
-import { resolvePackageFile } from "../../package-files.ts";
 import { findElements, parseSvg, readInlineStyle } from "./svg-document.ts";
 import { listFontPaths } from "./svg-fonts.ts";
 import { CSS_PIXELS_PER_INCH } from "./svg-size.ts";
 
-await initWasm(readFileSync(resolvePackageFile("@resvg/resvg-wasm/index_bg.wasm")));
+await initWasm(readFileSync(new URL(import.meta.resolve("@resvg/resvg-wasm/index_bg.wasm"))));
 
 /** resvg drops `mask-type`, which would turn Figma's alpha masks into luminance masks. */
 function restoreAlphaMasks(root: Element, simplifiedRoot: Element): void {

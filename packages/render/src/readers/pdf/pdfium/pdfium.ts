@@ -1,10 +1,9 @@
 /// <reference types="emscripten" />
 import { readFile } from "node:fs/promises";
 import { init } from "@embedpdf/pdfium";
-import { resolvePackageFile } from "../../../package-files.ts";
 import { RenderError } from "../../../render-error.ts";
 
-const wasmFile = await readFile(resolvePackageFile("@embedpdf/pdfium/pdfium.wasm"));
+const wasmFile = await readFile(new URL(import.meta.resolve("@embedpdf/pdfium/pdfium.wasm")));
 
 /** PDFium's C API. Handles and pointers are addresses in the memory of `runtime`. */
 export const pdfium = await init({ wasmBinary: wasmFile.buffer });

@@ -1,5 +1,4 @@
 import { readFileSync } from "node:fs";
-import { resolvePackageFile } from "@cropmark/render/package-files";
 import { getFontPath } from "@cropmark/render/readers/fonts";
 import { memoize } from "es-toolkit";
 import { create as createFont, type Font } from "fontkit";
@@ -27,7 +26,7 @@ function createFontMatcher(weight: FontWeight): (grapheme: string) => FontMatch 
     getFontPath("Noto Sans Thai", style),
     getFontPath("Noto Sans Devanagari", style),
     // Symbols and Arabic. Noto Sans Arabic shares glyphs between letters, which garbles copied text.
-    resolvePackageFile(`dejavu-fonts-ttf/ttf/DejaVuSans${style.isBold ? "-Bold" : ""}.ttf`),
+    getFontPath("DejaVu Sans", style),
     getFontPath("Noto Sans SC", style),
     getFontPath("Noto Sans KR", style),
     getFontPath("Noto Sans Arabic", style),
