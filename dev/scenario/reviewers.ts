@@ -3,6 +3,7 @@ import type { RouteInput } from "@cropmark/client/route-types";
 import { getReviewPath } from "@cropmark/contract/app-paths";
 import type { Decision } from "@cropmark/contract/approvals/schemas";
 import type { Version } from "@cropmark/contract/files/schemas";
+import type { ShareLink } from "@cropmark/contract/sharing/schemas";
 import { createNodeClient } from "./client.ts";
 import { extractReviewToken, waitForMail } from "./mail.ts";
 import { generateEmail, type Team } from "./team.ts";
@@ -47,6 +48,17 @@ export async function inviteReviewer(
   return enterWithLink(team, { token, email, name });
 }
 
+export function createShareLink(
+  { owner }: Pick<Team, "owner">,
+  projectId: string,
+  details: Partial<RouteInput<"createShareLink">["body"]> = {},
+): Promise<ShareLink> {
+  return owner.api.call("createShareLink", {
+    params: { id: projectId },
+    body: { permission: "comment", ...details },
+  });
+}
+
 /** Creates a share link, and enters through it with a typed name and address. */
 export async function enterAsGuest(
   team: Team,
@@ -57,10 +69,7 @@ export async function enterAsGuest(
     permission = "comment",
   }: GuestDetails = {},
 ): Promise<GuestAccess> {
-  const { token } = await team.owner.api.call("createShareLink", {
-    params: { id: projectId },
-    body: { permission },
-  });
+  const { token } = await createShareLink(team, projectId, { permission });
   return enterWithLink(team, { token, email, name });
 }
 

@@ -7,15 +7,15 @@ import { createProof } from "../../dev/scenario/proofs.ts";
 import { inviteReviewer } from "../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../dev/scenario/team.ts";
 import { createPng } from "../support/artwork.ts";
-import { addPin } from "../support/feedback.ts";
-import { startTestServer } from "../support/test-server.ts";
+import { addMark } from "../support/feedback.ts";
+import { setUpTestServer } from "../support/test-server.ts";
 import { installExtension } from "./installation.ts";
 
-const server = await startTestServer();
+const server = await setUpTestServer();
 const team = await createTeam(server);
 const { api, user } = team.owner;
 const extension = await installExtension();
-afterAll(() => Promise.all([server.stop(), extension.remove()]));
+afterAll(() => extension.remove());
 
 /** Saves a drawing that is filled by a linked picture of one colour. */
 async function saveDrawing(name: string, color = "#ff0000") {
@@ -114,7 +114,7 @@ test.each(["new-project", "existing-project"])(
 
 test("the status names the reviewers and the open marks", async () => {
   const { project, version } = await createProof(team, { name: "Summer poster" });
-  await addPin(await inviteReviewer(team, project.id, { name: "Noor Haddad" }), version.id);
+  await addMark(await inviteReviewer(team, project.id, { name: "Noor Haddad" }), version.id);
 
   const message = await extension.runScript(await saveDrawing("poster"), {
     action: "status",

@@ -5,7 +5,7 @@ import { waitForMail } from "../../dev/scenario/mail.ts";
 import { waitUntil } from "../../dev/scenario/wait-until.ts";
 import { createPng } from "../support/artwork.ts";
 import { startHttpStandIn } from "../support/stand-ins/http-stand-in.ts";
-import { startTestServer } from "../support/test-server.ts";
+import { setUpTestServer } from "../support/test-server.ts";
 
 const FIELDS_BY_RECORD = {
   User: "id email displayName avatarUrl createdAt",
@@ -34,10 +34,10 @@ const GUEST_DETAILS = { name: "Gail", email: "gail@example.com" };
 const CREDENTIALS = { email: "owner@example.com", password: "correct horse" };
 
 const receiver = await startHttpStandIn(() => ({}));
-const server = await startTestServer({
+const server = await setUpTestServer({
   environment: { OUTBOUND_ALLOW: new URL(receiver.url).host },
 });
-afterAll(() => Promise.all([server.stop(), receiver[Symbol.asyncDispose]()]));
+afterAll(() => receiver[Symbol.asyncDispose]());
 
 /** `request` is a method and a path, such as `GET /health`. */
 async function callAs(token, request, { body, key } = {}) {

@@ -1,20 +1,16 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { CODE_PATTERN, extractCode, waitForMail } from "../../dev/scenario/mail.ts";
 import { createProof, uploadVersion } from "../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../dev/scenario/reviewers.ts";
 import { generateEmail } from "../../dev/scenario/team.ts";
 import { createPdf } from "../support/artwork.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
+import { chooseMenuItem, clickButton, clickButtons } from "../support/browser/controls.ts";
 import { test } from "../support/browser/fixtures.ts";
-import { clickButton } from "../support/browser/forms.ts";
 import { submitGuestEntry } from "../support/browser/guest-entry.ts";
 import { signIn } from "../support/browser/sign-in.ts";
 import { addPin } from "../support/browser/viewer.ts";
 import { approveVersion, getProjectState, inviteByMail } from "../support/reviews.ts";
-
-async function clickButtons(page: Page, ...names: string[]) {
-  for (const name of names) await clickButton(page, name);
-}
 
 test(
   "invitation to approval takes three taps and earns a receipt",
@@ -48,10 +44,10 @@ test("a request for changes shows on the team's chip and in the activity log", a
   await ownerPage.goto(`/projects/${project.id}?tab=activity`);
 
   await page.goto(reviewer.reviewPath);
-  await clickButtons(page, "Decide");
+  await clickButton(page, "Decide");
   await page.getByLabel("Note").fill("Make the logo larger");
   await expectAccessible(page);
-  await clickButtons(page, "Request changes");
+  await clickButton(page, "Request changes");
 
   await expect(page.getByText("You requested changes", { exact: true })).toBeVisible();
   await expect(ownerPage.getByText(/Rita Vale requested changes/)).toBeVisible();
@@ -93,15 +89,15 @@ test(
     // A socket that never reaches the server keeps the tab from hearing of the upload.
     await page.routeWebSocket(/socket\.io/, () => {});
     await page.goto(reviewer.reviewPath);
-    await clickButtons(page, "Decide");
+    await clickButton(page, "Decide");
     await page.getByLabel("Note").fill("Good to print");
     await uploadVersion(team.owner, version);
 
-    await clickButtons(page, "Approve");
+    await clickButton(page, "Approve");
     await expect(page.getByText("Your decision was not recorded")).toBeVisible();
-    await clickButtons(page, "Show version 2");
+    await clickButton(page, "Show version 2");
     await expect(page.getByRole("img", { name: "Page 1 of version 2" })).toBeVisible();
-    await clickButtons(page, "Decide");
+    await clickButton(page, "Decide");
     await expect(page.getByLabel("Note")).toHaveValue("Good to print");
     expect(await getProjectState(team, project.id)).toMatchObject({ status: "active" });
   },
@@ -115,7 +111,7 @@ test(
     const { project } = await createProof(team, { file });
     await page.goto((await inviteReviewer(team, project.id)).reviewPath);
     await addPin(page, "Wrong date");
-    await clickButtons(page, "Decide");
+    await clickButton(page, "Decide");
 
     const sheet = page.getByRole("dialog", { name: "Your decision" });
     await expect(sheet).toContainText("1 comment is still open");
@@ -135,7 +131,7 @@ test(
 
     const mail = await waitForMail(server, { to: email, matching: CODE_PATTERN });
     await page.getByLabel("Code").fill(extractCode(mail));
-    await clickButtons(page, "Confirm and approve");
+    await clickButton(page, "Confirm and approve");
     await expect(page.getByText("The project is signed off")).toBeVisible();
   },
 );
@@ -164,8 +160,7 @@ test(
     await signIn(page, team.owner);
     await page.goto(`/projects/${project.id}`);
 
-    await clickButtons(page, "Actions for Sid Lent");
-    await page.getByRole("menuitem", { name: "Remove reviewer" }).click();
+    await chooseMenuItem(page, "Actions for Sid Lent", "Remove reviewer");
     await page.getByLabel("Reason").fill("On leave");
     await clickButtons(page, "Remove reviewer", "Remove and approve");
 

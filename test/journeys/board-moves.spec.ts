@@ -1,13 +1,7 @@
 import { expect } from "@playwright/test";
-import {
-  chooseMenuItem,
-  getCard,
-  getCenter,
-  getColumn,
-  openBoard,
-} from "../support/browser/board.ts";
+import { getCard, getCenter, getColumn, openBoard } from "../support/browser/board.ts";
+import { chooseMenuItem, clickButton } from "../support/browser/controls.ts";
 import { test } from "../support/browser/fixtures.ts";
-import { clickButton } from "../support/browser/forms.ts";
 import { createTouchScreen, dragAlong } from "../support/browser/pointer.ts";
 import { createDecidedProof, createProjects, listCardNames } from "../support/projects.ts";
 

@@ -1,15 +1,9 @@
 import { expect } from "@playwright/test";
 import { createProject } from "../../dev/scenario/proofs.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
-import {
-  chooseMenuItem,
-  getCard,
-  getCenter,
-  getColumn,
-  openBoard,
-} from "../support/browser/board.ts";
+import { getCard, getCenter, getColumn, openBoard } from "../support/browser/board.ts";
+import { chooseMenuItem, clickButton } from "../support/browser/controls.ts";
 import { test } from "../support/browser/fixtures.ts";
-import { clickButton } from "../support/browser/forms.ts";
 import { dragAlong } from "../support/browser/pointer.ts";
 import { createProjects, updateProject } from "../support/projects.ts";
 

@@ -10,7 +10,8 @@ import { test } from "../support/browser/fixtures.ts";
 import { readGreyLevel } from "../support/browser/pixels.ts";
 import { dragAlong, zoomInAt } from "../support/browser/pointer.ts";
 import { signIn } from "../support/browser/sign-in.ts";
-import { createMark, getMarkLabel, getProofFrame, openViewer } from "../support/browser/viewer.ts";
+import { getMarkLabel, getProofFrame, openViewer } from "../support/browser/viewer.ts";
+import { addMark } from "../support/feedback.ts";
 
 /** Sets the lines of each square page at a quarter, a half and three quarters of its height. */
 async function createMenu(...pages) {
@@ -44,8 +45,8 @@ test("a new version becomes current, and Compare checks the older marks against 
 }) => {
   const file = await createMenu(["Soup 6.50", "Salad 8.00", "Cake 4.00"]);
   const { version } = await createProof(team, { file });
-  await createMark(team.owner, version, markLine(1, "The soup costs 7.50"));
-  await createMark(team.owner, version, markLine(2, "Say which salad"));
+  await addMark(team.owner, version.id, markLine(1, "The soup costs 7.50"));
+  await addMark(team.owner, version.id, markLine(2, "Say which salad"));
   await openViewer(page, { account: team.owner, version });
 
   await uploadVersion(team.owner, {

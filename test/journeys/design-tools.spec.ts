@@ -7,11 +7,11 @@ import { inviteReviewer } from "../../dev/scenario/reviewers.ts";
 import { addMember, type Team } from "../../dev/scenario/team.ts";
 import { createPdf } from "../support/artwork.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
+import { clickButton, downloadFile, fillField } from "../support/browser/controls.ts";
 import { test } from "../support/browser/fixtures.ts";
-import { clickButton, fillField } from "../support/browser/forms.ts";
 import { signIn } from "../support/browser/sign-in.ts";
 import { getOpenedUrls, openDocument, startPanel } from "../support/design-tools/panel.ts";
-import { addPin } from "../support/feedback.ts";
+import { addMark } from "../support/feedback.ts";
 import { buildPsd } from "../support/render/raster-files.ts";
 
 async function signInToPanel(panel: Locator, { server, owner }: Team) {
@@ -70,7 +70,7 @@ test.describe("design tools", { tag: "@desktop" }, () => {
     await createProof(team, { name: "Summer poster" });
     const { project, version } = await createProof(team, { name: "Spring label" });
     const reviewer = await inviteReviewer(team, project.id, { name: "Noor Haddad" });
-    const mark = await addPin(reviewer, version.id, { body: "Logo too small" });
+    const mark = await addMark(reviewer, version.id, { body: "Logo too small" });
     const panel = await startPanel(page, "indesign");
     await signInToPanel(panel, team);
 
@@ -123,10 +123,7 @@ test.describe("design tools", { tag: "@desktop" }, () => {
 
     for (const name of ["Figma", "Photoshop", "InDesign", "Inkscape"]) {
       await page.getByRole("radio", { name }).click();
-      const [download] = await Promise.all([
-        page.waitForEvent("download"),
-        clickButton(page, `Download for ${name}`),
-      ]);
+      const download = await downloadFile(page, `Download for ${name}`);
       expect(download.suggestedFilename()).toContain(name.toLowerCase());
       expect(await readFile(await download.path(), "latin1")).toMatch(/^PK/);
     }

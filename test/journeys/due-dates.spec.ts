@@ -1,8 +1,8 @@
 import { expect } from "@playwright/test";
 import { createProject } from "../../dev/scenario/proofs.ts";
 import { getCard, openBoard } from "../support/browser/board.ts";
+import { clickButton } from "../support/browser/controls.ts";
 import { test } from "../support/browser/fixtures.ts";
-import { clickButton } from "../support/browser/forms.ts";
 
 test.use({ serverEnvironment: { TZ: "America/Los_Angeles" } });
 

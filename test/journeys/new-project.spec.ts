@@ -2,9 +2,9 @@ import { expect, type Page } from "@playwright/test";
 import { createProject } from "../../dev/scenario/proofs.ts";
 import { createPng } from "../support/artwork.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
-import { chooseFiles, getCard, getColumn, openBoard } from "../support/browser/board.ts";
+import { getCard, getColumn, openBoard } from "../support/browser/board.ts";
+import { chooseFiles, clickButton, fillField } from "../support/browser/controls.ts";
 import { test } from "../support/browser/fixtures.ts";
-import { clickButton, fillField } from "../support/browser/forms.ts";
 import { listCardNames } from "../support/projects.ts";
 
 test.beforeEach(async ({ page, team }) => {

@@ -1,18 +1,20 @@
 import { expect } from "@playwright/test";
-import pg from "pg";
 import { extractLink } from "../../dev/scenario/mail.ts";
 import { createProject, createProof } from "../../dev/scenario/proofs.ts";
+import { createShareLink } from "../../dev/scenario/reviewers.ts";
 import { addMember, generateEmail } from "../../dev/scenario/team.ts";
 import { waitUntil } from "../../dev/scenario/wait-until.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
 import { test } from "../support/browser/fixtures.ts";
-import { addPin, createMark, openCommentList, openViewer } from "../support/browser/viewer.ts";
-import { addComment } from "../support/feedback.ts";
+import { submitGuestEntry } from "../support/browser/guest-entry.ts";
+import { addPin, openCommentList, openViewer } from "../support/browser/viewer.ts";
+import { addComment, addMark } from "../support/feedback.ts";
 import type { ProductionServer } from "../support/production-server.ts";
+import { createTestPool } from "../support/scratch-database.ts";
 
 /** Ends the delay of the address's digest, and returns that mail. */
 async function receiveDigest(server: ProductionServer, email: string) {
-  const database = new pg.Pool({ connectionString: server.environment.DATABASE_URL });
+  const database = createTestPool(server.environment.DATABASE_URL);
   return waitUntil(`a digest to ${email}`, async () => {
     await database.query(
       `select graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
@@ -52,15 +54,10 @@ test(
   async ({ page, server, team }) => {
     const { project, version } = await createProof(team);
     const { api } = team.owner;
-    const link = await api.call("createShareLink", {
-      params: { id: project.id },
-      body: { permission: "comment" },
-    });
+    const link = await createShareLink(team, project.id);
     const email = generateEmail("guest");
     await page.goto(link.url);
-    await page.getByRole("textbox", { name: "Your name" }).fill("Gail Guest");
-    await page.getByRole("textbox", { name: "E-mail" }).fill(email);
-    await page.getByRole("button", { name: "Open proof" }).click();
+    await submitGuestEntry(page, email);
     await addPin(page, "Wrong price");
     await (await openCommentList(page)).getByText("Wrong price").click();
     const optInResponse = page.waitForResponse((response) => response.request().method() === "PUT");
@@ -93,12 +90,12 @@ test(
     const { project, version } = await createProof(team);
     await openViewer(page, { account: team.owner, version });
     const list = await openCommentList(page);
-    await createMark(sam, version, { body: "First" });
+    await addMark(sam, version.id, { body: "First" });
     await expect(list).toContainText("First");
 
     const requestedUrls: string[] = [];
     page.on("request", (request) => requestedUrls.push(request.url()));
-    const { id } = await createMark(sam, version, { body: "Second" });
+    const { id } = await addMark(sam, version.id, { body: "Second" });
     await addComment(sam, project.id, { annotationId: id });
     await expect(list).toContainText(/Second.*1 reply/);
     await list.getByText("Second").click();

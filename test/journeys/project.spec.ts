@@ -3,11 +3,16 @@ import { expect, type Page } from "@playwright/test";
 import { createProof, uploadVersion } from "../../dev/scenario/proofs.ts";
 import { createPng } from "../support/artwork.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
-import { chooseFiles, chooseMenuItem } from "../support/browser/board.ts";
+import {
+  chooseFiles,
+  chooseMenuItem,
+  clickButton,
+  downloadFile,
+  fillField,
+} from "../support/browser/controls.ts";
 import { test } from "../support/browser/fixtures.ts";
-import { clickButton, fillField } from "../support/browser/forms.ts";
 import { signIn } from "../support/browser/sign-in.ts";
-import { addPin } from "../support/feedback.ts";
+import { addMark } from "../support/feedback.ts";
 import { createDecidedProof } from "../support/projects.ts";
 
 test.beforeEach(({ page, team }) => signIn(page, team.owner));
@@ -34,10 +39,7 @@ test(
     await expect(page.getByText("v2 · Ready")).toBeVisible();
 
     await clickButton(page, "History of label.png");
-    const [download] = await Promise.all([
-      page.waitForEvent("download"),
-      clickButton(page, "Download v1"),
-    ]);
+    const download = await downloadFile(page, "Download v1");
     expect(download.suggestedFilename()).toBe("label.png");
   },
 );
@@ -88,7 +90,7 @@ test(
 
 test("an activity sentence opens its subject", { tag: "@phone" }, async ({ page, team }) => {
   const { project, version } = await createProof(team);
-  const annotation = await addPin(team.owner, version.id);
+  const annotation = await addMark(team.owner, version.id);
   await page.goto(getProjectPath({ projectId: project.id, tab: "activity" }));
   await expect(page.getByText("Alex Moreau created the project")).toBeVisible();
   await expectAccessible(page);

@@ -6,7 +6,7 @@ import { addMember } from "../../dev/scenario/team.ts";
 import { getCard, getColumn, openBoard } from "../support/browser/board.ts";
 import { test } from "../support/browser/fixtures.ts";
 import { openCommentList } from "../support/browser/viewer.ts";
-import { addComment, addPin } from "../support/feedback.ts";
+import { addComment, addMark } from "../support/feedback.ts";
 import { updateProject } from "../support/projects.ts";
 
 /** Proxies the page's socket. HTTP keeps working, so only a reconnection can cause a refetch. */
@@ -84,7 +84,7 @@ test(
     const comments = await openCommentList(viewer);
     await expect(activity.getByText("created the project")).toBeVisible();
 
-    const { id } = await addPin(sam, version.id);
+    const { id } = await addMark(sam, version.id);
     await expect(comments).toContainText("Logo too small");
     await expect(activity.getByText("Sam Okafor added comment 1")).toBeVisible();
 

@@ -2,9 +2,10 @@ import { expect } from "@playwright/test";
 import { createProof } from "../../dev/scenario/proofs.ts";
 import { inviteReviewer } from "../../dev/scenario/reviewers.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
+import { downloadFile } from "../support/browser/controls.ts";
 import { test } from "../support/browser/fixtures.ts";
 import { signIn } from "../support/browser/sign-in.ts";
-import { addPin } from "../support/feedback.ts";
+import { addMark } from "../support/feedback.ts";
 import { readPdfText } from "../support/reports.ts";
 import { approveVersion } from "../support/reviews.ts";
 
@@ -18,7 +19,7 @@ test("a manager previews and downloads the report of an approved project", async
     Jonas: await inviteReviewer(team, project.id, { name: "Jonas" }),
   };
   for (const [name, reviewer] of Object.entries(reviewers)) {
-    await addPin(reviewer, version.id, { body: `Note from ${name}` });
+    await addMark(reviewer, version.id, { body: `Note from ${name}` });
     await approveVersion(reviewer, version);
   }
   await signIn(page, team.owner);
@@ -31,10 +32,7 @@ test("a manager previews and downloads the report of an approved project", async
   await expect(firstPage).toHaveJSProperty("naturalHeight", 2048, { timeout: 60_000 });
   await expectAccessible(page);
 
-  const [download] = await Promise.all([
-    page.waitForEvent("download"),
-    page.getByRole("button", { name: "Download PDF" }).click(),
-  ]);
+  const download = await downloadFile(page, "Download PDF");
   expect(download.suggestedFilename()).toBe("Spring label - proof report.pdf");
   const { text } = await readPdfText(await download.path());
   expect(text).toMatch(

@@ -4,8 +4,13 @@ import { createProject } from "../../dev/scenario/proofs.ts";
 import { addMember, generateEmail } from "../../dev/scenario/team.ts";
 import { createPng } from "../support/artwork.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
+import {
+  chooseFiles,
+  chooseMenuItem,
+  clickButton,
+  fillField,
+} from "../support/browser/controls.ts";
 import { test } from "../support/browser/fixtures.ts";
-import { clickButton, fillField } from "../support/browser/forms.ts";
 import { signIn } from "../support/browser/sign-in.ts";
 
 async function openSection(page: Page, { owner, workspace }, section: string) {
@@ -14,8 +19,7 @@ async function openSection(page: Page, { owner, workspace }, section: string) {
 }
 
 async function selectRowAction(page: Page, rowName: string, action: string) {
-  await clickButton(page, `Actions for ${rowName}`);
-  await page.getByRole("menuitem", { name: action }).click();
+  await chooseMenuItem(page, `Actions for ${rowName}`, action);
   await expect(page.getByRole("menu")).toBeHidden();
 }
 
@@ -168,11 +172,7 @@ test("a new name and picture are saved", { tag: "@phone" }, async ({ page, team 
   await page.getByRole("button", { name: "Your name" }).click();
   await fillField(page, "Your name", "Alexandra Moreau");
   await clickButton(page, "Save");
-  const fileChooser = page.waitForEvent("filechooser");
-  await clickButton(page, "Upload");
-  await (
-    await fileChooser
-  ).setFiles({ name: "me.png", mimeType: "image/png", buffer: await createPng() });
+  await chooseFiles(page, "Upload", [{ name: "me.png", content: await createPng() }]);
 
   await expect(page.getByRole("button", { name: "Remove picture" })).toBeVisible();
   await expectAccessible(page);

@@ -1,20 +1,15 @@
 import { expect } from "@playwright/test";
 import { extractLink, waitForMail } from "../../dev/scenario/mail.ts";
 import { createProject, createProof, uploadVersion } from "../../dev/scenario/proofs.ts";
-import { inviteReviewer } from "../../dev/scenario/reviewers.ts";
-import { generateEmail, type Team } from "../../dev/scenario/team.ts";
+import { createShareLink, inviteReviewer } from "../../dev/scenario/reviewers.ts";
+import { generateEmail } from "../../dev/scenario/team.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
+import { clickButton, clickButtons } from "../support/browser/controls.ts";
 import { test } from "../support/browser/fixtures.ts";
-import { clickButton } from "../support/browser/forms.ts";
 import { submitGuestEntry } from "../support/browser/guest-entry.ts";
 import { signIn } from "../support/browser/sign-in.ts";
 import { addPin, getProofFrame, openCommentList } from "../support/browser/viewer.ts";
 import { approveVersion, inviteByMail, listReviewers } from "../support/reviews.ts";
-
-function createLink({ owner }: Team, projectId: string, options = {}) {
-  const body = { permission: "comment", ...options } as const;
-  return owner.api.call("createShareLink", { params: { id: projectId }, body });
-}
 
 test("a guest's pin through a shared link reaches the team under the guest's name", async ({
   page,
@@ -47,7 +42,7 @@ test(
   { tag: "@phone" },
   async ({ page, context, team }) => {
     const { project } = await createProof(team);
-    const link = await createLink(team, project.id);
+    const link = await createShareLink(team, project.id);
     await page.goto(link.url);
     await submitGuestEntry(page);
     await addPin(page, "Logo too small");
@@ -66,7 +61,7 @@ test(
   { tag: "@phone" },
   async ({ page, team }) => {
     const { project } = await createProof(team);
-    await page.goto((await createLink(team, project.id)).url);
+    await page.goto((await createShareLink(team, project.id)).url);
     const source = await page.getByRole("img", { name: "First page" }).getAttribute("src");
 
     await submitGuestEntry(page);
@@ -80,7 +75,7 @@ test(
   async ({ page, team }) => {
     const { project } = await createProof(team);
     const second = await uploadVersion(team.owner, { projectId: project.id });
-    await page.goto(`${(await createLink(team, project.id)).url}?version=${second.id}`);
+    await page.goto(`${(await createShareLink(team, project.id)).url}?version=${second.id}`);
 
     await submitGuestEntry(page);
     await expect(page.getByText("File 2 of 2")).toBeVisible();
@@ -89,7 +84,7 @@ test(
 
 test("a view-only guest can neither mark nor decide", { tag: "@phone" }, async ({ page, team }) => {
   const { project } = await createProof(team);
-  await page.goto((await createLink(team, project.id, { permission: "view" })).url);
+  await page.goto((await createShareLink(team, project.id, { permission: "view" })).url);
   await submitGuestEntry(page);
   await getProofFrame(page);
 
@@ -99,7 +94,7 @@ test("a view-only guest can neither mark nor decide", { tag: "@phone" }, async (
 test("a view-only guest sees who decided", { tag: "@phone" }, async ({ page, team }) => {
   const { project, version } = await createProof(team);
   await approveVersion(await inviteReviewer(team, project.id, { name: "Rita Vale" }), version);
-  await page.goto((await createLink(team, project.id, { permission: "view" })).url);
+  await page.goto((await createShareLink(team, project.id, { permission: "view" })).url);
   await submitGuestEntry(page);
 
   await clickButton(page, "Approved. Show decisions");
@@ -113,7 +108,9 @@ test("an expired link says that it is no longer active, and whom to ask", async 
   team,
 }) => {
   const { project } = await createProof(team);
-  await page.goto((await createLink(team, project.id, { expiresAt: "2020-01-01T00:00:00Z" })).url);
+  await page.goto(
+    (await createShareLink(team, project.id, { expiresAt: "2020-01-01T00:00:00Z" })).url,
+  );
 
   await expect(page.getByText("This link is no longer active")).toBeVisible();
   await expect(page.getByText("Ask Alex Moreau at Fieldnote Studio")).toBeVisible();
@@ -125,13 +122,13 @@ test(
   { tag: "@desktop" },
   async ({ page, team, openBrowser }) => {
     const { project } = await createProof(team);
-    await page.goto((await createLink(team, project.id)).url);
+    await page.goto((await createShareLink(team, project.id)).url);
     await submitGuestEntry(page);
     await getProofFrame(page);
 
     const ownerPage = await openBrowser(team.owner);
     await ownerPage.goto(`/projects/${project.id}`);
-    for (const name of ["Share", "Revoke", "Revoke link"]) await clickButton(ownerPage, name);
+    await clickButtons(ownerPage, "Share", "Revoke", "Revoke link");
 
     // Returning to the tab refetches at once, ahead of the socket's periodic access check.
     await page.locator("body").dispatchEvent("visibilitychange");

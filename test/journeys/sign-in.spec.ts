@@ -2,8 +2,8 @@ import { expect, type Page } from "@playwright/test";
 import { extractCode, extractLink, waitForMail } from "../../dev/scenario/mail.ts";
 import { createTeam, generateEmail, signUp } from "../../dev/scenario/team.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
+import { clickButton, fillField } from "../support/browser/controls.ts";
 import { test } from "../support/browser/fixtures.ts";
-import { clickButton, fillField } from "../support/browser/forms.ts";
 import { signIn } from "../support/browser/sign-in.ts";
 
 const PASSWORD = "correct horse battery";

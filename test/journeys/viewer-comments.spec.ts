@@ -9,7 +9,6 @@ import { expectAccessible } from "../support/browser/accessibility.ts";
 import { test } from "../support/browser/fixtures.ts";
 import { tapAt, zoomInAt } from "../support/browser/pointer.ts";
 import {
-  createMark,
   drawMark,
   expectWithinOnePixel,
   getCommentInput,
@@ -20,7 +19,7 @@ import {
   openViewer,
   postComment,
 } from "../support/browser/viewer.ts";
-import { addComment } from "../support/feedback.ts";
+import { addComment, addMark } from "../support/feedback.ts";
 
 async function createBrochure(team) {
   const content = await createPdf({ pageCount: 3, width: 595, height: 842 });
@@ -58,9 +57,9 @@ test("a mark chosen in the list comes into view, and its link opens it again", a
   team,
 }) => {
   const { version } = await createBrochure(team);
-  for (let index = 1; index <= 30; index++) await createMark(team.owner, version);
+  for (let index = 1; index <= 30; index++) await addMark(team.owner, version.id);
   const geometry = { x: 0.9, y: 0.95 };
-  await createMark(team.owner, version, { page: 3, geometry, body: "Old price", teamOnly: true });
+  await addMark(team.owner, version.id, { page: 3, geometry, body: "Old price", teamOnly: true });
   await context.grantPermissions(["clipboard-read", "clipboard-write"]);
   await openViewer(page, { account: team.owner, version });
 
@@ -85,7 +84,7 @@ test(
     const { version } = await createBrochure(team);
     const numbers = [1, 2, 3, 4, 5];
     for (const number of numbers)
-      await createMark(team.owner, version, { body: `Remark ${number}` });
+      await addMark(team.owner, version.id, { body: `Remark ${number}` });
     const frame = await openViewer(page, { account: team.owner, version });
     await expect(getMarkLabel(page, "5")).toBeVisible();
 
@@ -135,7 +134,7 @@ test(
   { tag: "@desktop" },
   async ({ page, team }) => {
     const { version } = await createBrochure(team);
-    await createMark(team.owner, version, { page: 2, body: "Darker blue" });
+    await addMark(team.owner, version.id, { page: 2, body: "Darker blue" });
     const center = getBoxCenter(await openViewer(page, { account: team.owner, version }));
 
     await page.keyboard.press("c");
@@ -160,7 +159,7 @@ test(
 test("a reply in a long thread becomes read only once it is on screen", async ({ page, team }) => {
   const sam = await addMember(team);
   const { project, version } = await createProof(team);
-  const mark = await createMark(sam, version);
+  const mark = await addMark(sam, version.id);
   for (let number = 1; number <= 25; number++) {
     await addComment(sam, project.id, { annotationId: mark.id, body: `Reply ${number}.` });
   }
@@ -171,7 +170,7 @@ test("a reply in a long thread becomes read only once it is on screen", async ({
   }
   await openViewer(page, { account: team.owner, version });
 
-  await (await openCommentList(page)).getByRole("button", { name: "Please check" }).click();
+  await (await openCommentList(page)).getByRole("button", { name: mark.body }).click();
   await expect.poll(listUnreadBodies).not.toContain("Reply 1.");
   expect(await listUnreadBodies()).toContain("Reply 25.");
 

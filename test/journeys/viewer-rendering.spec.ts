@@ -5,6 +5,7 @@ import { toFramePoint } from "@cropmark/contract/geometry/frames";
 import { expect } from "@playwright/test";
 import sharp from "sharp";
 import { createProof, uploadVersion } from "../../dev/scenario/proofs.ts";
+import { downloadFile } from "../support/browser/controls.ts";
 import { test } from "../support/browser/fixtures.ts";
 import { readGreyLevel, readGreyLevels } from "../support/browser/pixels.ts";
 import { zoomInAt } from "../support/browser/pointer.ts";
@@ -136,8 +137,7 @@ test.describe("on a small phone", { tag: "@phone" }, () => {
 
     await expect(page.getByText("Preview unavailable")).toBeVisible();
     await expect(page.getByText(version.renderError)).toBeVisible();
-    const download = page.waitForEvent("download");
-    await page.getByRole("button", { name: "Download original" }).tap();
-    expect((await download).suggestedFilename()).toBe("Damaged.pdf");
+    const download = await downloadFile(page, "Download original");
+    expect(download.suggestedFilename()).toBe("Damaged.pdf");
   });
 });

@@ -17,18 +17,15 @@ export async function createReview(server: TestServer) {
   return { team, owner: team.owner, sam, ...proof };
 }
 
-export function addPin(
-  { api }: Caller,
-  versionId: string,
-  details: { body?: string; mentions?: string[]; teamOnly?: boolean; page?: number } = {},
-) {
+/** Adds a mark: by default, a red pin at the centre of page 1. */
+export function addMark({ api }: Caller, versionId: string, details = {}) {
   return api.call("createAnnotation", {
     params: { id: versionId },
     body: {
       page: 1,
       shape: "pin",
       geometry: { x: 0.5, y: 0.5 },
-      color: "#e5484d",
+      color: "#dc2626",
       body: "Logo too small",
       ...details,
     },

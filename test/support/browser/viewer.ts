@@ -87,12 +87,3 @@ export async function openViewer(
   await page.goto(getViewerPath(version.projectId, { versionId: version.id }));
   return getProofFrame(page);
 }
-
-/** Adds a mark through the API: by default, a red pin at the centre of page 1. */
-export function createMark({ api }: Pick<Account, "api">, version: Version, details = {}) {
-  const geometry = { x: 0.5, y: 0.5 };
-  return api.call("createAnnotation", {
-    params: { id: version.id },
-    body: { page: 1, shape: "pin", geometry, color: "#dc2626", body: "Please check", ...details },
-  });
-}

@@ -3,7 +3,7 @@ import { createProof, uploadVersion } from "../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../dev/scenario/reviewers.ts";
 import { addMember, createTeam, signUp } from "../../../dev/scenario/team.ts";
 import { createPng } from "../artwork.ts";
-import { addComment, addPin } from "../feedback.ts";
+import { addComment, addMark } from "../feedback.ts";
 import {
   connectShopify,
   createApiKey,
@@ -56,7 +56,7 @@ export async function createWorkspaceRecords(server) {
 
 /** Everything that only the team may see holds the word "Secret". */
 async function addTeamContent({ owner }, { id, projectId }) {
-  const teamMark = await addPin(owner, id, { body: "Secret mark", teamOnly: true });
+  const teamMark = await addMark(owner, id, { body: "Secret mark", teamOnly: true });
   await addComment(owner, projectId, { annotationId: teamMark.id, body: "Secret reply" });
   await addComment(owner, projectId, { body: "Secret discussion" });
   const withdrawn = await uploadVersion(owner, {
@@ -81,7 +81,7 @@ export async function createProjectRecords({ team, receiverUrl }, orderNumber) {
   const params = { id: project.id };
   const invitedGuest = await inviteReviewer(team, project.id);
   const author = await enterAsGuest(team, project.id);
-  const annotation = await addPin(author, version.id);
+  const annotation = await addMark(author, version.id);
   await requestChanges(author, version);
   await addTeamContent(team, version);
   return {

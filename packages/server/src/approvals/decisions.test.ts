@@ -5,6 +5,7 @@ import { createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
 import { createPng } from "../../../../test/support/artwork.ts";
+import { addMark } from "../../../../test/support/feedback.ts";
 import { listEvents } from "../../../../test/support/projects.ts";
 import {
   approveVersion,
@@ -181,19 +182,7 @@ describe("a guest", () => {
 
   test("is told of open marks, but not of team-only ones", async () => {
     const { version, reviewer, params } = await createReview();
-    const pin = {
-      page: 1,
-      shape: "pin",
-      geometry: { x: 0.5, y: 0.5 },
-      color: "#ff0000",
-      body: "Check",
-    } as const;
-    for (const teamOnly of [false, true]) {
-      await api.call("createAnnotation", {
-        params: { id: version.id },
-        body: { ...pin, teamOnly },
-      });
-    }
+    for (const teamOnly of [false, true]) await addMark({ api }, version.id, { teamOnly });
     const { openMarkCounts } = await reviewer.api.call("getDecisionSummary", { params });
     expect(openMarkCounts).toEqual([{ versionId: version.id, count: 1 }]);
   });

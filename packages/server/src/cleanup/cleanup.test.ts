@@ -2,20 +2,19 @@ import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
 import { mkdir, utimes, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { afterAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { createProof } from "../../../../dev/scenario/proofs.ts";
 import { inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
 import { createPng } from "../../../../test/support/artwork.ts";
 import { connectShopify } from "../../../../test/support/integrations.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { DAY_MS } from "../durations.ts";
 import { deleteOldDeliveries } from "../integrations/deliveries/maintenance.ts";
 import { deleteOldRows, removeOldFiles } from "./expired-data.ts";
 import { withStrayFileCheck } from "./stray-files.ts";
 
-const server = await startTestServer();
-afterAll(() => server.stop());
+const server = await setUpTestServer();
 const { services } = server;
 const { database } = services;
 

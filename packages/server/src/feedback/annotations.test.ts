@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { uploadVersion } from "../../../../dev/scenario/proofs.ts";
-import { addComment, addPin, createReview } from "../../../../test/support/feedback.ts";
+import { addComment, addMark, createReview } from "../../../../test/support/feedback.ts";
 import { listEvents } from "../../../../test/support/projects.ts";
 import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
@@ -36,15 +36,15 @@ test("team-only annotations are numbered in their own series", async () => {
   const { owner, version } = await createReview(server);
   const labels = [];
   for (const teamOnly of [false, true, false, true])
-    labels.push((await addPin(owner, version.id, { teamOnly })).label);
+    labels.push((await addMark(owner, version.id, { teamOnly })).label);
   expect(labels).toEqual(["1", "T1", "2", "T2"]);
 });
 
 test("each version has its own annotations, numbered from 1", async () => {
   const { owner, project, version } = await createReview(server);
-  await addPin(owner, version.id);
+  await addMark(owner, version.id);
   const { id } = await uploadVersion(owner, { projectId: project.id, assetId: version.assetId });
-  await addPin(owner, id, { body: "On v2" });
+  await addMark(owner, id, { body: "On v2" });
   expect(await owner.api.listAll("listAnnotations", { params: { id } })).toMatchObject([
     { number: 1, body: "On v2" },
   ]);
@@ -52,7 +52,7 @@ test("each version has its own annotations, numbered from 1", async () => {
 
 test("concurrent annotations get consecutive numbers", async () => {
   const { owner, version } = await createReview(server);
-  const pins = await Promise.all(Array.from({ length: 9 }, () => addPin(owner, version.id)));
+  const pins = await Promise.all(Array.from({ length: 9 }, () => addMark(owner, version.id)));
   expect(
     pins
       .map(({ label }) => label)
@@ -73,7 +73,7 @@ test("a resent annotation is stored once", async () => {
 
 test("a page that the version lacks is refused", async () => {
   const { owner, version } = await createReview(server);
-  await expect(addPin(owner, version.id, { page: 2 })).rejects.toMatchObject({
+  await expect(addMark(owner, version.id, { page: 2 })).rejects.toMatchObject({
     status: 400,
     fields: { page: "This version has no page 2" },
   });
@@ -81,7 +81,7 @@ test("a page that the version lacks is refused", async () => {
 
 test("resolving and reopening are each logged once", async () => {
   const { owner, sam, project, version } = await createReview(server);
-  const params = { id: (await addPin(owner, version.id)).id };
+  const params = { id: (await addMark(owner, version.id)).id };
   const resolverNames = [];
   for (const resolved of [true, true, false]) {
     resolverNames.push(
@@ -99,7 +99,7 @@ test("resolving and reopening are each logged once", async () => {
 
 test("an edit logs the earlier text", async () => {
   const { owner, project, version } = await createReview(server);
-  const params = { id: (await addPin(owner, version.id)).id };
+  const params = { id: (await addMark(owner, version.id)).id };
   const edited = await owner.api.call("updateAnnotation", {
     params,
     body: { body: "Logo too big" },
@@ -114,7 +114,7 @@ test("an edit logs the earlier text", async () => {
 
 test("even the owner cannot edit or delete another person's annotation", async () => {
   const { owner, sam, version } = await createReview(server);
-  const params = { id: (await addPin(sam, version.id)).id };
+  const params = { id: (await addMark(sam, version.id)).id };
   await expect(
     owner.api.call("updateAnnotation", { params, body: { body: "Fine" } }),
   ).rejects.toMatchObject({ status: 403 });
@@ -125,7 +125,7 @@ test("even the owner cannot edit or delete another person's annotation", async (
 
 test("a deleted annotation leaves a trace and keeps its replies", async () => {
   const { owner, sam, project, version } = await createReview(server);
-  const { id } = await addPin(owner, version.id);
+  const { id } = await addMark(owner, version.id);
   await addComment(sam, project.id, { annotationId: id });
   await owner.api.call("deleteAnnotation", { params: { id } });
 
@@ -141,7 +141,7 @@ test("a deleted annotation leaves a trace and keeps its replies", async () => {
 test("a deleted annotation's number is not reused", async () => {
   const { owner, version } = await createReview(server);
   await owner.api.call("deleteAnnotation", {
-    params: { id: (await addPin(owner, version.id)).id },
+    params: { id: (await addMark(owner, version.id)).id },
   });
-  expect((await addPin(owner, version.id)).number).toBe(2);
+  expect((await addMark(owner, version.id)).number).toBe(2);
 });

@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 import { createProject } from "../../../../dev/scenario/proofs.ts";
 import { inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { addMember, createTeam, signUp } from "../../../../dev/scenario/team.ts";
-import { addComment, addPin, createReview } from "../../../../test/support/feedback.ts";
+import { addComment, addMark, createReview } from "../../../../test/support/feedback.ts";
 import { listEvents } from "../../../../test/support/projects.ts";
 import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
@@ -38,7 +38,7 @@ describe("threads", () => {
     const first = await addComment(owner, project.id, { body: "First" });
     await addComment(owner, project.id, { body: "Second" });
     await addComment(sam, project.id, { parentId: first.id });
-    await addComment(sam, project.id, { annotationId: (await addPin(sam, version.id)).id });
+    await addComment(sam, project.id, { annotationId: (await addMark(sam, version.id)).id });
 
     expect(
       await owner.api.listAll("listDiscussionThreads", { params: { id: project.id } }),
@@ -50,7 +50,7 @@ describe("threads", () => {
 
   test("a reply to a reply stays in the annotation's thread", async () => {
     const { owner, project, version } = await createReview(server);
-    const { id: annotationId } = await addPin(owner, version.id);
+    const { id: annotationId } = await addMark(owner, version.id);
     const reply = await addComment(owner, project.id, { annotationId });
     const nestedReply = await addComment(owner, project.id, { parentId: reply.id });
 
@@ -67,7 +67,7 @@ describe("threads", () => {
     const { team, owner, project, version } = await createReview(server);
     const { id: otherProjectId } = await createProject(team);
     const targets = [
-      { annotationId: (await addPin(owner, version.id)).id },
+      { annotationId: (await addMark(owner, version.id)).id },
       { parentId: (await addComment(owner, project.id)).id },
     ];
     for (const target of targets) {
@@ -80,7 +80,7 @@ describe("threads", () => {
   test("parentId and annotationId must name one thread", async () => {
     const { owner, project, version } = await createReview(server);
     const target = {
-      annotationId: (await addPin(owner, version.id)).id,
+      annotationId: (await addMark(owner, version.id)).id,
       parentId: (await addComment(owner, project.id)).id,
     };
     await expect(addComment(owner, project.id, target)).rejects.toMatchObject({ status: 400 });

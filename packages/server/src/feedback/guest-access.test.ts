@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
-import { addComment, addPin, createReview } from "../../../../test/support/feedback.ts";
+import { addComment, addMark, createReview } from "../../../../test/support/feedback.ts";
 import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
 const server = await setUpTestServer();
@@ -10,8 +10,8 @@ async function createThreads() {
   const review = await createReview(server);
   const { team, owner, project, version } = review;
   const guest = await enterAsGuest(team, project.id);
-  const sharedPin = await addPin(owner, version.id);
-  const teamPin = await addPin(owner, version.id, { teamOnly: true });
+  const sharedPin = await addMark(owner, version.id);
+  const teamPin = await addMark(owner, version.id, { teamOnly: true });
   return {
     ...review,
     guest,
@@ -73,7 +73,7 @@ test("a guest can neither read nor post in the Discussion", async () => {
 
 test("a guest cannot add a team-only annotation", async () => {
   const { guest, version } = await createThreads();
-  await expect(addPin(guest, version.id, { teamOnly: true })).rejects.toMatchObject({
+  await expect(addMark(guest, version.id, { teamOnly: true })).rejects.toMatchObject({
     status: 403,
   });
 });
@@ -111,7 +111,7 @@ test("only events of shared threads have guests in their audience", async () => 
 test("a view-only guest cannot annotate or reply", async () => {
   const { team, project, version, sharedPin } = await createThreads();
   const viewer = await enterAsGuest(team, project.id, { permission: "view" });
-  await expect(addPin(viewer, version.id)).rejects.toMatchObject({ status: 403 });
+  await expect(addMark(viewer, version.id)).rejects.toMatchObject({ status: 403 });
   await expect(
     addComment(viewer, project.id, { annotationId: sharedPin.id }),
   ).rejects.toMatchObject({ status: 403 });
@@ -120,7 +120,7 @@ test("a view-only guest cannot annotate or reply", async () => {
 test("a guest resolves only their own annotations", async () => {
   const { guest, version, sharedPin } = await createThreads();
   const body = { resolved: true };
-  const { id } = await addPin(guest, version.id);
+  const { id } = await addMark(guest, version.id);
   expect(await guest.api.call("updateAnnotation", { params: { id }, body })).toMatchObject(body);
   await expect(
     guest.api.call("updateAnnotation", { params: { id: sharedPin.id }, body }),
@@ -131,8 +131,8 @@ test("typing a reviewer's name and address inherits neither their label nor thei
   const { team, project, version } = await createReview(server);
   const dana = await inviteReviewer(team, project.id, { name: "Dana Fox" });
   const guest = await enterAsGuest(team, project.id, { name: "Dana Fox", email: dana.email });
-  await addPin(dana, version.id);
-  await addPin(guest, version.id);
+  await addMark(dana, version.id);
+  await addMark(guest, version.id);
 
   expect(await guest.api.listAll("listAnnotations", { params: { id: version.id } })).toMatchObject([
     { authorKind: "guest", isOwn: false },
@@ -154,10 +154,12 @@ test("no address reaches a guest through the mention candidates", async () => {
 test("a reviewer cannot be mentioned in a team-only thread", async () => {
   const { team, owner, project, version } = await createReview(server);
   await inviteReviewer(team, project.id, { name: "Dana Fox" });
-  const { mentions } = await addPin(owner, version.id, { body: "@Dana" });
+  const { mentions } = await addMark(owner, version.id, { body: "@Dana" });
 
-  expect((await addPin(owner, version.id, { body: "@Dana", teamOnly: true })).mentions).toEqual([]);
-  await expect(addPin(owner, version.id, { mentions, teamOnly: true })).rejects.toMatchObject({
+  expect((await addMark(owner, version.id, { body: "@Dana", teamOnly: true })).mentions).toEqual(
+    [],
+  );
+  await expect(addMark(owner, version.id, { mentions, teamOnly: true })).rejects.toMatchObject({
     status: 400,
   });
 });

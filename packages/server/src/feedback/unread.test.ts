@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { type Account, addMember } from "../../../../dev/scenario/team.ts";
-import { addComment, addPin, createReview, markRead } from "../../../../test/support/feedback.ts";
+import { addComment, addMark, createReview, markRead } from "../../../../test/support/feedback.ts";
 import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { countUnreadMessages } from "./unread-counts.ts";
 
@@ -13,7 +13,7 @@ async function countUnread({ user }: Account, projectId: string) {
 
 test("annotations, replies and Discussion messages by others count as unread", async () => {
   const { owner, sam, project, version } = await createReview(server);
-  await addComment(sam, project.id, { annotationId: (await addPin(sam, version.id)).id });
+  await addComment(sam, project.id, { annotationId: (await addMark(sam, version.id)).id });
   await addComment(sam, project.id);
 
   expect([await countUnread(owner, project.id), await countUnread(sam, project.id)]).toEqual([
@@ -27,7 +27,7 @@ test("annotations, replies and Discussion messages by others count as unread", a
 
 test("reading an annotation leaves its replies unread", async () => {
   const { owner, sam, project, version } = await createReview(server);
-  const pin = await addPin(sam, version.id);
+  const pin = await addMark(sam, version.id);
   await addComment(sam, project.id, { annotationId: pin.id });
   await markRead(owner, pin);
   expect(await owner.api.call("getAnnotation", { params: { id: pin.id } })).toMatchObject({
@@ -54,7 +54,7 @@ test("a deleted message no longer counts", async () => {
 
 test("earlier messages are unread for a new member", async () => {
   const { team, sam, project, version } = await createReview(server);
-  await addPin(sam, version.id);
+  await addMark(sam, version.id);
   await addComment(sam, project.id);
   const kim = await addMember(team, { displayName: "Kim Roy" });
   await server.waitForJobs();

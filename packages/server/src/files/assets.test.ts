@@ -1,23 +1,20 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import { createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
 import { listEvents } from "../../../../test/support/projects.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-let server, team, api, projectId, version, params;
+const server = await setUpTestServer();
+const team = await createTeam(server);
+const { api } = team.owner;
+let projectId, version, params;
 
-beforeAll(async () => {
-  server = await startTestServer();
-  team = await createTeam(server);
-  api = team.owner.api;
-});
 beforeEach(async () => {
   ({ version } = await createProof(team));
   projectId = version.projectId;
   params = { id: version.assetId };
 });
-afterAll(() => server.stop());
 
 test("the history lists every version, newest first", async () => {
   const latest = await uploadVersion(team.owner, { projectId, assetId: version.assetId });

@@ -1,30 +1,24 @@
 import { existsSync } from "node:fs";
 import { getTileUrl } from "@cropmark/contract/files/tiles";
 import contentDisposition from "content-disposition";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createNodeClient } from "../../../../dev/scenario/client.ts";
 import { createProof } from "../../../../dev/scenario/proofs.ts";
-import { enterAsGuest } from "../../../../dev/scenario/reviewers.ts";
+import { createShareLink, enterAsGuest } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
 import { createPdf } from "../../../../test/support/artwork.ts";
 import { expectColor, fetchPicture } from "../../../../test/support/render/picture.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
 const file = { name: "中文 ü #1 50%.pdf", content: await createPdf({ pageCount: 3 }) };
-let server, team, api, version, page;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  team = await createTeam(server);
-  api = team.owner.api;
-  ({ version } = await createProof(team, { file }));
-  page = await api.call("getPage", { params: { id: version.id, page: 3 } });
-});
-afterAll(() => server.stop());
+const server = await setUpTestServer();
+const team = await createTeam(server);
+const { api } = team.owner;
+const { version } = await createProof(team, { file });
+const page = await api.call("getPage", { params: { id: version.id, page: 3 } });
 
 async function enterThroughLink(options = {}) {
-  const body = { permission: "view", ...options };
-  const link = await api.call("createShareLink", { params: { id: version.projectId }, body });
+  const link = await createShareLink(team, version.projectId, { permission: "view", ...options });
   const entry = { token: link.token, name: "Gail", email: "gail@example.com" };
   const { token } = await createNodeClient(server.url).call("enterAsGuest", { body: entry });
   const guestApi = createNodeClient(server.url, token);

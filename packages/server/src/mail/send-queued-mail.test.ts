@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from "vitest";
 import { generateEmail } from "../../../../dev/scenario/team.ts";
 import { startSmtpServer } from "../../../../test/support/smtp-server.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { runJobWrite } from "../writes/run-write.ts";
 import { MailRejectedError } from "./mail-sender.ts";
 import { queueMail } from "./queue-mail.ts";
@@ -9,10 +9,10 @@ import { createSmtpSender } from "./smtp-sender.ts";
 
 const mailFrom = "proofs@example.com";
 const smtp = await startSmtpServer();
-const server = await startTestServer({
+afterAll(() => smtp.stop());
+const server = await setUpTestServer({
   mailSender: createSmtpSender({ smtpUrl: smtp.url, mailFrom }),
 });
-afterAll(() => Promise.all([server.stop(), smtp.stop()]));
 
 async function sendMail({ refusalCode = 0, ...overrides } = {}) {
   const message = { to: generateEmail(), subject: "Subject", text: "Code 12345678", ...overrides };

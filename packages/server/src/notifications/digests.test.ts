@@ -4,7 +4,7 @@ import { createNodeClient } from "../../../../dev/scenario/client.ts";
 import { extractLink } from "../../../../dev/scenario/mail.ts";
 import { uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
-import { addComment, addPin, createReview, markRead } from "../../../../test/support/feedback.ts";
+import { addComment, addMark, createReview, markRead } from "../../../../test/support/feedback.ts";
 import { requestChanges } from "../../../../test/support/reviews.ts";
 import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
@@ -22,7 +22,7 @@ async function collectDigests(email: string) {
 describe("members", () => {
   test("thirty comments make one mail", async () => {
     const { owner, sam, version } = await createReview(server);
-    for (let index = 0; index < 30; index++) await addPin(sam, version.id);
+    for (let index = 0; index < 30; index++) await addMark(sam, version.id);
     expect(await collectDigests(owner.user.email)).toMatchObject([
       { subject: "30 comments in “Spring label”" },
     ]);
@@ -68,7 +68,7 @@ describe("members", () => {
     const { owner, sam, project } = await createReview(server);
     const version = await uploadVersion(sam, { projectId: project.id });
     await requestChanges(sam, version);
-    await addPin(sam, version.id);
+    await addMark(sam, version.id);
     await server.waitForJobs();
     await owner.api.call("markVersionRead", { params: { id: version.id } });
     expect(await collectDigests(owner.user.email)).toMatchObject([
@@ -105,7 +105,7 @@ async function createInvitedReview() {
 describe("reviewers without an account", () => {
   test("a reply reaches the reviewer with a link to their annotation", async () => {
     const { owner, dana, project, version } = await createInvitedReview();
-    const { id } = await addPin(dana, version.id);
+    const { id } = await addMark(dana, version.id);
     await addComment(owner, project.id, { annotationId: id, body: "Will do" });
 
     const digests = await collectDigests(dana.email);
@@ -124,7 +124,7 @@ describe("reviewers without an account", () => {
     const { owner, dana, project, version } = await createInvitedReview();
     await markRead(
       dana,
-      await addComment(owner, project.id, { annotationId: (await addPin(dana, version.id)).id }),
+      await addComment(owner, project.id, { annotationId: (await addMark(dana, version.id)).id }),
     );
     expect(await collectDigests(dana.email)).toEqual([]);
   });
@@ -132,7 +132,7 @@ describe("reviewers without an account", () => {
   test("a typed name in the Discussion or a team-only thread mails nothing", async () => {
     const { owner, dana, project, version } = await createInvitedReview();
     await addComment(owner, project.id, { body: "@Dana is slow" });
-    await addPin(owner, version.id, { body: "@Dana is wrong", teamOnly: true });
+    await addMark(owner, version.id, { body: "@Dana is wrong", teamOnly: true });
     expect(await collectDigests(dana.email)).toEqual([]);
   });
 
@@ -152,7 +152,7 @@ describe("reviewers without an account", () => {
 
   test("a removed reviewer is not mailed", async () => {
     const { owner, dana, reviewerId, version } = await createInvitedReview();
-    await addPin(owner, version.id, { body: "@Dana check" });
+    await addMark(owner, version.id, { body: "@Dana check" });
     await server.waitForJobs();
     await owner.api.call("removeReviewer", {
       params: { id: reviewerId },
@@ -172,7 +172,7 @@ async function replyToGuest({ isOptedIn }: { isOptedIn: boolean }) {
   const { team, owner, project, version } = await createReview(server);
   const guest = await enterAsGuest(team, project.id);
   if (isOptedIn) await guest.api.call("setGuestMailOptIn", { body: { isGiven: true } });
-  await addComment(owner, project.id, { annotationId: (await addPin(guest, version.id)).id });
+  await addComment(owner, project.id, { annotationId: (await addMark(guest, version.id)).id });
   await uploadVersion(owner, { projectId: project.id, assetId: version.assetId });
   await server.waitForJobs();
   return { owner, project, guest };

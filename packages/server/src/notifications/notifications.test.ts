@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { type Account, addMember } from "../../../../dev/scenario/team.ts";
-import { addComment, addPin, createReview, markRead } from "../../../../test/support/feedback.ts";
+import { addComment, addMark, createReview, markRead } from "../../../../test/support/feedback.ts";
 import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
 const server = await setUpTestServer();
@@ -44,7 +44,7 @@ test("nobody is notified of their own actions", async () => {
 test("a reply notifies participants and followers, and no other member", async () => {
   const { team, owner, sam, project, version } = await createReview(server);
   const kim = await addMember(team, { displayName: "Kim Roy" });
-  const { id } = await addPin(sam, version.id);
+  const { id } = await addMark(sam, version.id);
   await addComment(await enterAsGuest(team, project.id), project.id, { annotationId: id });
 
   expect(await listNotifications(sam)).toMatchObject([
@@ -84,7 +84,7 @@ test("an edit notifies only of the mentions that it adds", async () => {
 
 test("a new version notifies those who took part in the project", async () => {
   const { owner, sam, project, version } = await createReview(server);
-  await addPin(sam, version.id);
+  await addMark(sam, version.id);
   await server.waitForJobs();
   const { id } = await uploadVersion(owner, { projectId: project.id, assetId: version.assetId });
   expect(await listNotifications(sam)).toMatchObject([
@@ -114,7 +114,7 @@ test("admins are notified when no member follows the project", async () => {
   const project = await sam.api.call("createProject", { params, body: { name: "Orphan" } });
   const version = await uploadVersion(sam, { projectId: project.id });
   await owner.api.call("removeMember", { params: { ...params, userId: sam.user.id } });
-  await addPin(await enterAsGuest(team, project.id), version.id);
+  await addMark(await enterAsGuest(team, project.id), version.id);
   expect(await listNotifications(owner)).toMatchObject([
     { type: "comment", projectName: "Orphan" },
   ]);

@@ -1,37 +1,30 @@
 import { randomUUID } from "node:crypto";
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { afterAll, beforeEach, expect, test } from "vitest";
 import { createProject } from "../../../../dev/scenario/proofs.ts";
 import { addMember, createTeam } from "../../../../dev/scenario/team.ts";
 import { startPushProviders } from "../../../../test/support/stand-ins/push-providers.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { phoneAppSettingsSchema } from "../phone-app-settings.ts";
 import { getPushSenders } from "./senders.ts";
 
 const FINGERPRINT = Array(32).fill("AB").join(":");
 
-let providers, server, team, project, sam, deviceToken;
-
-beforeAll(async () => {
-  providers = await startPushProviders();
-  server = await startTestServer({
-    environment: {
-      ...providers.environment,
-      ANDROID_APP_ID: "com.example.proofs",
-      ANDROID_CERT_SHA256: FINGERPRINT.toLowerCase(),
-    },
-  });
+const providers = await startPushProviders();
+afterAll(() => providers.stop());
+const server = await setUpTestServer({
+  environment: {
+    ...providers.environment,
+    ANDROID_APP_ID: "com.example.proofs",
+    ANDROID_CERT_SHA256: FINGERPRINT.toLowerCase(),
+  },
 });
+let team, project, sam, deviceToken;
 
 beforeEach(async () => {
   team = await createTeam(server);
   sam = await addMember(team);
   project = await createProject(team);
   deviceToken = randomUUID();
-});
-
-afterAll(async () => {
-  await server.stop();
-  await providers.stop();
 });
 
 function registerDevice(account, platform) {

@@ -1,18 +1,14 @@
 import { io } from "socket.io-client";
-import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { createProject, createProof } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest } from "../../../../dev/scenario/reviewers.ts";
 import { addMember, createTeam } from "../../../../dev/scenario/team.ts";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { addMark } from "../../../../test/support/feedback.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
-let server, team, project, version;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  team = await createTeam(server);
-  ({ project, version } = await createProof(team));
-});
-afterAll(() => server.stop());
+const server = await setUpTestServer();
+const team = await createTeam(server);
+const { project, version } = await createProof(team);
 
 function connectSocket(token) {
   const socket = io(server.url, { transports: ["websocket"], auth: { token }, forceNew: true });
@@ -25,20 +21,6 @@ async function subscribe({ token }, subscription = { resource: "project", id: pr
   const messages = [];
   socket.onAny((_name, message) => messages.push(message));
   return { socket, messages, reply: await socket.emitWithAck("subscribe", subscription) };
-}
-
-function createPin(teamOnly) {
-  return team.owner.api.call("createAnnotation", {
-    params: { id: version.id },
-    body: {
-      page: 1,
-      shape: "pin",
-      geometry: { x: 0.5, y: 0.5 },
-      color: "#ff0000",
-      body: "Here",
-      teamOnly,
-    },
-  });
 }
 
 test("an unknown token cannot connect", async () => {
@@ -66,8 +48,8 @@ test("a guest hears of neither Discussion nor team-only marks", async () => {
     params: { id: project.id },
     body: { body: "Internal" },
   });
-  await createPin(true);
-  const sharedPin = await createPin(false);
+  await addMark(team.owner, version.id, { teamOnly: true });
+  const sharedPin = await addMark(team.owner, version.id);
   await expect
     .poll(() => messages)
     .toMatchObject([{ type: "annotation.created", annotationId: sharedPin.id }]);

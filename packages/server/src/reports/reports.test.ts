@@ -2,7 +2,7 @@ import { beforeAll, describe, expect, test } from "vitest";
 import { createProject, createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
-import { addComment, addPin } from "../../../../test/support/feedback.ts";
+import { addComment, addMark } from "../../../../test/support/feedback.ts";
 import { generateReport, readReport } from "../../../../test/support/reports.ts";
 import { approveVersion, requestChanges } from "../../../../test/support/reviews.ts";
 import { setUpTestServer } from "../../../../test/support/test-server.ts";
@@ -28,12 +28,12 @@ describe("an approved project", () => {
     await inviteReviewer(team, project.id, { name: "Silent Sid", email: "sid@example.com" });
     const guest = await enterAsGuest(team, project.id, { name: "Gail", email: "gail@example.com" });
 
-    const mark = await addPin(guest, firstVersion.id, { body: "Logo too small" });
+    const mark = await addMark(guest, firstVersion.id, { body: "Logo too small" });
     await api.call("createComment", {
       params,
       body: { annotationId: mark.id, body: "Will enlarge" },
     });
-    const teamMark = await addPin(team.owner, firstVersion.id, {
+    const teamMark = await addMark(team.owner, firstVersion.id, {
       body: "Secret mark",
       teamOnly: true,
     });
@@ -44,7 +44,7 @@ describe("an approved project", () => {
     const topic = await addComment(team.owner, project.id, { body: "Secret discussion" });
     const answer = await addComment(team.owner, project.id, { parentId: topic.id });
     await addComment(team.owner, project.id, { parentId: answer.id, body: "Secret rejoinder" });
-    const deletedMark = await addPin(team.owner, firstVersion.id, { body: "Regretted remark" });
+    const deletedMark = await addMark(team.owner, firstVersion.id, { body: "Regretted remark" });
     await api.call("deleteAnnotation", { params: { id: deletedMark.id } });
     const { assetId } = await uploadVersion(team.owner, { projectId: project.id });
     await api.call("renameAsset", { params: { id: assetId }, body: { title: "Secret file" } });
@@ -130,7 +130,7 @@ describe("the report kept at approval", () => {
   beforeAll(async () => {
     const { project, version } = await createProof(team);
     await approveVersion(await inviteReviewer(team, project.id, { name: "Maya" }), version);
-    await addPin(team.owner, version.id, { body: "Afterthought" });
+    await addMark(team.owner, version.id, { body: "Afterthought" });
     await uploadVersion(team.owner, { projectId: project.id, assetId: version.assetId });
     [keptReport] = await api.listAll("listReports", { params: { id: project.id } });
   });

@@ -1,7 +1,11 @@
 import { describe, expect, test } from "vitest";
 import { createNodeClient } from "../../../../dev/scenario/client.ts";
 import { createProject, createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
-import { enterAsGuest, inviteReviewer } from "../../../../dev/scenario/reviewers.ts";
+import {
+  createShareLink,
+  enterAsGuest,
+  inviteReviewer,
+} from "../../../../dev/scenario/reviewers.ts";
 import { createTeam, generateEmail } from "../../../../dev/scenario/team.ts";
 import { listEvents } from "../../../../test/support/projects.ts";
 import { inviteByMail, listReviewers } from "../../../../test/support/reviews.ts";
@@ -15,8 +19,7 @@ const team = await createTeam(server);
 
 async function createLink(options: { expiresAt?: string } = {}) {
   const project = await createProject(team);
-  const body = { permission: "comment", ...options } as const;
-  return team.owner.api.call("createShareLink", { params: { id: project.id }, body });
+  return createShareLink(team, project.id, options);
 }
 
 function enterLink(token: string, details: Partial<typeof GUEST> = GUEST) {

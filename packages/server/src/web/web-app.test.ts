@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
 import { afterAll, expect, test } from "vitest";
-import { startTestServer } from "../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { createLogger } from "../logger.ts";
 
 const BUNDLE_NAME = `index-${"a".repeat(32)}.js`;
@@ -14,8 +14,8 @@ await writeFile(path.join(directory, BUNDLE_NAME), "bundle");
 await writeFile(path.join(directory, `${BUNDLE_NAME}.gz`), gzipSync("bundle"));
 const logLines: string[] = [];
 const logger = createLogger({ logLevel: "debug" }, { write: (line) => logLines.push(line) });
-const server = await startTestServer({ environment: { WEB_DIR: directory }, logger });
-afterAll(() => Promise.all([server.stop(), rm(directory, { recursive: true })]));
+const server = await setUpTestServer({ environment: { WEB_DIR: directory }, logger });
+afterAll(() => rm(directory, { recursive: true }));
 
 test("a hashed file is served precompressed and cached for a year", async () => {
   const { headers } = await fetch(`${server.url}/${BUNDLE_NAME}`);

@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import { createNodeClient } from "../../../../../dev/scenario/client.ts";
 import { waitForMail } from "../../../../../dev/scenario/mail.ts";
 import { createProof, uploadVersion } from "../../../../../dev/scenario/proofs.ts";
-import { inviteReviewer } from "../../../../../dev/scenario/reviewers.ts";
+import { createShareLink, inviteReviewer } from "../../../../../dev/scenario/reviewers.ts";
 import { createTeam, generateEmail } from "../../../../../dev/scenario/team.ts";
 import {
   approveVersion,
@@ -173,10 +173,7 @@ describe("reminders", () => {
     async ({ mailOptIn, expectedCount }) => {
       const team = await createTeam(server);
       const { project, version } = await createProof(team);
-      const link = await team.owner.api.call("createShareLink", {
-        params: { id: project.id },
-        body: { permission: "comment" },
-      });
+      const link = await createShareLink(team, project.id);
       const body = { token: link.token, name: "Gail", email: generateEmail(), mailOptIn };
       const { token, guest } = await createNodeClient(server.url).call("enterAsGuest", { body });
       await requestChanges({ api: createNodeClient(server.url, token) }, version);

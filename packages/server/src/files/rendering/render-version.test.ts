@@ -1,6 +1,6 @@
 import { getTileUrl } from "@cropmark/contract/files/tiles";
 import { createRenderer } from "@cropmark/render/renderer";
-import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { createProof } from "../../../../../dev/scenario/proofs.ts";
 import { enterAsGuest } from "../../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../../dev/scenario/team.ts";
@@ -18,16 +18,13 @@ import {
   RED,
 } from "../../../../../test/support/render/picture.ts";
 import { buildTiff } from "../../../../../test/support/render/raster-files.ts";
-import { startTestServer } from "../../../../../test/support/test-server.ts";
+import { setUpTestServer, startTestServer } from "../../../../../test/support/test-server.ts";
 import { checkPressView } from "./press-view.ts";
 
-let server, team;
-
-beforeAll(async () => {
-  server = await startTestServer({ renderer: createRenderer({ ghostscriptPath: "missing-gs" }) });
-  team = await createTeam(server);
+const server = await setUpTestServer({
+  renderer: createRenderer({ ghostscriptPath: "missing-gs" }),
 });
-afterAll(() => server.stop());
+const team = await createTeam(server);
 
 async function uploadFile(content) {
   return (await createProof(team, { file: { name: "artwork", content } })).version;

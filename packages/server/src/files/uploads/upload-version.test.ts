@@ -4,16 +4,18 @@ import { readdir } from "node:fs/promises";
 import http from "node:http";
 import { Readable } from "node:stream";
 import { MAX_FILE_BYTES } from "@cropmark/contract/files/schemas";
-import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from "vitest";
+import { beforeEach, describe, expect, onTestFinished, test } from "vitest";
 import { createProject, uploadVersion } from "../../../../../dev/scenario/proofs.ts";
 import { createTeam } from "../../../../../dev/scenario/team.ts";
 import { createPng } from "../../../../../test/support/artwork.ts";
 import { listEvents } from "../../../../../test/support/projects.ts";
-import { startTestServer } from "../../../../../test/support/test-server.ts";
+import { setUpTestServer } from "../../../../../test/support/test-server.ts";
 import { StorageFullError } from "../../storage/storage.ts";
 
 const png = await createPng();
-let server, team, project, initialFileCount;
+const server = await setUpTestServer();
+const team = await createTeam(server);
+let project, initialFileCount;
 
 /** Counts originals and partial files. */
 async function countUploadedFiles() {
@@ -22,16 +24,11 @@ async function countUploadedFiles() {
   return entries.filter((entry) => /(originals|partial)$/.test(entry.parentPath)).length;
 }
 
-beforeAll(async () => {
-  server = await startTestServer();
-  team = await createTeam(server);
-});
 beforeEach(async () => {
   project = await createProject(team);
   await server.waitForJobs();
   initialFileCount = await countUploadedFiles();
 });
-afterAll(() => server.stop());
 
 function createForm(...entries) {
   const form = new FormData();

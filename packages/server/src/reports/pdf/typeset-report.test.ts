@@ -3,6 +3,7 @@ import { drawCircle } from "../../../../../dev/artwork/drawing.ts";
 import { encodePng } from "../../../../../dev/artwork/encode-png.ts";
 import { createProof } from "../../../../../dev/scenario/proofs.ts";
 import { createTeam } from "../../../../../dev/scenario/team.ts";
+import { addComment, addMark } from "../../../../../test/support/feedback.ts";
 import { decodePicture } from "../../../../../test/support/render/picture.ts";
 import { generateReport } from "../../../../../test/support/reports.ts";
 import { setUpTestServer } from "../../../../../test/support/test-server.ts";
@@ -30,19 +31,13 @@ beforeAll(async () => {
   const { project, version } = await createProof(team, {
     file: { name: FILE_NAME, content: whiteLogo },
   });
-  const { api } = team.owner;
-  const { id: annotationId } = await api.call("createAnnotation", {
-    params: { id: version.id },
-    body: {
-      page: 1,
-      shape: "pin",
-      geometry: { x: 0.7, y: 0.3 },
-      color: "#ff0000",
-      body: SCRIPT_SAMPLES.join("\n"),
-    },
+  const { id: annotationId } = await addMark(team.owner, version.id, {
+    geometry: { x: 0.7, y: 0.3 },
+    color: "#ff0000",
+    body: SCRIPT_SAMPLES.join("\n"),
   });
   for (const body of [LONG_COMMENT, "Cuneiform 𒀀"]) {
-    await api.call("createComment", { params: { id: project.id }, body: { annotationId, body } });
+    await addComment(team.owner, project.id, { annotationId, body });
   }
   report = await generateReport(team, project.id);
 });
