@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import { extractCode, extractLink, waitForMail } from "../../dev/scenario/mail.ts";
+import { createProof } from "../../dev/scenario/proofs.ts";
 import { createTeam, generateEmail, signUp } from "../../dev/scenario/team.ts";
 import { expectAccessible } from "../support/browser/accessibility.ts";
 import { clickButton, fillField } from "../support/browser/controls.ts";
@@ -126,5 +127,23 @@ test(
     await expect
       .poll(() => team.owner.api.call("getProfile", {}).catch((error) => error.status))
       .toBe(401);
+  },
+);
+
+test(
+  "signing out leaves no picture in the browser's HTTP cache",
+  { tag: "@desktop" },
+  async ({ page, team }) => {
+    const { version } = await createProof(team);
+    await signIn(page, team.owner);
+    await page.goto("/workspaces");
+    const fetchPictureType = () =>
+      page.evaluate(async (url) => (await (await fetch(url)).blob()).type, version.thumbnailUrl);
+    expect(await fetchPictureType()).toMatch(/^image/);
+
+    await clickButton(page, "Account");
+    await page.getByRole("menuitem", { name: "Sign out" }).click();
+
+    await expect.poll(fetchPictureType).toBe("application/json");
   },
 );

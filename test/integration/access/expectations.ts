@@ -35,7 +35,7 @@ const RULES = [
   {
     allowed: EVERYONE,
     routes: `getHealth getOpenApiDocument getSignInOptions requestSignInCode refreshSession logOut
-      getAvatar getMemberInvitation getReviewLink getLinkPreview enterAsGuest
+      getAvatar getMemberInvitation getReviewLink getLinkPreview enterAsGuest clearBrowserCache
       getMailPreferencesByToken setMailPreferencesByToken receiveStoreOrder receiveImport`,
   },
   { allowed: EVERYONE, outcome: "wrong_code", routes: "verifySignInCode" },

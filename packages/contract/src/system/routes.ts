@@ -9,4 +9,10 @@ export const systemRoutes = {
     access: "public",
     response: z.object({ status: z.literal("ready") }),
   }),
+  clearBrowserCache: defineRoute({
+    method: "DELETE",
+    path: "/browser-cache",
+    summary: "Make the calling browser empty its HTTP cache for this server",
+    access: "public",
+  }),
 };

@@ -2,13 +2,11 @@ import { ApiError, createLinkInactiveError } from "@cropmark/contract/http/error
 import type { Knex } from "knex";
 import { hashToken, TOKEN_PREFIXES } from "../crypto/tokens.ts";
 import { runPrepared } from "../database/rows.ts";
-import type { Caller, CallerReference } from "./callers.ts";
-
-const USER_COLUMNS =
-  "'user' as kind, users.id, users.display_name as name, users.email, users.avatar_id";
+import { type Caller, type CallerReference, getCredentialId } from "./callers.ts";
 
 const SELECT_SESSION = `
-  select ${USER_COLUMNS}, sessions.id as session_id
+  select 'user' as kind, users.id, users.display_name as name, users.email, users.avatar_id,
+    sessions.id as session_id
   from sessions join users on users.id = sessions.user_id`;
 
 const SELECT_GUEST = `
@@ -30,11 +28,10 @@ const CALLER_QUERIES = {
     join session_tokens on session_tokens.session_id = sessions.id
     where session_tokens.token_hash = ? and session_tokens.kind = 'access'
       and session_tokens.expires_at > now()`,
-  userBySession: `${SELECT_SESSION} where sessions.id = ?`,
-  userById: `select ${USER_COLUMNS} from users where id = ? and deleted_at is null`,
+  userByCredentialId: `${SELECT_SESSION} where sessions.id = ?`,
   guestByToken: `${SELECT_GUEST}
     join guest_tokens on guest_tokens.guest_id = guests.id where guest_tokens.token_hash = ?`,
-  guestById: `${SELECT_GUEST} where guests.id = ?`,
+  guestByCredentialId: `${SELECT_GUEST} where guests.id = ?`,
   integrationByToken: `
     with caller as (${SELECT_INTEGRATION} and token_hash = ?),
     last_use as (
@@ -42,7 +39,7 @@ const CALLER_QUERIES = {
         and (last_used_at is null or last_used_at < now() - interval '1 minute')
     )
     select * from caller`,
-  integrationById: `${SELECT_INTEGRATION} and id = ?`,
+  integrationByCredentialId: `${SELECT_INTEGRATION} and id = ?`,
 };
 
 interface CallerLookup {
@@ -73,11 +70,9 @@ export async function authenticateToken(database: Knex, token: string): Promise<
 }
 
 /** Loads a caller that was authenticated earlier, and throws if its credential has ended since. */
-export function reloadCaller(
-  database: Knex,
-  reference: CallerReference & { sessionId?: string },
-): Promise<Caller> {
-  if (reference.sessionId)
-    return queryCaller(database, { query: "userBySession", value: reference.sessionId });
-  return queryCaller(database, { query: `${reference.kind}ById`, value: reference.id });
+export function reloadCaller(database: Knex, caller: CallerReference): Promise<Caller> {
+  return queryCaller(database, {
+    query: `${caller.kind}ByCredentialId`,
+    value: getCredentialId(caller),
+  });
 }

@@ -4,10 +4,6 @@ export interface UserCaller {
   name: string;
   email: string;
   avatarId: string | null;
-}
-
-/** A user who presented a session's token, as opposed to a signed URL. */
-export interface SessionCaller extends UserCaller {
   sessionId: string;
 }
 
@@ -36,7 +32,14 @@ export interface IntegrationCaller {
 
 export type Caller = UserCaller | GuestCaller | IntegrationCaller;
 
-export type CallerReference = Pick<Caller, "kind" | "id">;
+/** Identifies a caller's credential. A user has one for each sign-in. */
+export type CallerReference =
+  | Pick<UserCaller, "kind" | "sessionId">
+  | Pick<GuestCaller | IntegrationCaller, "kind" | "id">;
+
+export function getCredentialId(caller: CallerReference): string {
+  return caller.kind === "user" ? caller.sessionId : caller.id;
+}
 
 export const SYSTEM_ACTOR = { kind: "system", id: null, name: "Cropmark" } as const;
 

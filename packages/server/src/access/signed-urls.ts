@@ -3,7 +3,7 @@ import { buildRoutePath } from "@cropmark/contract/http/route-path";
 import { z } from "zod";
 import type { Services } from "../services.ts";
 import { createUnauthenticatedError, reloadCaller } from "./authenticate.ts";
-import type { Caller, CallerReference } from "./callers.ts";
+import { type Caller, type CallerReference, getCredentialId } from "./callers.ts";
 
 const SIGNATURE_PURPOSE = "signed-url";
 
@@ -27,12 +27,12 @@ interface SignedScope {
 
 /** Signing the response type keeps a forwarded picture's URL from unlocking the original. */
 function buildSignedMessage(caller: CallerReference, { route, resourceId }: SignedScope): string {
-  return `${caller.kind}.${caller.id}.${resourceId}.${route.rawResponseType}`;
+  return `${caller.kind}.${getCredentialId(caller)}.${resourceId}.${route.rawResponseType}`;
 }
 
 /**
- * A URL that works without a header. It never changes, so it caches. It names its caller and one
- * record, and the policy runs on every request, so it ends when the caller's access does.
+ * A URL that works without a header. It names one record and the caller's credential rather than a
+ * token, so it caches across token refreshes, and ends with the sign-in or the caller's access.
  */
 export function createSignedUrl(
   { settings, cipher }: Services,
@@ -42,7 +42,7 @@ export function createSignedUrl(
   const signature = cipher.sign(SIGNATURE_PURPOSE, message);
   const search = new URLSearchParams({
     ...query,
-    grant: `${caller.kind}.${caller.id}.${signature}`,
+    grant: `${caller.kind}.${getCredentialId(caller)}.${signature}`,
   });
   return `${settings.publicUrl}${API_BASE_PATH}${buildRoutePath(route, params)}?${search}`;
 }
@@ -54,8 +54,9 @@ export async function authenticateSignedUrl(
   const parts = grantPartsSchema.safeParse(grant.split("."));
   if (!parts.success) throw createUnauthenticatedError();
   const [kind, id, signature] = parts.data;
-  const message = buildSignedMessage({ kind, id }, scope);
+  const caller = kind === "user" ? { kind, sessionId: id } : { kind, id };
+  const message = buildSignedMessage(caller, scope);
   if (!cipher.verify({ purpose: SIGNATURE_PURPOSE, message, signature }))
     throw createUnauthenticatedError();
-  return reloadCaller(database, { kind, id });
+  return reloadCaller(database, caller);
 }

@@ -1,6 +1,6 @@
 import type { ResourceAccess, Route, RouteRequest } from "@cropmark/contract/http/route";
 import type { RouteName, routes } from "@cropmark/contract/route-table";
-import type { Caller, GuestCaller, IntegrationCaller, SessionCaller } from "../access/callers.ts";
+import type { Caller, GuestCaller, IntegrationCaller, UserCaller } from "../access/callers.ts";
 import type { Grant, ProjectGrant } from "../access/policy.ts";
 import type { WorkspaceResourceKind } from "../access/resources.ts";
 
@@ -8,7 +8,7 @@ export type RouteNamed<Name extends RouteName> = (typeof routes)[Name];
 
 interface CallerByAccess {
   public: null;
-  account: SessionCaller;
+  account: UserCaller;
   guest: GuestCaller;
   integration: IntegrationCaller;
 }

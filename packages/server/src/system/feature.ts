@@ -1,6 +1,6 @@
 import { ApiError } from "@cropmark/contract/http/errors";
 import type { Feature } from "../feature.ts";
-import { handleRead } from "../http/handlers.ts";
+import { type Exchange, handleExchange, handleRead } from "../http/handlers.ts";
 import type { Services } from "../services.ts";
 import { createMetricsRouter } from "./metrics-router.ts";
 
@@ -11,7 +11,18 @@ async function getHealth({ database }: Services): Promise<{ status: "ready" }> {
   return { status: "ready" };
 }
 
+/** Has its own route, because Chromium withholds the response for seconds while it clears. */
+async function clearBrowserCache(
+  _services: Services,
+  { httpResponse }: Exchange<"clearBrowserCache">,
+): Promise<void> {
+  httpResponse.setHeader("Clear-Site-Data", '"cache"');
+}
+
 export const systemFeature: Feature = {
-  routes: [handleRead("getHealth", getHealth)],
+  routes: [
+    handleRead("getHealth", getHealth),
+    handleExchange("clearBrowserCache", clearBrowserCache),
+  ],
   createPageRouter: createMetricsRouter,
 };

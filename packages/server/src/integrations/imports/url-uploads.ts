@@ -48,13 +48,7 @@ export async function createUrlUpload(
   const assetId = body.assetId ?? undefined;
   if (assetId)
     requireRow(await database("assets").where({ id: assetId, projectId, withdrawnAt: null }));
-  const request: UploadRequest = {
-    ...body,
-    id,
-    projectId,
-    assetId,
-    caller: { kind: caller.kind, id: caller.id },
-  };
+  const request: UploadRequest = { ...body, id, projectId, assetId, caller };
   const encryptedRequest = write.cipher.encrypt(JSON.stringify(request));
   write.queueJob(
     uploadFromUrlJob,

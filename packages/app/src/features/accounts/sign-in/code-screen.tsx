@@ -7,6 +7,7 @@ import {
 import { getSignInPath } from "@cropmark/contract/app-paths";
 import { emailSchema } from "@cropmark/contract/http/fields";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useQueryClient } from "@tanstack/react-query";
 import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -41,7 +42,14 @@ export function CodeScreen(): ReactNode {
     resolver: zodResolver(verifyInputSchema),
     values: { email, code, ...EXTRA_FIELDS[intent] },
   });
-  const verifyCode = useApiMutation("verifySignInCode", { onSuccess: setSession });
+  const queryClient = useQueryClient();
+  const verifyCode = useApiMutation("verifySignInCode", {
+    onSuccess(session) {
+      setSession(session);
+      // A password reset ends the earlier session, and with it the media URLs in the cache.
+      if (session.user.id === user?.id) void queryClient.invalidateQueries();
+    },
+  });
   const submission = useFormSubmit(form, (body) => verifyCode.mutateAsync({ body }));
   const resendCode = useApiMutation("requestSignInCode", {
     onSuccess() {
