@@ -68,7 +68,7 @@ export async function launchApp(link = "/") {
   const url = link.startsWith("/") ? `cropmark://${link}` : link;
   jest.spyOn(jest.requireMock("expo-linking"), "getLinkingURL").mockReturnValue(url);
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(url);
-  renderRouter("packages/app/src/app", {
+  renderRouter(`${__dirname}/../../../packages/app/src/app`, {
     // Null makes the router ask the operating system for the link, as it does on a device.
     initialUrl: null,
     wrapper: ({ children }) => <DataRoot clients={clients}>{children}</DataRoot>,
