@@ -66,6 +66,7 @@ describe("with only the output and the server's production dependencies", () => 
       "package.json",
       "package-lock.json",
       ...manifests,
+      "test/native/package.json",
       SERVER_OUTPUT,
       WEB_OUTPUT,
     ]) {
