@@ -13,6 +13,7 @@ import {
 } from "./database.ts";
 import { createInboxRouter, INBOX_PATH } from "./inbox/inbox-page.ts";
 import { createInbox } from "./inbox/inbox.ts";
+import { createWebhookReceiver } from "./inbox/webhook-receiver.ts";
 import { startMetro } from "./metro.ts";
 import { loadOrSeedSamples } from "./samples/load-samples.ts";
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from "./samples/people.ts";
@@ -23,7 +24,7 @@ function printSummary(url: string, links: SampleLinks | undefined): void {
   const rows = [
     ...Object.entries(SAMPLE_ACCOUNTS).map(([role, { email }]) => [`Sign in as ${role}`, email]),
     ["Password", SAMPLE_PASSWORD],
-    ["Mail and SMS", url + INBOX_PATH],
+    ["Mail and webhooks", url + INBOX_PATH],
     ...Object.entries(links ?? {}).map(([label, linkPath]) => [label, url + linkPath]),
   ];
   console.log(`\nCropmark is ready at ${url}\n`);
@@ -56,7 +57,7 @@ async function startDevServer(): Promise<void> {
     logger: createLogger(settings, pretty({ ignore: "pid,hostname" })),
     mailSender: inbox.mailSender,
     smsSender: inbox.smsSender,
-    webApp: createInboxRouter(inbox.messages).use(metro.webApp),
+    webApp: createInboxRouter(inbox.messages).use(createWebhookReceiver(inbox), metro.webApp),
   });
   metro.proxyUpgrades(server.httpServer);
   await server.start();

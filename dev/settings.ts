@@ -19,7 +19,7 @@ export function getDataDirectory(databaseUrl: string): string {
 
 export function createDevSettings(databaseUrl: string, { lan }: { lan: boolean }): Settings {
   const port = process.env.PORT || DEFAULT_PORT;
-  return parseSettings({
+  const settings = parseSettings({
     // A constant, so that sign-ins and links survive a restart.
     APP_SECRET: "development-only-secret-never-use-in-production",
     PUBLIC_URL: `http://${lan ? findLanAddress() : "127.0.0.1"}:${port}`,
@@ -33,4 +33,7 @@ export function createDevSettings(databaseUrl: string, { lan }: { lan: boolean }
     SMTP_URL: "smtp://smtp.invalid",
     MAIL_FROM: "Cropmark <proofs@example.com>",
   });
+  // The sample integrations post to this server's own webhook receiver.
+  const ownHost = new URL(settings.publicUrl).host;
+  return { ...settings, outboundAllow: [...settings.outboundAllow, ownHost] };
 }

@@ -41,7 +41,7 @@ function renderList(messages: InboxMessage[]): string {
       <b>${escapeHtml(message.subject)}</b><small>${renderEnvelope(message)}</small></a></li>`,
   );
   return renderPage(`<h1>Development inbox</h1>
-    <p>Every e-mail and SMS lands here, and none leaves this machine. <a href="">Refresh</a></p>
+    <p>Every e-mail and SMS lands here, and so does what the sample integrations post. Nothing leaves this machine. <a href="">Refresh</a></p>
     <ul>${items.slice(-MAX_LISTED_MESSAGES).toReversed().join("")}</ul>`);
 }
 

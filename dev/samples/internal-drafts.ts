@@ -2,7 +2,6 @@ import { getReviewPath } from "@cropmark/contract/app-paths";
 import { encodePdf } from "../artwork/encode-pdf.ts";
 import { encodePng } from "../artwork/encode-png.ts";
 import { drawExhibitionBanner } from "../artwork/exhibition-banner.ts";
-import { drawShirtMockup } from "../artwork/shirt-mockup.ts";
 import { drawSkincareBrochure } from "../artwork/skincare-brochure.ts";
 import { drawSodaPost } from "../artwork/soda-post.ts";
 import { uploadVersion } from "../scenario/proofs.ts";
@@ -65,20 +64,4 @@ export async function seedSodaCampaign(studio: Studio): Promise<void> {
       body: { emails: [email], step: index + 1 },
     });
   }
-}
-
-/** An order whose proof has yet to be sent to its customer. */
-export async function seedShirtOrder(studio: Studio): Promise<void> {
-  const { projectId } = await addProject(studio, {
-    name: "Ridge Runners T-shirt",
-    description: "40 shirts in teal, two-colour chest print.",
-    orderNumber: "RR-1042",
-    dueInDays: 6,
-    stageName: "Initiated",
-    file: { name: "Shirt mockup.png", content: await encodePng(drawShirtMockup()) },
-  });
-  await studio.owner.api.call("inviteReviewers", {
-    params: { id: projectId },
-    body: { emails: ["Robin Vale <robin.vale@example.com>"], hold: true },
-  });
 }

@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import type { Services } from "@cropmark/server/services";
+import { WEBHOOK_RECEIVER_PATH } from "../inbox/webhook-receiver.ts";
 import type { RunningServer } from "../scenario/mail.ts";
 import { seedSamples, type SampleLinks } from "./seed.ts";
 
@@ -17,6 +18,9 @@ export async function loadOrSeedSamples({
   filePath,
 }: SampleOptions): Promise<SampleLinks | undefined> {
   const firstUser = await database("users").first("id");
-  if (!firstUser) await writeFile(filePath, JSON.stringify(await seedSamples(server)));
+  if (!firstUser) {
+    const links = await seedSamples(server, server.url + WEBHOOK_RECEIVER_PATH);
+    await writeFile(filePath, JSON.stringify(links));
+  }
   return existsSync(filePath) ? JSON.parse(await readFile(filePath, "utf8")) : undefined;
 }
