@@ -81,6 +81,7 @@ test(
     await page.goto(getProjectPath({ projectId: project.id }));
 
     await chooseMenuItem(page, "Actions for extra.png", "Withdraw");
+    await clickButton(page, "Withdraw file");
     await clickButton(page, "Withdraw and approve");
 
     await expect(page.getByRole("button", { name: "Move stage: Approved" })).toBeVisible();

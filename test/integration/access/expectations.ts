@@ -142,8 +142,7 @@ const RULES = [
   {
     visibleTo: TEAM_AND_GUESTS,
     allowed: TEAM,
-    routes:
-      "listDiscussionThreads listActivity listReviewers previewStatus listReports getUrlUpload",
+    routes: "listDiscussionThreads listActivity listReviewers listReports getUrlUpload",
   },
   {
     visibleTo: TEAM_AND_GUESTS,
@@ -194,8 +193,6 @@ export const EXPECTED_FOREIGN_ID_OUTCOMES = {
   "getComparison query.olderVersionId": "not_found",
   "createDecision body.versionId": "not_found",
   "createDecisionBatch body.versionIds": "not_found",
-  "previewStatus query.withoutReviewerId": "success",
-  "previewStatus query.withoutAssetId": "success",
   "retryDelivery params.deliveryId": "not_found",
   "listWorkspaceEvents query.cursor": "invalid",
   "createUrlUpload body.assetId": "not_found",

@@ -73,7 +73,7 @@ function buildProofInputs({ asset, version, annotation, comment, reviewer }) {
   };
 }
 
-function buildReviewInputs({ asset, version, reviewer, shareLink: { token } }) {
+function buildReviewInputs({ version, shareLink: { token } }) {
   return {
     createShareLink: { body: { permission: "view" } },
     inviteReviewers: { body: { emails: [generateEmail()] } },
@@ -85,7 +85,6 @@ function buildReviewInputs({ asset, version, reviewer, shareLink: { token } }) {
     setGuestMailOptIn: { body: { isGiven: true } },
     createDecision: { body: { versionId: version.id, kind: "changes_requested" } },
     createDecisionBatch: { body: { versionIds: [version.id], kind: "changes_requested" } },
-    previewStatus: { query: { withoutReviewerId: reviewer.id, withoutAssetId: asset.id } },
     updateReviewer: { body: { step: 2 } },
     removeReviewer: { body: { reason: "On leave" } },
   };

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idParamsSchema, idSchema } from "../http/fields.ts";
+import { idParamsSchema } from "../http/fields.ts";
 import { createListSchema, listQuerySchema } from "../http/pagination.ts";
 import { defineRoute } from "../http/route.ts";
 import {
@@ -8,6 +8,7 @@ import {
   decisionSchema,
   decisionSummarySchema,
   removalInputSchema,
+  removalQuerySchema,
   reviewerSchema,
   stepSchema,
 } from "./schemas.ts";
@@ -52,15 +53,6 @@ export const approvalRoutes = {
     params: idParamsSchema,
     response: decisionSummarySchema,
   }),
-  previewStatus: defineRoute({
-    method: "GET",
-    path: "/projects/:id/status-preview",
-    summary: "Check whether removing a reviewer or withdrawing a file would approve the project",
-    access: { resource: "project", permission: "team.read" },
-    params: idParamsSchema,
-    query: z.object({ withoutReviewerId: idSchema, withoutAssetId: idSchema }).partial(),
-    response: z.object({ wouldApprove: z.boolean() }),
-  }),
   listReviewers: defineRoute({
     method: "GET",
     path: "/projects/:id/reviewers",
@@ -101,6 +93,7 @@ export const approvalRoutes = {
     summary: "Remove a reviewer, which ends their access and sets their decisions aside",
     access: reviewerAccess,
     params: idParamsSchema,
+    query: removalQuerySchema,
     body: removalInputSchema,
   }),
 };

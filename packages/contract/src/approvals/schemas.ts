@@ -121,6 +121,14 @@ export const reviewerSchema = z
 
 export type Reviewer = z.infer<typeof reviewerSchema>;
 
+/** For removing a reviewer and for withdrawing a file. */
+export const removalQuerySchema = z.object({
+  allowApproval: z
+    .stringbool()
+    .optional()
+    .describe("Unless this is true, a change that would approve the project is refused with 409"),
+});
+
 export const removalInputSchema = z.object({
   reason: createTextSchema({ min: 1, max: 500, requiredMessage: "Enter a reason" }),
 });

@@ -136,7 +136,7 @@ export function evaluateReview<Input extends Review>(review: Input): ReviewOutco
   return { status: getProjectStatus(), files, reviewers, standingDecisions };
 }
 
-interface Removal {
+export interface Removal {
   withoutReviewerId?: string;
   withoutAssetId?: string;
 }

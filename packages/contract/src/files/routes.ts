@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { removalQuerySchema } from "../approvals/schemas.ts";
 import { idParamsSchema } from "../http/fields.ts";
 import { createListSchema, listQuerySchema } from "../http/pagination.ts";
 import { defineRoute } from "../http/route.ts";
@@ -54,6 +55,7 @@ export const fileRoutes = {
     summary: "Withdraw a file from review, keeping its history for the team",
     access: { resource: "asset", permission: "team.write" },
     params: idParamsSchema,
+    query: removalQuerySchema,
   }),
   listVersions: defineRoute({
     method: "GET",

@@ -13,6 +13,7 @@ const STATUS_BY_ERROR_CODE = {
   target_stage_required: 409,
   version_outdated: 409,
   version_not_ready: 409,
+  would_approve: 409,
   link_inactive: 410,
   too_large: 413,
   unsupported_file: 415,

@@ -58,6 +58,7 @@ async function loadActions({ projectId, people }) {
   );
   const reviewers = await listReviewers(team, projectId);
   const versionIds = assets.map((asset) => asset.currentVersionId);
+  const query = { allowApproval: "true" };
 
   function bindDecision(kind: string) {
     return bindAction(assets.length > 0 ? people : [], (person) =>
@@ -71,12 +72,12 @@ async function loadActions({ projectId, people }) {
     addVersion: bindAction(assets, ({ id }) =>
       uploadVersion(team.owner, { projectId, assetId: id, file }),
     ),
-    withdraw: bindAction(assets, ({ id }) => api.call("withdrawAsset", { params: { id } })),
+    withdraw: bindAction(assets, ({ id }) => api.call("withdrawAsset", { params: { id }, query })),
     invite: bindAction(people, ({ email }) =>
       api.call("inviteReviewers", { params, body: { emails: [email] } }),
     ),
     remove: bindAction(reviewers, ({ id }) =>
-      api.call("removeReviewer", { params: { id }, body: { reason: "Left" } }),
+      api.call("removeReviewer", { params: { id }, query, body: { reason: "Left" } }),
     ),
     move: bindAction(team.stages, ({ id }) =>
       api.call("updateProject", { params, body: { stageId: id } }),

@@ -1,4 +1,3 @@
-import { wouldRemovalApprove } from "@cropmark/contract/approvals/status";
 import { requireRow } from "../database/rows.ts";
 import { type Feature, handleJob } from "../feature.ts";
 import { handleRead, handleWrite } from "../http/handlers.ts";
@@ -10,7 +9,6 @@ import { createDecisions } from "./create-decisions.ts";
 import { getDecisionSummary } from "./decision-summary.ts";
 import { listDecisions } from "./list-decisions.ts";
 import { listReviewers } from "./list-reviewers.ts";
-import { loadReview } from "./load-review.ts";
 import {
   findDueRemindersJob,
   sendInvitationsJob,
@@ -25,6 +23,7 @@ import {
   resendInvitation,
   updateReviewer,
 } from "./manage-reviewers.ts";
+import { assertRemovalAllowed } from "./removal-guard.ts";
 
 type ProjectTask<Context> = (context: Context, payload: { projectId: string }) => Promise<void>;
 
@@ -49,16 +48,14 @@ export const approvalsFeature: Feature = {
     })),
     handleRead("listDecisions", listDecisions),
     handleRead("getDecisionSummary", getDecisionSummary),
-    handleRead("previewStatus", async ({ database }, { grant, query }) => ({
-      wouldApprove: wouldRemovalApprove(await loadReview(database, grant.projectId), query),
-    })),
     handleRead("listReviewers", listReviewers),
     handleWrite("updateReviewer", updateReviewer),
     handleWrite("remindReviewer", remindReviewer),
     handleWrite("resendInvitation", resendInvitation),
-    handleWrite("removeReviewer", (write, { grant, params, body }) =>
-      removeReviewer(write, { ...grant, ...body, reviewerId: params.id }),
-    ),
+    handleWrite("removeReviewer", async (write, { grant, params, query, body }) => {
+      await assertRemovalAllowed(write, { ...grant, ...query, withoutReviewerId: params.id });
+      await removeReviewer(write, { ...grant, ...body, reviewerId: params.id });
+    }),
   ],
   jobs: [
     handleJob(sendInvitationsJob, createMailJobHandler(sendDueInvitations)),

@@ -17,7 +17,11 @@ const team = await createTeam(server);
 
 async function removeReviewer(projectId: string, { email }: { email: string }) {
   const { id } = (await listReviewers(team, projectId)).find((each) => each.email === email)!;
-  await team.owner.api.call("removeReviewer", { params: { id }, body: { reason: REASON } });
+  await team.owner.api.call("removeReviewer", {
+    params: { id },
+    query: { allowApproval: "true" },
+    body: { reason: REASON },
+  });
 }
 
 test("removing a silent reviewer approves the project and logs the reason", async () => {

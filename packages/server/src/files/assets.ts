@@ -2,6 +2,7 @@ import type { Asset } from "@cropmark/contract/files/schemas";
 import type { List } from "@cropmark/contract/http/pagination";
 import type { Caller } from "../access/callers.ts";
 import { refreshProjectStatus } from "../approvals/refresh-status.ts";
+import { assertRemovalAllowed } from "../approvals/removal-guard.ts";
 import { paginateQuery } from "../database/pagination.ts";
 import { requireRow } from "../database/rows.ts";
 import type { ApiRequest } from "../http/api-request.ts";
@@ -55,8 +56,9 @@ export async function renameAsset(
 
 export async function withdrawAsset(
   write: Write,
-  { params, grant }: ApiRequest<"withdrawAsset">,
+  { params, query, grant }: ApiRequest<"withdrawAsset">,
 ): Promise<void> {
+  await assertRemovalAllowed(write, { ...grant, ...query, withoutAssetId: params.id });
   const [asset] = await write
     .database("assets")
     .where({ id: params.id, withdrawnAt: null })

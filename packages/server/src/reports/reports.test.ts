@@ -60,7 +60,11 @@ describe("an approved project", () => {
     const sid = (await api.listAll("listReviewers", { params })).find(
       ({ name }) => name === "Silent Sid",
     );
-    await api.call("removeReviewer", { params: { id: sid.id }, body: { reason: "Secret reason" } });
+    await api.call("removeReviewer", {
+      params: { id: sid.id },
+      query: { allowApproval: "true" },
+      body: { reason: "Secret reason" },
+    });
     report = await generateReport(team, project.id, { timeZone: "Asia/Tokyo" });
   });
 

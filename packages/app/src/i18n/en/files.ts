@@ -50,8 +50,8 @@ export const files = {
     title: "Withdraw “{{name}}”?",
     message:
       "Reviewers will no longer see it, and decisions on it stop counting. Your team keeps its versions and comments. This can’t be undone.",
-    approvesMessage:
-      "Every other file is approved, so withdrawing this one approves the project. Reviewers will no longer see it. This can’t be undone.",
+    approvesTitle: "This approves the project",
+    approvesMessage: "Every other file is approved. Without “{{name}}”, the project is signed off.",
     confirm: "Withdraw file",
     confirmApproval: "Withdraw and approve",
     done: "File withdrawn",

@@ -5,19 +5,17 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormSheet, type SheetState } from "@/components/ui/forms/form-sheet";
 import { FormTextField } from "@/components/ui/forms/form-text-field";
-import { confirm } from "@/components/ui/overlays/confirm";
 import { Text } from "@/components/ui/text";
-import { useApi } from "@/data/data-context";
 import { useApiMutation } from "@/data/use-api-mutation";
 import { useFormSubmit } from "@/data/use-form-submit";
 import { getReviewKeys } from "../review-keys";
+import { sendRemoval } from "../send-removal";
 
 export function RemoveReviewerSheet({
   reviewer: { id, name, projectId },
   ...sheet
 }: SheetState & { reviewer: Reviewer }): ReactNode {
   const { t } = useTranslation();
-  const api = useApi();
   const form = useForm({
     resolver: zodResolver(removalInputSchema),
     defaultValues: { reason: "" },
@@ -26,23 +24,16 @@ export function RemoveReviewerSheet({
     invalidates: getReviewKeys(projectId),
   });
 
-  async function confirmResultingApproval(): Promise<boolean> {
-    const { wouldApprove } = await api.call("previewStatus", {
-      params: { id: projectId },
-      query: { withoutReviewerId: id },
-    });
-    if (!wouldApprove) return true;
-    return confirm({
-      title: t("approvals.reviewers.remove.wouldApproveTitle"),
-      message: t("approvals.reviewers.remove.wouldApprove", { name }),
-      confirmLabel: t("approvals.reviewers.remove.removeAndApprove"),
-    });
-  }
-
   const submission = useFormSubmit(form, async (body) => {
-    if (!(await confirmResultingApproval())) return;
-    await removeReviewer.mutateAsync({ params: { id }, body });
-    sheet.onClose();
+    const isRemoved = await sendRemoval(
+      (query) => removeReviewer.mutateAsync({ params: { id }, query, body }),
+      {
+        title: t("approvals.reviewers.remove.wouldApproveTitle"),
+        message: t("approvals.reviewers.remove.wouldApprove", { name }),
+        confirmLabel: t("approvals.reviewers.remove.removeAndApprove"),
+      },
+    );
+    if (isRemoved) sheet.onClose();
   });
 
   return (
