@@ -19,6 +19,13 @@ async function openScreen(path) {
   await advanceTime(500);
 }
 
+async function pickDocument() {
+  await launchApp(getProjectPath({ projectId: scenario.project.id }));
+  await pressControl("Add files");
+  await pressControl("Choose from Files", "menuitem");
+  await advanceTime(500);
+}
+
 async function connectToServer(address) {
   await fillField("Server address", address);
   await pressControl("Connect");
@@ -69,6 +76,40 @@ test("the end of a session empties the upload queue", async () => {
 
   await screen.findByText("label.png");
   expect(screen.queryByText("label.pdf")).toBeNull();
+});
+
+describe("a picker's copy of a file", () => {
+  test("is deleted after its upload", async () => {
+    await pickDocument();
+
+    await screen.findByText("label.pdf");
+    expect(device.cachedFileUris.size).toBe(0);
+  });
+
+  test("is kept while its upload can be retried", async () => {
+    scenario.server.faults.set("uploadVersion", "unreachable");
+
+    await pickDocument();
+
+    expect(device.cachedFileUris.size).toBe(1);
+  });
+
+  test("is deleted when the session ends", async () => {
+    await launchApp();
+    device.cachedFileUris.add("file:///cache/ImagePicker/abandoned.heic");
+
+    await act(async () => setSession(null));
+
+    expect(device.cachedFileUris.size).toBe(0);
+  });
+
+  test("is deleted at the next launch", async () => {
+    device.cachedFileUris.add("file:///cache/DocumentPicker/abandoned.pdf");
+
+    await launchApp();
+
+    expect(device.cachedFileUris.size).toBe(0);
+  });
 });
 
 describe("a screen reader", () => {

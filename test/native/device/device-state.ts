@@ -7,6 +7,8 @@ function createDeviceState() {
     permissionRequests: [],
     /** Each system picker that the app opened, with its options. */
     openedPickers: [],
+    /** The URIs of the files in the app's cache directory. */
+    cachedFileUris: new Set(),
     downloadedUrls: [],
     sharedFileUris: [],
     lastNotificationResponse: null,

@@ -4,12 +4,14 @@ export const UIImagePickerPreferredAssetRepresentationMode = { Current: "current
 
 async function openPicker(name, options) {
   device.openedPickers.push({ name, options });
+  const uri = "file:///cache/ImagePicker/1.heic";
+  device.cachedFileUris.add(uri);
   return {
     assets: [
       {
         fileName: "IMG_0001.HEIC",
         mimeType: "image/heic",
-        uri: "file:///cache/1.heic",
+        uri,
         fileSize: 1_000,
       },
     ],

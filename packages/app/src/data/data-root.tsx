@@ -2,6 +2,7 @@ import { createApiClient } from "@cropmark/client/api-client";
 import { createSessionCredentials, type Credentials } from "@cropmark/client/credentials";
 import type { Transport } from "@cropmark/client/transport";
 import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
+import { deleteAllPickedCopies } from "@/device/file-picker";
 import { cancelAllUploads } from "@/features/files/uploads/upload-queue";
 import { createId } from "./create-id";
 import { type Identity, type NetworkClients, NetworkClientsContext } from "./data-context";
@@ -40,8 +41,14 @@ export function DataRoot({ clients, children }: DataRootProps): ReactElement {
     () => createUserCredentials({ userId, serverUrl, transport: clients.transport }),
     [userId, serverUrl, clients.transport],
   );
-  // The queue outlives screens, so the next account would see the file names in it.
-  useEffect(() => (userId ? cancelAllUploads : undefined), [userId]);
+  // Neither the upload queue nor the files of an abandoned form may pass to the next account.
+  useEffect(() => {
+    if (!userId) return undefined;
+    return () => {
+      cancelAllUploads();
+      deleteAllPickedCopies();
+    };
+  }, [userId]);
   const identity: Identity = user
     ? { kind: "user", id: user.id, name: user.displayName }
     : ANONYMOUS;

@@ -1,6 +1,6 @@
 import type { UploadFile } from "@cropmark/client/transport";
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { t } from "i18next";
 import { confirm } from "@/components/ui/overlays/confirm";
@@ -18,6 +18,9 @@ export interface PickOptions {
 }
 
 export const FILE_SOURCES: readonly FileSource[] = ["library", "camera", "files"];
+
+/** The pickers copy each chosen file into these subdirectories of the cache. */
+const COPY_DIRECTORY_NAMES = ["DocumentPicker", "ImagePicker"];
 
 /** All three options are required for the picker to copy the original without recompressing it. */
 const ORIGINAL_IMAGE_OPTIONS: ImagePicker.ImagePickerOptions = {
@@ -73,5 +76,19 @@ export async function pickFiles({ source, multiple }: PickOptions): Promise<Pick
     // The pickers reject when a cloud file cannot be downloaded or the device has no camera.
     showToast(t("common.filePicker.failed"), { tone: "danger" });
     return [];
+  }
+}
+
+/** Deletes the picker's copy of a file. It never deletes anything outside the app's cache. */
+export function deletePickedCopy({ source }: PickedFile): void {
+  if (typeof source !== "string" || !source.startsWith(Paths.cache.uri)) return;
+  const copy = new File(source);
+  if (copy.exists) copy.delete();
+}
+
+export function deleteAllPickedCopies(): void {
+  for (const name of COPY_DIRECTORY_NAMES) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
   }
 }

@@ -17,3 +17,9 @@ export async function pickFiles({ multiple }: PickOptions): Promise<PickedFile[]
   const { output } = await getDocumentAsync({ multiple, base64: false });
   return toPickedFiles(output ?? []);
 }
+
+// A browser reads a chosen file in place, and makes no copy.
+
+export function deletePickedCopy(_file: PickedFile): void {}
+
+export function deleteAllPickedCopies(): void {}

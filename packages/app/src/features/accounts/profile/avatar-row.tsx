@@ -1,4 +1,3 @@
-import type { UploadFile } from "@cropmark/client/transport";
 import type { Profile } from "@cropmark/contract/accounts/schemas";
 import { useMutation } from "@tanstack/react-query";
 import Trash from "lucide-react-native/icons/trash";
@@ -12,6 +11,7 @@ import { Row } from "@/components/ui/layout/row";
 import { useApi } from "@/data/data-context";
 import { showErrorToast } from "@/data/error-messages";
 import { useApiMutation } from "@/data/use-api-mutation";
+import { deletePickedCopy, type PickedFile } from "@/device/file-picker";
 import { useStoreProfile } from "./use-store-profile";
 
 export function AvatarRow({ profile }: { profile: Profile }): ReactNode {
@@ -20,7 +20,8 @@ export function AvatarRow({ profile }: { profile: Profile }): ReactNode {
   const callbacks = { onSuccess: useStoreProfile(), onError: showErrorToast };
   const removeAvatar = useApiMutation("removeAvatar", callbacks);
   const uploadAvatar = useMutation({
-    mutationFn: (file: UploadFile) => api.upload("uploadAvatar", { file }),
+    mutationFn: (file: PickedFile) =>
+      api.upload("uploadAvatar", { file }).finally(() => deletePickedCopy(file)),
     ...callbacks,
   });
 

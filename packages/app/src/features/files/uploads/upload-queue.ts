@@ -20,6 +20,8 @@ interface UploadTask {
   sizeBytes: number;
   /** Resolves to null on success. It must not reject. */
   send: (attempt: UploadAttempt) => Promise<UploadFailure | null>;
+  /** Called when the upload leaves the queue, by succeeding or by being cancelled. */
+  onRemove: () => void;
 }
 
 type UploadState =
@@ -58,8 +60,9 @@ function setUploadState(id: string, state: UploadState): void {
   );
 }
 
-function removeUpload(id: string): void {
+function removeUpload({ id, onRemove }: Upload): void {
   useUploadStore.setState((uploads) => uploads.filter((upload) => upload.id !== id), true);
+  onRemove();
 }
 
 /** Uploads run one at a time, so files and versions keep the order in which they were chosen. */
@@ -77,7 +80,7 @@ async function sendNextUpload(): Promise<void> {
   setProgress(0);
   const failure = await send({ signal: controller.signal, onProgress: setProgress });
   if (failure) setUploadState(id, { state: "failed", failure });
-  else removeUpload(id);
+  else removeUpload(nextUpload);
   void sendNextUpload();
 }
 
@@ -93,7 +96,7 @@ export function retryUpload({ id }: Upload): void {
 
 export function cancelUpload(upload: Upload): void {
   if (upload.state === "sending") upload.controller.abort();
-  removeUpload(upload.id);
+  removeUpload(upload);
 }
 
 export function cancelAllUploads(): void {

@@ -2,7 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { createId } from "@/data/create-id";
 import { useApi } from "@/data/data-context";
 import { getErrorMessage, hasErrorCode } from "@/data/error-messages";
-import type { PickedFile } from "@/device/file-picker";
+import { deletePickedCopy, type PickedFile } from "@/device/file-picker";
 import { invalidateProject } from "@/features/projects/invalidate-project";
 import { announceFailure } from "./failure-toast";
 import { findFileProblem } from "./file-problems";
@@ -57,6 +57,7 @@ export function useStartUploads(
         fileName: file.name,
         sizeBytes: file.sizeBytes,
         send: (attempt) => sendFile({ ...attempt, file, idempotencyKey: id }),
+        onRemove: () => deletePickedCopy(file),
       });
     }
   };
