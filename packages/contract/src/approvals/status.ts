@@ -1,3 +1,4 @@
+import { groupBy } from "es-toolkit/array";
 import type { ProjectStatus } from "../projects/schemas.ts";
 import type { Confirmation, DecisionKind, ReviewerProgress } from "./schemas.ts";
 
@@ -39,19 +40,6 @@ export function isUnansweredRequest(decision: Decisions[number], review: Review)
   return isChangeRequest(decision) && decision.sequence > review.latestUploadSequence;
 }
 
-function groupDecisions(
-  decisions: Decisions,
-  key: "reviewerId" | "versionId",
-): Map<string, Decisions> {
-  const groups = new Map<string, Decisions>();
-  for (const decision of decisions) {
-    const group = groups.get(decision[key]) ?? [];
-    group.push(decision);
-    groups.set(decision[key], group);
-  }
-  return groups;
-}
-
 /** Each reviewer's latest decision on each current version. An invited one's must be confirmed. */
 function findStandingDecisions<Input extends Review>(review: Input): Input["decisions"][number][] {
   const currentVersionIds = new Set(review.files.map((file) => file.versionId));
@@ -82,11 +70,11 @@ function evaluateReviewers<Input extends Review>(
   review: Input,
   standingDecisions: Decisions,
 ): ReviewOutcome<Input>["reviewers"] {
-  const decisionsByReviewer = groupDecisions(standingDecisions, "reviewerId");
+  const decisionsByReviewer = groupBy(standingDecisions, ({ reviewerId }) => reviewerId);
   const versionIds = review.files.map((file) => file.versionId);
   const isAnyoneInvited = review.reviewers.some((reviewer) => reviewer.invitedAt !== null);
   const reviewers = review.reviewers.map((reviewer: Input["reviewers"][number]) => {
-    const decisions = decisionsByReviewer.get(reviewer.id) ?? [];
+    const decisions = decisionsByReviewer[reviewer.id] ?? [];
     // A reviewer who is not invited exists only because they decided on the project.
     const isRequired = reviewer.invitedAt !== null || !isAnyoneInvited;
     const decidedVersionIds = new Set(decisions.map((decision) => decision.versionId));
@@ -111,10 +99,10 @@ export function evaluateReview<Input extends Review>(review: Input): ReviewOutco
   const standingDecisions = findStandingDecisions(review);
   const reviewers = evaluateReviewers(review, standingDecisions);
   const requiredIds = new Set(reviewers.filter(({ isRequired }) => isRequired).map(({ id }) => id));
-  const decisionsByVersion = groupDecisions(standingDecisions, "versionId");
+  const decisionsByVersion = groupBy(standingDecisions, ({ versionId }) => versionId);
 
   function getFileStatus(versionId: string): ReviewStatus {
-    const decisions = decisionsByVersion.get(versionId) ?? [];
+    const decisions = decisionsByVersion[versionId] ?? [];
     if (decisions.some(isChangeRequest)) return "changes_requested";
     const approvalCount = decisions.filter(({ reviewerId }) => requiredIds.has(reviewerId)).length;
     return requiredIds.size > 0 && approvalCount === requiredIds.size ? "approved" : "active";

@@ -1,4 +1,5 @@
 import type { Asset } from "@cropmark/contract/files/schemas";
+import { truncateText } from "@cropmark/contract/truncate-text";
 import type { ReactNode } from "react";
 import type { SendTarget } from "../core/send-document.ts";
 import { t } from "../core/wording.ts";
@@ -7,13 +8,6 @@ import { usePanel } from "./panel-context.ts";
 
 /** Leaves room in a button for what follows the document's name. */
 const MAX_NAME_LENGTH = 20;
-
-function truncateName(name: string): string {
-  const characters = Array.from(name);
-  return characters.length > MAX_NAME_LENGTH
-    ? `${characters.slice(0, MAX_NAME_LENGTH - 1).join("")}…`
-    : name;
-}
 
 interface SendButtonProps {
   target: SendTarget;
@@ -26,7 +20,9 @@ export function SendButton({ target, getLabel }: SendButtonProps): ReactNode {
   return (
     <Button
       variant="primary"
-      label={send.isPending ? t("send.sending") : getLabel(truncateName(document.name))}
+      label={
+        send.isPending ? t("send.sending") : getLabel(truncateText(document.name, MAX_NAME_LENGTH))
+      }
       disabled={send.isPending}
       onPress={() => send.mutate({ document, target })}
     />

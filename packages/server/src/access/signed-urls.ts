@@ -1,5 +1,5 @@
-import { API_BASE_PATH, type ResourceAccess, type Route } from "@cropmark/contract/http/route";
-import { buildRoutePath } from "@cropmark/contract/http/route-path";
+import type { ResourceAccess, Route } from "@cropmark/contract/http/route";
+import { buildApiUrl } from "@cropmark/contract/http/route-path";
 import { z } from "zod";
 import type { Services } from "../services.ts";
 import { createUnauthenticatedError, reloadCaller } from "./authenticate.ts";
@@ -44,7 +44,7 @@ export function createSignedUrl(
     ...query,
     grant: `${caller.kind}.${getCredentialId(caller)}.${signature}`,
   });
-  return `${settings.publicUrl}${API_BASE_PATH}${buildRoutePath(route, params)}?${search}`;
+  return `${buildApiUrl(settings.publicUrl, { route, params })}?${search}`;
 }
 
 export async function authenticateSignedUrl(

@@ -1,6 +1,5 @@
 import type { Profile, User } from "@cropmark/contract/accounts/schemas";
-import { API_BASE_PATH } from "@cropmark/contract/http/route";
-import { buildRoutePath } from "@cropmark/contract/http/route-path";
+import { buildApiUrl } from "@cropmark/contract/http/route-path";
 import { routes } from "@cropmark/contract/route-table";
 import { requireRow } from "../database/rows.ts";
 import type { Services } from "../services.ts";
@@ -9,7 +8,7 @@ import type { UserRow } from "./tables.ts";
 
 export function getAvatarUrl({ settings }: Services, avatarId: string | null): string | null {
   if (avatarId === null) return null;
-  return settings.publicUrl + API_BASE_PATH + buildRoutePath(routes.getAvatar, { id: avatarId });
+  return buildApiUrl(settings.publicUrl, { route: routes.getAvatar, params: { id: avatarId } });
 }
 
 export function toUser(services: Services, row: UserRow): User {

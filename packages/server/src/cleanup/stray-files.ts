@@ -1,8 +1,7 @@
 import { z } from "zod";
 import { isConnectionLost } from "../database/errors.ts";
-import { runPrepared } from "../database/rows.ts";
 import { DAY_MS } from "../durations.ts";
-import { buildAddJobsQuery } from "../jobs/add-jobs.ts";
+import { addJob } from "../jobs/add-jobs.ts";
 import { createQueuedJob, defineJob } from "../jobs/job.ts";
 import type { Services } from "../services.ts";
 
@@ -39,7 +38,7 @@ export async function withStrayFileCheck<Result>(
 ): Promise<Result> {
   const runAt = new Date(Date.now() + DAY_MS);
   const job = createQueuedJob(removeStrayFileJob, { key }, { runAt });
-  await runPrepared("addJobs", buildAddJobsQuery(services.database, [job]));
+  await addJob(services.database, job);
 
   let mayStillCommit = false;
   try {

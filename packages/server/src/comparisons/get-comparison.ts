@@ -6,17 +6,10 @@ import type { PageAddress } from "@cropmark/render/readers/reader";
 import { authorizeCaller } from "../access/policy.ts";
 import { loadRenderedPage } from "../files/pages.ts";
 import { rethrowAsApiError } from "../files/rendering/error-messages.ts";
+import { getComparisonKey } from "../files/storage-keys.ts";
 import type { RenderedPage, VersionRow } from "../files/tables.ts";
 import type { ApiRequest } from "../http/api-request.ts";
 import type { Services } from "../services.ts";
-
-/** Under `tiles/`, the cache that may be deleted. Press view changes what a page shows. */
-function getCacheKey(older: RenderedPage, newer: RenderedPage): string {
-  const [newerName, olderName] = [newer, older].map(
-    (page) => `${page.versionId}/${page.number}-${page.info.pressView}`,
-  );
-  return `tiles/${newerName}/comparisons/${olderName}`;
-}
 
 async function getPageAddress(
   { storage }: Services,
@@ -42,7 +35,7 @@ export async function getComparison(
     loadRenderedPage(services, { id: query.olderVersionId, page: query.olderPage }),
     loadRenderedPage(services, { id: params.id, page: query.page }),
   ]);
-  const key = getCacheKey(older.page, newer.page);
+  const key = getComparisonKey(older.page, newer.page);
   const cachedFile = await storage.read(key);
   if (cachedFile) return comparisonSchema.parse(await json(cachedFile.stream));
 

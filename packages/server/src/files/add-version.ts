@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { UploadInput } from "@cropmark/contract/files/schemas";
-import { ApiError } from "@cropmark/contract/http/errors";
+import { createConflictError } from "@cropmark/contract/http/errors";
 import { refreshProjectStatus } from "../approvals/refresh-status.ts";
 import { requireRow } from "../database/rows.ts";
 import type { Write } from "../writes/write.ts";
@@ -29,8 +29,7 @@ async function saveAsset(
     await database("assets").where({ id: assetId, projectId }).update({ currentVersionId }, "*"),
   );
   if (asset.withdrawnAt) {
-    const message = "This file was withdrawn. Add the artwork as a new file instead.";
-    throw new ApiError({ code: "conflict", message });
+    throw createConflictError("This file was withdrawn. Add the artwork as a new file instead.");
   }
   return asset;
 }

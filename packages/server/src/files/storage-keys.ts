@@ -22,3 +22,7 @@ export function getPageImageKey(page: RenderedPage, kind: PageImageKind): string
 export function getTileKey(page: RenderedPage, { level, column, row }: Tile): string {
   return `tiles/${getPagePath(page)}/${level}-${column}-${row}`;
 }
+
+export function getComparisonKey(older: RenderedPage, newer: RenderedPage): string {
+  return `tiles/${getPagePath(newer)}/comparisons/${getPagePath(older)}`;
+}

@@ -78,11 +78,11 @@ function createRequestHandler(services: Services, handler: RouteHandler): Reques
       authorize: () => authorize(services.database, route.method === "GET" ? "read" : "write"),
       runWrite: runAuthorizedWrite,
     };
-    // The route's own schemas produced the input, so it has the types that the handler declares.
+
     const result = await runOrReplay(
       services,
       idempotency && { ...idempotency, authorizeReplay },
-      () => handler.handle(services, exchange as never),
+      () => handler.handle(services, exchange),
     );
 
     if (route.rawResponseType) return;

@@ -34,7 +34,8 @@ export interface Exchange<Name extends RouteName> {
 
 export interface RouteHandler {
   name: RouteName;
-  handle(services: Services, exchange: never): Promise<unknown>;
+  /** `exchange` is the `Exchange` of the route `name`, whose own schemas produced its input. */
+  handle(services: Services, exchange: object): Promise<unknown>;
 }
 
 /**

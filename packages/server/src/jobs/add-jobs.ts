@@ -1,4 +1,5 @@
 import type { Knex } from "knex";
+import { runPrepared } from "../database/rows.ts";
 import type { QueuedJob } from "./job.ts";
 
 // add_jobs takes one job key mode per call, so the jobs are grouped by mode.
@@ -27,4 +28,9 @@ export function buildAddJobsQuery(database: Knex, jobs: QueuedJob[]): Knex.Raw {
   // One upsert cannot touch a row twice, so only the last job with each key is kept.
   const jobsByKey = new Map(jobs.map((job, index) => [job.jobKey ?? index, job]));
   return database.raw(ADD_JOBS_SQL, [JSON.stringify([...jobsByKey.values()])]);
+}
+
+/** Queues `job` at once. Inside a write, `queueJob` saves the round trip. */
+export async function addJob(database: Knex, job: QueuedJob): Promise<void> {
+  await runPrepared("addJobs", buildAddJobsQuery(database, [job]));
 }

@@ -1,3 +1,4 @@
+import { truncateText } from "@cropmark/contract/truncate-text";
 import { z } from "zod";
 import { defineJob } from "../jobs/job.ts";
 import {
@@ -37,10 +38,6 @@ export async function queuePushMessages(write: Write, notificationIds: string[])
   for (const delivery of deliveries) write.queueJob(sendPushJob, delivery);
 }
 
-function truncateText(text: string): string {
-  return Array.from(text).slice(0, MAX_TEXT_CODE_POINTS).join("");
-}
-
 /** Returns null once the notification is read or deleted, or its recipient has lost access. */
 async function findPushMessage(
   services: Services,
@@ -52,9 +49,10 @@ async function findPushMessage(
   if (!row) return null;
   const notification = toNotification(services, row);
   return {
-    title: truncateText(formatHeadline(notification)),
+    title: truncateText(formatHeadline(notification), MAX_TEXT_CODE_POINTS),
     body: truncateText(
       `${notification.projectName}: ${notification.body ?? formatLocation(notification)}`,
+      MAX_TEXT_CODE_POINTS,
     ),
     data: { notificationId, path: notification.path },
   };

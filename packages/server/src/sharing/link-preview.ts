@@ -1,6 +1,5 @@
 import { createNotFoundError } from "@cropmark/contract/http/errors";
-import { API_BASE_PATH } from "@cropmark/contract/http/route";
-import { buildRoutePath } from "@cropmark/contract/http/route-path";
+import { buildApiUrl } from "@cropmark/contract/http/route-path";
 import { sharingRoutes } from "@cropmark/contract/sharing/routes";
 import type { LinkPreview } from "@cropmark/contract/sharing/schemas";
 import { findResourceScope } from "../access/resources.ts";
@@ -28,13 +27,15 @@ export async function findLinkPreview(
     const { id } = requireRow(await database("guests").where({ shareLinkId: link.id }));
     return { ...addPageUrls(services, { caller: { kind: "guest", id }, page }), versionId };
   }
-  const path = buildRoutePath(sharingRoutes.getLinkPreview, { id: versionId });
+  const url = buildApiUrl(settings.publicUrl, {
+    route: sharingRoutes.getLinkPreview,
+    params: { id: versionId },
+  });
   const query = new URLSearchParams({
     pressView: page.info.pressView,
     grant: cipher.decrypt(link.encryptedToken),
   });
-  const previewUrl = `${settings.publicUrl}${API_BASE_PATH}${path}?${query}`;
-  return { ...page.info, previewUrl, versionId };
+  return { ...page.info, previewUrl: `${url}?${query}`, versionId };
 }
 
 /** The picture that `/review/:token` opens on, or null when there is none. Changes nothing. */

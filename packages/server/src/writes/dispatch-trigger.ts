@@ -1,7 +1,7 @@
 import { debounce, throttle } from "es-toolkit";
 import type { Knex } from "knex";
 import type { Logger } from "pino";
-import { buildAddJobsQuery } from "../jobs/add-jobs.ts";
+import { addJob } from "../jobs/add-jobs.ts";
 import { createQueuedJob } from "../jobs/job.ts";
 import { dispatchPendingEventsJob } from "./jobs.ts";
 
@@ -31,7 +31,7 @@ export function createDispatchTrigger({
   );
   const triggerDispatch = throttle(
     () => {
-      buildAddJobsQuery(database, [job]).catch((error: unknown) => {
+      addJob(database, job).catch((error: unknown) => {
         logger.warn({ err: error }, "queueing the event dispatch failed");
         scheduleRetry();
       });

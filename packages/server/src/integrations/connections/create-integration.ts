@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { createConflictError } from "@cropmark/contract/http/errors";
+import { buildApiUrl } from "@cropmark/contract/http/route-path";
 import type { IntegrationInput } from "@cropmark/contract/integrations/configs";
 import { integrationRoutes } from "@cropmark/contract/integrations/routes";
 import type { Integration } from "@cropmark/contract/integrations/schemas";
@@ -9,7 +10,7 @@ import { lockWorkspace } from "../../workspaces/workspace-rows.ts";
 import type { Write } from "../../writes/write.ts";
 import { chooseOrderPrefix } from "../stores/order-prefix.ts";
 import { findConnections, loadConnection, type Setup } from "./connection.ts";
-import { buildWebhookUrl, maskSecret, presentIntegration } from "./present-integration.ts";
+import { maskSecret, presentIntegration } from "./present-integration.ts";
 import { buildSetupColumns } from "./setup-columns.ts";
 
 const MAX_INTEGRATIONS_PER_WORKSPACE = 200;
@@ -38,7 +39,7 @@ function generateCredential(write: Write, { kind, config }: IntegrationInput): C
   }
   // Without a prefix, this token is never accepted as a bearer token.
   const token = generateToken();
-  const webhookUrl = buildWebhookUrl(write, {
+  const webhookUrl = buildApiUrl(write.settings.publicUrl, {
     route: integrationRoutes.receiveImport,
     params: { token },
   });

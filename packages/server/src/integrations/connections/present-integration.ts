@@ -1,5 +1,4 @@
-import { API_BASE_PATH, type Route } from "@cropmark/contract/http/route";
-import { buildRoutePath } from "@cropmark/contract/http/route-path";
+import { buildApiUrl } from "@cropmark/contract/http/route-path";
 import { SECRET_FIELDS } from "@cropmark/contract/integrations/configs";
 import { integrationRoutes } from "@cropmark/contract/integrations/routes";
 import { integrationSchema, type Integration } from "@cropmark/contract/integrations/schemas";
@@ -26,19 +25,13 @@ function maskSecrets({ config, signingSecret, tokenHint }: Connection): Record<s
   return maskedSecrets;
 }
 
-export function buildWebhookUrl(
-  { settings }: Services,
-  target: { route: Route; params: Record<string, string> },
-): string {
-  return settings.publicUrl + API_BASE_PATH + buildRoutePath(target.route, target.params);
-}
-
-export function presentIntegration(services: Services, connection: Connection): Integration {
+export function presentIntegration({ settings }: Services, connection: Connection): Integration {
   const storeTarget = { route: integrationRoutes.receiveStoreOrder, params: { id: connection.id } };
   // Parsing drops the secrets before the result can be kept in an idempotency receipt.
   return integrationSchema.parse({
     ...connection,
     maskedSecrets: maskSecrets(connection),
-    webhookUrl: connection.kind === "store" ? buildWebhookUrl(services, storeTarget) : undefined,
+    webhookUrl:
+      connection.kind === "store" ? buildApiUrl(settings.publicUrl, storeTarget) : undefined,
   });
 }

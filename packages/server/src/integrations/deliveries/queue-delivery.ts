@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { directionSchema } from "@cropmark/contract/integrations/configs";
 import { z } from "zod";
 import { runPrepared } from "../../database/rows.ts";
-import { buildAddJobsQuery } from "../../jobs/add-jobs.ts";
+import { addJob } from "../../jobs/add-jobs.ts";
 import { createQueuedJob, defineJob } from "../../jobs/job.ts";
 import type { Services } from "../../services.ts";
 
@@ -38,7 +38,7 @@ export async function scheduleDrain(
     { integrationId, direction },
     { queueName, runAt },
   );
-  await runPrepared("addJobs", buildAddJobsQuery(database, [job]));
+  await addJob(database, job);
 }
 
 // A drain that is far behind will reach the new row anyway, so a burst adds no job for each row.

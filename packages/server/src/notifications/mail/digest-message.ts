@@ -1,4 +1,5 @@
 import type { Notification, NotificationType } from "@cropmark/contract/notifications/schemas";
+import { truncateText } from "@cropmark/contract/truncate-text";
 import { difference, groupBy, sortBy, uniqBy } from "es-toolkit";
 import type { MailBlock } from "../../mail/blocks.ts";
 import { formatHeadline, formatLocation } from "../wording.ts";
@@ -32,19 +33,13 @@ function formatCounts(items: DigestItem[]): string {
   return counts.length > 2 ? `${items.length} updates` : counts.join(" and ");
 }
 
-function formatExcerpt(body: string): string {
-  const characters = Array.from(body);
-  if (characters.length <= MAX_EXCERPT_LENGTH) return body;
-  return `${characters.slice(0, MAX_EXCERPT_LENGTH).join("")}…`;
-}
-
 function buildItemBlock(item: DigestItem): MailBlock {
   const { body, url } = item;
   const quote = { type: "quote", author: formatHeadline(item) } as const;
   const location = formatLocation(item);
   if (!url) return { ...quote, text: body ?? "" };
   return body
-    ? { ...quote, text: formatExcerpt(body), link: { label: location, url } }
+    ? { ...quote, text: truncateText(body, MAX_EXCERPT_LENGTH), link: { label: location, url } }
     : { ...quote, text: location, link: { label: "Open this version", url } };
 }
 

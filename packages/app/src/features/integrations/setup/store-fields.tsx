@@ -1,5 +1,4 @@
-import { API_BASE_PATH } from "@cropmark/contract/http/route";
-import { buildRoutePath } from "@cropmark/contract/http/route-path";
+import { buildApiUrl } from "@cropmark/contract/http/route-path";
 import { DEFAULT_SHOPIFY_API_VERSION } from "@cropmark/contract/integrations/configs";
 import { integrationRoutes } from "@cropmark/contract/integrations/routes";
 import Copy from "lucide-react-native/icons/copy";
@@ -19,7 +18,10 @@ export function StoreFields({ form, integration, integrationId }: SetupFieldsPro
   const serverUrl = useServerUrl();
   const storeUrl = useWatch({ control: form.control, name: "config.storeUrl" });
   const platform = form.getValues("config.platform") ?? "shopify";
-  const webhookPath = buildRoutePath(integrationRoutes.receiveStoreOrder, { id: integrationId });
+  const webhookUrl = buildApiUrl(serverUrl, {
+    route: integrationRoutes.receiveStoreOrder,
+    params: { id: integrationId },
+  });
   const fieldProps = { form, integration };
   const copySecretButton = (
     <IconButton
@@ -37,7 +39,7 @@ export function StoreFields({ form, integration, integrationId }: SetupFieldsPro
       >
         <CodeBlock
           label={t("integrations.secrets.url")}
-          text={integration?.webhookUrl ?? serverUrl + API_BASE_PATH + webhookPath}
+          text={integration?.webhookUrl ?? webhookUrl}
         />
         <PastedField
           {...fieldProps}
