@@ -186,4 +186,17 @@ describe("deleting an account", () => {
     });
     await expect(entry).rejects.toMatchObject({ status: 410 });
   });
+
+  test("erases the integration secrets of a workspace that has no other member", async () => {
+    const { owner, workspace } = await createTeam(server);
+    const { id } = await owner.api.call("createIntegration", {
+      params: { id: workspace.id },
+      body: { kind: "store", config: { platform: "shopify", secret: "signing-secret" } },
+    });
+
+    await owner.api.call("deleteAccount", {});
+
+    const integration = await server.services.database("integrations").where({ id }).first();
+    expect(integration).toMatchObject({ active: false, encryptedSetup: null });
+  });
 });

@@ -1,4 +1,5 @@
 import { createConflictError } from "@cropmark/contract/http/errors";
+import { revokeIntegration } from "../integrations/connections/revoke-integration.ts";
 import type { Write } from "../writes/write.ts";
 import { removeMember } from "./members.ts";
 import type { WorkspaceRow } from "./tables.ts";
@@ -14,7 +15,9 @@ async function closeWorkspace(write: Write, workspace: WorkspaceRow): Promise<vo
   }
 
   await database("memberInvitations").where({ workspaceId }).delete();
-  await database("integrations").where({ workspaceId }).update({ active: false });
+  for (const integration of await database("integrations").where({ workspaceId })) {
+    await revokeIntegration(write, integration);
+  }
   await database("projects")
     .where({ workspaceId })
     .whereNot({ status: "archived" })
