@@ -19,18 +19,28 @@ const IS_STILL_VISIBLE_SQL = `
   comments.deleted_at is null and (comments.id is not null or annotations.deleted_at is null)
   and case
     when recipient_kind = 'user' then exists (
-      select from memberships where workspace_id = workspaces.id and user_id = recipient_id
+      select from memberships where workspace_id = projects.workspace_id and user_id = recipient_id
     )
     else annotations.team_only is not true and assets.withdrawn_at is null
   end`;
 
 /** Callers choose ids, so another project's record of another kind can have the target's id. */
-function buildTargetJoin(table: "comments" | "decisions"): Record<string, string> {
-  return {
-    [`${table}.id`]: "notifications.targetId",
-    [`${table}.projectId`]: "notifications.projectId",
-  };
+function buildTargetCondition(table: "comments" | "decisions"): string {
+  return `${table}.id = notifications.target_id and ${table}.project_id = notifications.project_id`;
 }
+
+// Subqueries rather than joins, because planning time doubles with each joined table.
+const DETAIL_COLUMNS_SQL = `
+  (select name from workspaces where id = projects.workspace_id) as workspace_name,
+  (select avatar_id from users where id = notifications.actor_id) as actor_avatar_id,
+  (select confirmed_at is null from guests where id = notifications.actor_id) is true
+    as is_actor_unconfirmed,
+  (select kind from decisions where ${buildTargetCondition("decisions")}) as decision_kind,
+  coalesce(
+    comments.body,
+    annotations.body,
+    (select note from decisions where ${buildTargetCondition("decisions")})
+  ) as body`;
 
 /**
  * Selects notifications with their targets as they are now. It leaves out deleted messages, and
@@ -39,26 +49,18 @@ function buildTargetJoin(table: "comments" | "decisions"): Record<string, string
 export function selectNotifications(database: Knex): Knex.QueryBuilder {
   return database("notifications")
     .join("projects", "projects.id", "notifications.projectId")
-    .join("workspaces", "workspaces.id", "projects.workspaceId")
     .leftJoin("versions", "versions.id", "notifications.versionId")
     .leftJoin("assets", "assets.id", "versions.assetId")
     .leftJoin("annotations", "annotations.id", "notifications.annotationId")
-    .leftJoin("comments", buildTargetJoin("comments"))
-    .leftJoin("decisions", buildTargetJoin("decisions"))
-    .leftJoin("users", "users.id", "notifications.actorId")
-    .leftJoin("guests", "guests.id", "notifications.actorId")
+    .joinRaw(`left join comments on ${buildTargetCondition("comments")}`)
     .whereRaw(IS_STILL_VISIBLE_SQL)
     .select("notifications.*", "annotations.page", "annotations.number", {
-      workspaceName: "workspaces.name",
       projectName: "projects.name",
       assetTitle: "assets.title",
       versionNumber: "versions.number",
-      decisionKind: "decisions.kind",
-      actorAvatarId: "users.avatarId",
       teamOnly: database.raw("annotations.team_only is true"),
-      isActorUnconfirmed: database.raw("guests.id is not null and guests.confirmed_at is null"),
-      body: database.raw("coalesce(comments.body, annotations.body, decisions.note)"),
-    });
+    })
+    .select(database.raw(DETAIL_COLUMNS_SQL));
 }
 
 /** Returns undefined for a Discussion message. */
