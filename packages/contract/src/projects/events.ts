@@ -31,6 +31,7 @@ export const projectEvents = defineEvents({
       previousStageId: idSchema,
       previousStageName: z.string(),
       isManual: z.boolean().optional().describe("True when the actor asked to move this card"),
+      isStageDeleted: z.boolean().optional().describe("True when the previous stage was deleted"),
     }),
   },
   /** The card changed its position within a stage. */

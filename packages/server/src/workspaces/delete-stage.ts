@@ -3,6 +3,7 @@ import { ApiError, createConflictError, createFieldError } from "@cropmark/contr
 import type { Stage } from "@cropmark/contract/workspaces/schemas";
 import { requireRow } from "../database/rows.ts";
 import type { ApiRequest } from "../http/api-request.ts";
+import { queueBulkDispatch } from "../writes/dispatch.ts";
 import type { Write } from "../writes/write.ts";
 import { lockStages, saveStageOrder } from "./stages.ts";
 
@@ -15,31 +16,31 @@ const MOVE_PROJECTS_SQL = `
     (id, workspace_id, project_id, actor, actor_kind, actor_id, type, audience, payload)
   select gen_random_uuid(), workspace_id, id, :actor, :actorKind, :actorId, 'project.moved', 'team',
     cast(:payload as jsonb) || jsonb_build_object('name', name)
-  from moved`;
+  from moved
+  returning id`;
 
 /**
- * Moves a stage's projects and returns their count. Each project's history gets its own event, but
- * only the one `stage.deleted` is announced: thousands of moves would flood sockets and chat.
+ * Moves a stage's projects and returns their count. Each project gets its own event, but sockets
+ * hear only the one `stage.deleted`: thousands of moves would flood them.
  */
-async function moveProjects(
-  { database, actor }: Write,
-  source: Stage,
-  target: Stage,
-): Promise<number> {
+async function moveProjects(write: Write, source: Stage, target: Stage): Promise<number> {
+  const { database, actor } = write;
   const payload: Omit<EventContent<"project.moved">["payload"], "name"> = {
     stageId: target.id,
     stageName: target.name,
     previousStageId: source.id,
     previousStageName: source.name,
+    isStageDeleted: true,
   };
-  const { rowCount } = await database.raw(MOVE_PROJECTS_SQL, {
+  const { rows } = await database.raw<{ rows: { id: string }[] }>(MOVE_PROJECTS_SQL, {
     ...payload,
     payload: JSON.stringify(payload),
     actor: actor.name,
     actorKind: actor.kind,
     actorId: actor.id,
   });
-  return rowCount;
+  queueBulkDispatch(write, { workspaceId: source.workspaceId, eventIds: rows.map(({ id }) => id) });
+  return rows.length;
 }
 
 /** Changes no project's status. The final stage cannot be deleted, so one stage always remains. */

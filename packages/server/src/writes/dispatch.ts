@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { chunk } from "es-toolkit";
 import { runPrepared } from "../database/rows.ts";
 import type { Services } from "../services.ts";
 import { dispatchEventsJob } from "./jobs.ts";
@@ -63,6 +64,19 @@ export async function dispatchPendingEvents(
       eventCount = await consumeBatch(services, queueSeparateDispatches);
     }
   }
+}
+
+/**
+ * For events that a write inserted in bulk, without `recordEvent`. Their batches run one at a time
+ * beside `pending_events`, so that they delay no other event.
+ */
+export function queueBulkDispatch(
+  write: Write,
+  { workspaceId, eventIds }: { workspaceId: string; eventIds: string[] },
+): void {
+  const queueName = `${dispatchEventsJob.name}:${workspaceId}`;
+  for (const batch of chunk(eventIds, BATCH_SIZE))
+    write.queueJob(dispatchEventsJob, { key: randomUUID(), eventIds: batch }, { queueName });
 }
 
 export function dispatchEvents(

@@ -56,6 +56,22 @@ test("an approval keeps linking to the approved bytes, and its loss is an event"
   expect(hash("sha256", Buffer.from(await download.arrayBuffer()))).toBe(version.sha256);
 });
 
+test("each project that a deleted stage held is sent as moved", async () => {
+  const team = await createTeam(server);
+  await using receiver = await connectWebhookReceiver(team, { events: ["project.moved"] });
+  const projects = [await createProject(team), await createProject(team)];
+
+  await team.owner.api.call("deleteStage", {
+    params: team.stages[0],
+    query: { targetStageId: team.stages[1].id },
+  });
+  await server.waitForJobs();
+
+  expect(
+    receiver.events.map(({ data }) => [data.projectId, data.payload.stageName]).toSorted(),
+  ).toEqual(projects.map(({ id }) => [id, "Under Review"]).toSorted());
+});
+
 test("a template shapes the body, and a custom header goes with it", async () => {
   const team = await createTeam(server);
   const config = {

@@ -36,6 +36,20 @@ test("by default, progress, comments with their text and approval are posted wit
   ).toEqual([]);
 });
 
+test("the moves that a deleted stage causes are not posted", async () => {
+  const team = await createTeam(server);
+  await using channel = await connectChatChannel(team, { events: ["project.moved"] });
+  await createProject(team);
+
+  await team.owner.api.call("deleteStage", {
+    params: team.stages[0],
+    query: { targetStageId: team.stages[1].id },
+  });
+  await server.waitForJobs();
+
+  expect(channel.posts).toEqual([]);
+});
+
 test("a channel gets only its chosen events, without their text if it asks", async () => {
   const team = await createTeam(server);
   await using channel = await connectChatChannel(team, {

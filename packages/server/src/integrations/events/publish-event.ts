@@ -1,4 +1,3 @@
-import type { EventType } from "@cropmark/contract/event-table";
 import { memoize } from "es-toolkit";
 import type { RecordedEvent, Write } from "../../writes/write.ts";
 import { findConnections, toCaller, type Connection } from "../connections/connection.ts";
@@ -6,8 +5,12 @@ import { queueDelivery } from "../deliveries/queue-delivery.ts";
 import { queueWriteBack } from "../stores/write-back.ts";
 import { buildWebhookEvent } from "./webhook-event.ts";
 
-function isSubscribed({ kind, config }: Connection, type: EventType): boolean {
-  if (kind === "chat") return config.events.some((candidate) => candidate === type);
+function isSubscribed({ kind, config }: Connection, { type, payload }: RecordedEvent): boolean {
+  if (kind === "chat") {
+    // A deleted stage can hold thousands of projects, and a channel takes about one post a second.
+    const isBulkMove = type === "project.moved" && payload.isStageDeleted;
+    return !isBulkMove && config.events.some((candidate) => candidate === type);
+  }
   return (
     kind === "automation" && config.direction === "out" && (config.events?.includes(type) ?? true)
   );
@@ -22,7 +25,7 @@ async function publishEvent(
   const event = { ...recordedEvent, projectId };
   for (const connection of connections) {
     if (connection.kind === "store") await queueWriteBack(write, { connection, event });
-    if (!isSubscribed(connection, type) || createdAt < connection.createdAt) continue;
+    if (!isSubscribed(connection, event) || createdAt < connection.createdAt) continue;
     const webhookEvent = await buildWebhookEvent(write, { event, caller: toCaller(connection) });
     await queueDelivery(write, {
       integrationId: connection.id,
