@@ -14,6 +14,7 @@ import * as notifications from "./migrations/010-notifications.ts";
 import * as push from "./migrations/011-push.ts";
 import * as reports from "./migrations/012-reports.ts";
 import * as integrations from "./migrations/013-integrations.ts";
+import * as searchMaintenance from "./migrations/014-search-maintenance.ts";
 import { resetRestoredTransactionIds } from "./restored-events.ts";
 
 // Imported, not read from a directory, so that the production bundle contains them.
@@ -31,6 +32,7 @@ const MIGRATIONS: NamedMigration[] = [
   { name: "011-push", ...push },
   { name: "012-reports", ...reports },
   { name: "013-integrations", ...integrations },
+  { name: "014-search-maintenance", ...searchMaintenance },
 ];
 
 interface NamedMigration extends Knex.Migration {

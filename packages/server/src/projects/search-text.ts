@@ -13,9 +13,13 @@ export function buildSearchText({ name, orderNumber }: ProjectInput): string {
 /** Narrows `query` to the projects whose name or order number contains `term`. */
 export function applySearch(query: Knex.QueryBuilder, term: string): void {
   const foldedTerm = foldText(term);
-  query.whereLike("searchText", `%${foldedTerm.replace(LIKE_SYNTAX_PATTERN, "\\$&")}%`);
-  if (Array.from(foldedTerm).length < TRIGRAM_LENGTH) {
-    // Selects the same rows as the LIKE, but has an index.
-    query.whereRaw("list_short_substrings(search_text) @> array[?]", [foldedTerm]);
+  if (Array.from(foldedTerm).length >= TRIGRAM_LENGTH) {
+    query.whereLike("searchText", `%${foldedTerm.replace(LIKE_SYNTAX_PATTERN, "\\$&")}%`);
+    return;
   }
+  // Both select the same rows: the first is cheap per row, and the second has an index. With LIKE
+  // as the first, the planner would multiply two small estimates and sort thousands of rows.
+  query
+    .whereRaw("strpos(search_text, ?) <> 0", [foldedTerm])
+    .whereRaw("list_short_substrings(search_text) @> array[?]", [foldedTerm]);
 }

@@ -59,6 +59,21 @@ test("follows a rename and keeps the order number", async () => {
   expect(results).toEqual([[], ["Tote bag"], ["Tote bag"]]);
 });
 
+test.each(["A\n", "春季包装\n#1", "👍 MUG\nPO-7"])(
+  "the short index holds each substring of one or two characters of %j",
+  async (text) => {
+    const { rows } = await server.services.database.raw("select list_short_substrings(?) as keys", [
+      text,
+    ]);
+
+    const expected = Array.from(text).flatMap((character, index, characters) => [
+      character,
+      character + (characters[index + 1] ?? ""),
+    ]);
+    expect(new Set(rows[0].keys)).toEqual(new Set(expected));
+  },
+);
+
 test("the board uses the same search", async () => {
   expect(await listCardNames(team, { q: "creme" })).toEqual([["Café Crème"], [], [], []]);
 });
