@@ -1,11 +1,18 @@
 import { EventEmitter } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import { noop } from "es-toolkit";
-import { run, type Runner, type RunnerOptions, type WorkerEvents } from "graphile-worker";
+import {
+  run,
+  type Runner,
+  type RunnerOptions,
+  type WorkerEvents,
+  type WorkerPool,
+} from "graphile-worker";
 import type pg from "pg";
 import type { Logger } from "pino";
 
 const CHECK_INTERVAL_MS = 5000;
+const NUDGE_DELAYS_MS = [10, 100];
 
 interface SupervisedRunnerOptions {
   pool: pg.Pool;
@@ -24,6 +31,17 @@ export interface SupervisedRunner {
   stop(): Promise<void>;
 }
 
+/**
+ * A named queue is unlocked shortly after its job ends, and graphile-worker announces that to nobody.
+ * Without a nudge, the queue's next job would wait for a poll.
+ */
+async function nudgeAfterQueueUnlock(workerPool: WorkerPool): Promise<void> {
+  for (const delayMs of NUDGE_DELAYS_MS) {
+    await sleep(delayMs);
+    workerPool.nudge(1);
+  }
+}
+
 async function startTrackedRunner(runnerOptions: RunnerOptions): Promise<TrackedRunner> {
   const state: TrackedRunner["state"] = { workerId: "", hasEnded: false, unstartedJobIds: [] };
   const runningJobIds = new Set<string>();
@@ -31,7 +49,11 @@ async function startTrackedRunner(runnerOptions: RunnerOptions): Promise<Tracked
   events.on("pool:create", ({ workerPool }) => (state.workerId = workerPool.id));
   events.on("stop", () => (state.hasEnded = true));
   events.on("job:start", ({ job }) => runningJobIds.add(job.id));
-  events.on("job:complete", ({ job }) => runningJobIds.delete(job.id));
+  events.on("job:complete", ({ job, worker }) => {
+    runningJobIds.delete(job.id);
+    // Nudging a pool that is stopping throws.
+    if (job.job_queue_id !== null) nudgeAfterQueueUnlock(worker.workerPool).catch(noop);
+  });
   return { runner: await run({ ...runnerOptions, events }), state, runningJobIds };
 }
 

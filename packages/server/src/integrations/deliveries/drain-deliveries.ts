@@ -64,7 +64,7 @@ export async function drainDeliveries(services: Services, queue: DeliveryQueue):
 
     try {
       const result = await runHandler(services, { delivery, connection });
-      await runJobWrite(services, (write) => recordSuccess(write, { ...result, delivery }));
+      await recordSuccess(services, { ...result, delivery });
     } catch (error) {
       const failure = toFailure(services, error);
       await runJobWrite(services, (write) =>

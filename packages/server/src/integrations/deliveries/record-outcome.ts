@@ -1,3 +1,5 @@
+import { runPrepared } from "../../database/rows.ts";
+import type { Services } from "../../services.ts";
 import type { Write } from "../../writes/write.ts";
 import type { DeliveryRow, IntegrationRow } from "../tables.ts";
 import type { DeliveryResult } from "./delivery-attempt.ts";
@@ -14,27 +16,30 @@ function getInstantAfter(delayMs: number | undefined): string | undefined {
   return delayMs === undefined ? undefined : new Date(Date.now() + delayMs).toISOString();
 }
 
+// An import of the delivery's files can have failed it already.
+const RECORD_SUCCESS_SQL = `
+  with delivery as (
+    update deliveries
+    set state = 'succeeded', summary = coalesce(:summary, summary), last_error = null,
+      attempt_count = :attemptCount
+    where id = :id and state = 'queued'
+    returning integration_id
+  )
+  update integrations
+  set last_error = null, last_used_at = now(), paused_until = coalesce(:pausedUntil, paused_until)
+  where id = (select integration_id from delivery)`;
+
 export async function recordSuccess(
-  { database }: Write,
+  { database }: Services,
   { delivery, summary, pauseMs }: DeliveryResult & { delivery: DeliveryRow },
 ): Promise<void> {
-  // An import of the delivery's files can have failed it already.
-  const updatedCount = await database("deliveries")
-    .where({ id: delivery.id, state: "queued" })
-    .update({
-      state: "succeeded",
-      summary,
-      lastError: null,
-      attemptCount: delivery.attemptCount + 1,
-    });
-  if (updatedCount === 0) return;
-  await database("integrations")
-    .where({ id: delivery.integrationId })
-    .update({
-      lastError: null,
-      lastUsedAt: getInstantAfter(0),
-      pausedUntil: getInstantAfter(pauseMs),
-    });
+  const update = database.raw(RECORD_SUCCESS_SQL, {
+    id: delivery.id,
+    attemptCount: delivery.attemptCount + 1,
+    summary: summary ?? null,
+    pausedUntil: getInstantAfter(pauseMs) ?? null,
+  });
+  await runPrepared("recordDeliverySuccess", update);
 }
 
 async function disableIntegration(
