@@ -42,21 +42,29 @@ const CALLER_QUERIES = {
   integrationByCredentialId: `${SELECT_INTEGRATION} and id = ?`,
 };
 
+const UNAUTHENTICATED_MESSAGES: Record<Caller["kind"], string> = {
+  user: "Sign in to continue",
+  guest: "Open your link again to continue",
+  integration: "This API key is unknown or was revoked",
+};
+
 interface CallerLookup {
-  query: keyof typeof CALLER_QUERIES;
+  kind: Caller["kind"];
+  by: "Token" | "CredentialId";
   value: string;
 }
 
-export function createUnauthenticatedError(): ApiError {
-  return new ApiError({ code: "unauthenticated", message: "Sign in to continue" });
+export function createUnauthenticatedError(kind: Caller["kind"] = "user"): ApiError {
+  return new ApiError({ code: "unauthenticated", message: UNAUTHENTICATED_MESSAGES[kind] });
 }
 
-async function queryCaller(database: Knex, { query, value }: CallerLookup): Promise<Caller> {
+async function queryCaller(database: Knex, { kind, by, value }: CallerLookup): Promise<Caller> {
+  const query = `${kind}By${by}` as const;
   const [caller] = await runPrepared<Caller & { isLinkInactive?: boolean | null }>(
     query,
     database.raw(CALLER_QUERIES[query], [value]),
   );
-  if (!caller) throw createUnauthenticatedError();
+  if (!caller) throw createUnauthenticatedError(kind);
   if (caller.isLinkInactive) throw createLinkInactiveError();
   return caller;
 }
@@ -65,14 +73,18 @@ async function queryCaller(database: Knex, { query, value }: CallerLookup): Prom
 export async function authenticateToken(database: Knex, token: string): Promise<Caller> {
   const kinds = ["user", "guest", "integration"] as const;
   const kind = kinds.find((candidate) => token.startsWith(TOKEN_PREFIXES[candidate]));
-  if (!kind) throw createUnauthenticatedError();
-  return queryCaller(database, { query: `${kind}ByToken`, value: hashToken(token) });
+  if (!kind) {
+    const message = `This is not a Cropmark token. An API key starts with ${TOKEN_PREFIXES.integration}`;
+    throw new ApiError({ code: "unauthenticated", message });
+  }
+  return queryCaller(database, { kind, by: "Token", value: hashToken(token) });
 }
 
 /** Loads a caller that was authenticated earlier, and throws if its credential has ended since. */
 export function reloadCaller(database: Knex, caller: CallerReference): Promise<Caller> {
   return queryCaller(database, {
-    query: `${caller.kind}ByCredentialId`,
+    kind: caller.kind,
+    by: "CredentialId",
     value: getCredentialId(caller),
   });
 }

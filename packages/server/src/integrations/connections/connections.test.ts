@@ -113,7 +113,10 @@ test("a revoked key gets 401 and cannot be switched back on", async () => {
   await expect(
     team.owner.api.call("updateIntegration", { params: key, body: {} }),
   ).rejects.toMatchObject({ status: 404 });
-  await expect(key.api.call("getOwnApiKey", {})).rejects.toMatchObject({ status: 401 });
+  await expect(key.api.call("getOwnApiKey", {})).rejects.toMatchObject({
+    status: 401,
+    message: "This API key is unknown or was revoked",
+  });
 });
 
 test("an edit keeps the secrets that it leaves out", async () => {
