@@ -19,11 +19,10 @@ interface WrapOptions {
 /** Joins graphemes of one font and direction, so that they are shaped together. */
 function mergeRuns(graphemes: Run[]): Run[] {
   const runs: Run[] = [];
-  for (const grapheme of graphemes) {
+  for (const { text, fontPath, bidiLevel } of graphemes) {
     const lastRun = runs.at(-1);
-    if (lastRun?.fontPath === grapheme.fontPath && lastRun.bidiLevel === grapheme.bidiLevel)
-      lastRun.text += grapheme.text;
-    else if (grapheme.text) runs.push({ ...grapheme });
+    if (lastRun?.fontPath === fontPath && lastRun.bidiLevel === bidiLevel) lastRun.text += text;
+    else if (text) runs.push({ text, fontPath, bidiLevel });
   }
   return runs;
 }
@@ -63,7 +62,7 @@ export function wrapParagraph(
     while (graphemes.at(-1)?.text === " ") graphemes.pop();
     const runs = reorderRuns(mergeRuns(graphemes))
       .map(orientRun)
-      .map((run) => ({ ...run, width: measureRun(run) }));
+      .map((run) => ({ width: measureRun(run), ...run }));
     lines.push({ runs, width: sumBy(runs, (run) => run.width), isRightToLeft });
     graphemes = [];
     usedWidth = 0;

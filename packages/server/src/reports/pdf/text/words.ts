@@ -43,7 +43,9 @@ function analyzeParagraph(text: string, { weight, direction }: ShapingOptions): 
     for (const grapheme of splitGraphemes(text.slice(index, lineBreak.position))) {
       const bidiLevel = embedding?.levels[index] ?? 0;
       const mirrored = bidiLevel % 2 === 1 ? bidi.getMirroredCharacter(grapheme) : null;
-      word.push({ ...matchFont(mirrored ?? grapheme, weight), bidiLevel });
+      const match = matchFont(mirrored ?? grapheme, weight);
+      // This runs for every character, and V8 builds a literal many times faster than a spread.
+      word.push({ text: match.text, fontPath: match.fontPath, bidiLevel });
       index += grapheme.length;
     }
     words.push(word);
