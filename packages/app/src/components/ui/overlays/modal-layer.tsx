@@ -39,7 +39,8 @@ export function ModalLayer({
       ref={layerRef}
       role="dialog"
       aria-label={label}
-      aria-modal={active}
+      // On iOS a modal view hides its siblings, which would include the layer above it.
+      aria-modal={active && !isCovered}
       aria-hidden={!active}
       importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
       tabIndex={-1}
