@@ -51,6 +51,7 @@ export const accessHandlers = {
 
   refreshSession: (records, { body }) => startSession(records, records.sessions.find(body).user),
   logOut: ({ sessions }, { body }) => sessions.remove(sessions.find(body)?.id),
+  deleteAccount: ({ users }, { caller }) => void (users.get(caller.id).password = null),
 
   getPushSupport: () => ({ platforms: ["ios", "android"] }),
   registerPushDevice: ({ users }, { caller, body }) =>

@@ -1,7 +1,8 @@
 import type { ApiClient } from "@cropmark/client/api-client";
 import type { RealtimeClient, RealtimeOptions } from "@cropmark/client/realtime";
 import type { Transport } from "@cropmark/client/transport";
-import { type Context, createContext, use } from "react";
+import { createContext } from "react";
+import { useRequiredContext } from "@/components/use-required-context";
 
 /** The app's whole access to the network, supplied by the entry point. */
 export interface NetworkClients {
@@ -30,25 +31,19 @@ export const NetworkClientsContext = createContext<NetworkClients | null>(null);
 export const DataClientsContext = createContext<DataClients | null>(null);
 export const IdentityContext = createContext<Identity | null>(null);
 
-function useRequiredContext<Value>(context: Context<Value | null>): Value {
-  const value = use(context);
-  if (value === null) throw new Error("A data hook was called outside <DataRoot>");
-  return value;
-}
-
 export function useNetworkClients(): NetworkClients {
-  return useRequiredContext(NetworkClientsContext);
+  return useRequiredContext(NetworkClientsContext, "DataRoot");
 }
 
 /** Who the nearest DataProvider acts as. */
 export function useIdentity(): Identity {
-  return useRequiredContext(IdentityContext);
+  return useRequiredContext(IdentityContext, "DataRoot");
 }
 
 export function useApi(): ApiClient {
-  return useRequiredContext(DataClientsContext).api;
+  return useRequiredContext(DataClientsContext, "DataRoot").api;
 }
 
 export function useRealtime(): RealtimeClient {
-  return useRequiredContext(DataClientsContext).realtime;
+  return useRequiredContext(DataClientsContext, "DataRoot").realtime;
 }

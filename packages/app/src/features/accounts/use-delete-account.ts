@@ -3,11 +3,13 @@ import { confirm } from "@/components/ui/overlays/confirm";
 import { showErrorToast } from "@/data/error-messages";
 import { signOutLocally } from "@/data/session-store";
 import { useApiMutation } from "@/data/use-api-mutation";
+import { useDiscardUnsent } from "@/features/offline/use-discard-unsent";
 
 /** Returns a function that deletes the account after a confirmation. */
 export function useDeleteAccount(): () => Promise<void> {
+  const discardUnsent = useDiscardUnsent();
   const deleteAccount = useApiMutation("deleteAccount", {
-    onSuccess: signOutLocally,
+    onSuccess: () => discardUnsent().finally(signOutLocally),
     onError: showErrorToast,
   });
 

@@ -1,8 +1,9 @@
 import type { GuestSession, LinkPreview } from "@cropmark/contract/sharing/schemas";
 import { memoize } from "es-toolkit/function";
-import { createContext, use } from "react";
+import { createContext } from "react";
 import { createStore, useStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { useRequiredContext } from "@/components/use-required-context";
 import { useServerUrl } from "@/data/server-url";
 import { secureStorage, watchSecureStorage } from "@/device/secure-storage";
 import { eraseGuestCache } from "@/features/offline/cache/persist-cache";
@@ -48,7 +49,5 @@ export function deleteGuestSession(linkToken: string): void {
 export const GuestSessionContext = createContext<StoredGuestSession | null>(null);
 
 export function useGuestSession(): StoredGuestSession {
-  const session = use(GuestSessionContext);
-  if (!session) throw new Error("useGuestSession was called outside <GuestScope>");
-  return session;
+  return useRequiredContext(GuestSessionContext, "GuestScope");
 }

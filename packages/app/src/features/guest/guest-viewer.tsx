@@ -12,6 +12,7 @@ import { NameSheet } from "@/components/ui/forms/name-sheet";
 import { confirm } from "@/components/ui/overlays/confirm";
 import { getRouteKey } from "@/data/query-keys";
 import { useApiMutation } from "@/data/use-api-mutation";
+import { useConfirmSignOut } from "@/features/offline/use-confirm-sign-out";
 import type { ViewerNavigation } from "@/features/viewer/viewer-navigation";
 import { ViewerScreen } from "@/features/viewer/viewer-screen";
 import { deleteGuestSession, saveGuestSession, useGuestSession } from "./guest-sessions";
@@ -27,6 +28,7 @@ export function GuestViewer(): ReactNode {
   const query = useLocalSearchParams<{ version?: string; page?: string; annotation?: string }>();
   useWithdrawnFileRedirect(query.version);
   const openInApp = useOpenInApp(linkToken);
+  const confirmSignOut = useConfirmSignOut();
   const nameSheet = useSheet();
   const renameGuest = useApiMutation("renameGuest", {
     invalidates: [getRouteKey("listAnnotations")],
@@ -39,7 +41,7 @@ export function GuestViewer(): ReactNode {
       message: t("guest.leave.message", { name }),
       confirmLabel: t("guest.leave.confirm"),
     });
-    if (isConfirmed) deleteGuestSession(linkToken);
+    if (isConfirmed && (await confirmSignOut())) deleteGuestSession(linkToken);
   }
 
   const navigation: ViewerNavigation = {

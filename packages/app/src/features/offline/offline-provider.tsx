@@ -7,14 +7,13 @@ import {
 } from "@tanstack/react-query";
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from "react";
 import { useStore } from "zustand";
-import { useApi, useIdentity } from "@/data/data-context";
-import { useServerUrl } from "@/data/server-url";
+import { useApi } from "@/data/data-context";
 import { usePersistedCache } from "./cache/use-persisted-cache";
 import { createOutbox, type Outbox } from "./outbox";
 import { createOutboxStorage } from "./outbox-storage";
 import { sendOutboxItem } from "./send-outbox-item";
-import { getOwnerKey } from "./storage-keys";
 import { OutboxContext } from "./use-outbox";
+import { useOwnerKey } from "./use-owner-key";
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
@@ -42,7 +41,7 @@ function useAutomaticFlush({ store, flushInBackground }: Outbox): void {
 export function OfflineProvider({ children }: PropsWithChildren): ReactNode {
   const api = useApi();
   const queryClient = useQueryClient();
-  const ownerKey = getOwnerKey(useServerUrl(), useIdentity().id);
+  const ownerKey = useOwnerKey();
   const outbox = useMemo(
     () =>
       createOutbox({

@@ -21,6 +21,13 @@ export interface OutboxItem<Name extends RouteName = RouteName> {
   refusal: string | null;
 }
 
+export function hasRoute<Name extends RouteName>(
+  item: Pick<OutboxItem, "route">,
+  route: Name,
+): item is OutboxItem<Name> {
+  return item.route === route;
+}
+
 export interface OutboxStorage {
   readItems: () => Promise<OutboxItem[]>;
   writeItem: (item: OutboxItem) => Promise<void>;

@@ -1,5 +1,4 @@
 import type { ApiClient } from "@cropmark/client/api-client";
-import type { RouteName } from "@cropmark/contract/route-table";
 import type { QueryClient } from "@tanstack/react-query";
 import { getRouteKey } from "@/data/query-keys";
 import {
@@ -7,19 +6,12 @@ import {
   storeAnnotation,
   storeComment,
 } from "@/features/feedback/data/feedback-cache";
-import type { OutboxItem } from "./outbox-storage";
+import { hasRoute, type OutboxItem } from "./outbox-storage";
 
 interface SendOptions {
   item: Pick<OutboxItem, "id" | "route">;
   api: ApiClient;
   queryClient: QueryClient;
-}
-
-function hasRoute<Name extends RouteName>(
-  item: Pick<OutboxItem, "route">,
-  route: Name,
-): item is OutboxItem<Name> {
-  return item.route === route;
 }
 
 /** Sends `item` and caches its record, before the outbox removes the pending copy. */

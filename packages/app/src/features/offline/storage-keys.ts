@@ -9,11 +9,6 @@ export type KeyValueStorage = Pick<
   "getAllKeys" | "getItem" | "setItem" | "removeItem"
 >;
 
-/** Scopes stored data to one user or guest on one server. */
-export function getOwnerKey(serverUrl: string, identityId: string | null): string {
-  return `${serverUrl}|${identityId}`;
-}
-
 export async function listKeysWithPrefix(
   storage: KeyValueStorage,
   prefix: string,

@@ -1,9 +1,6 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { t } from "i18next";
 import { confirm } from "@/components/ui/overlays/confirm";
-import { useIdentity } from "@/data/data-context";
-import { useServerUrl } from "@/data/server-url";
-import { DRAFT_KEY_PREFIX, getOwnerKey, removeKeysWithPrefix } from "./storage-keys";
+import { useDiscardUnsent } from "./use-discard-unsent";
 import { useOutbox } from "./use-outbox";
 
 function confirmDiscardingItems(count: number): Promise<boolean> {
@@ -22,12 +19,11 @@ function confirmDiscardingItems(count: number): Promise<boolean> {
  */
 export function useConfirmSignOut(): () => Promise<boolean> {
   const outbox = useOutbox();
-  const ownerKey = getOwnerKey(useServerUrl(), useIdentity().id);
+  const discardUnsent = useDiscardUnsent();
   return async function confirmSignOut() {
     const items = await outbox.reload();
     if (items.length > 0 && !(await confirmDiscardingItems(items.length))) return false;
-    await Promise.all(items.map(({ id }) => outbox.discard(id)));
-    await removeKeysWithPrefix(AsyncStorage, `${DRAFT_KEY_PREFIX}${ownerKey}|`);
+    await discardUnsent();
     return true;
   };
 }

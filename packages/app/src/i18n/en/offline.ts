@@ -2,6 +2,8 @@ export const offline = {
   pending: "Pending",
   notSent: "Not sent",
   discard: "Discard",
+  discardPending: "Don’t send",
+  discardQuestion: "Discard this comment?",
   uploadNeedsConnection: "Uploads need a connection. Try again when you’re back online.",
   decisionNeedsConnection: "Decisions need a connection. Try again when you’re back online.",
   bar: {

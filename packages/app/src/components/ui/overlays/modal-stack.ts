@@ -1,5 +1,6 @@
 // Android ignores `aria-modal`, so the views under a modal layer must hide themselves from TalkBack.
-import { createContext, type Dispatch, type SetStateAction, use, useEffect, useId } from "react";
+import { createContext, type Dispatch, type SetStateAction, useEffect, useId } from "react";
+import { useRequiredContext } from "@/components/use-required-context";
 
 interface ModalStack {
   /** The ids of one OverlayProvider's active modal layers, topmost last. */
@@ -12,9 +13,7 @@ export const ModalStackContext = createContext<ModalStack | null>(null);
 /** Keeps the calling layer on the stack while `isActive`, and reports whether another covers it. */
 export function useModalStackEntry(isActive: boolean): { isCovered: boolean } {
   const id = useId();
-  const stack = use(ModalStackContext);
-  if (!stack) throw new Error("useModalStackEntry was called outside <OverlayProvider>");
-  const { modalIds, setModalIds } = stack;
+  const { modalIds, setModalIds } = useRequiredContext(ModalStackContext, "OverlayProvider");
 
   useEffect(() => {
     if (!isActive) return undefined;

@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit/math";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -12,7 +13,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ value, label, tone = "accent" }: ProgressBarProps): ReactNode {
-  const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
+  const percent = Math.round(clamp(value, 0, 1) * 100);
   return (
     <View
       accessible

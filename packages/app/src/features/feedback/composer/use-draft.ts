@@ -1,8 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useEffect, useState } from "react";
-import { useIdentity } from "@/data/data-context";
-import { useServerUrl } from "@/data/server-url";
-import { DRAFT_KEY_PREFIX, getOwnerKey } from "@/features/offline/storage-keys";
+import { DRAFT_KEY_PREFIX } from "@/features/offline/storage-keys";
+import { useOwnerKey } from "@/features/offline/use-owner-key";
 
 export interface Draft {
   text: string;
@@ -19,7 +18,7 @@ export const EMPTY_DRAFT: Draft = { text: "", chosenIds: [] };
 
 /** Keeps unsent text under `draftKey` across reloads. Remount the caller when the key changes. */
 export function useDraft(draftKey: string, initialDraft: Draft = EMPTY_DRAFT): DraftControls {
-  const storageKey = `${DRAFT_KEY_PREFIX}${getOwnerKey(useServerUrl(), useIdentity().id)}|${draftKey}`;
+  const storageKey = `${DRAFT_KEY_PREFIX}${useOwnerKey()}|${draftKey}`;
   const [draft, setDraft] = useState<Draft>();
 
   useEffect(() => {

@@ -2,7 +2,8 @@ import type { Annotation } from "@cropmark/contract/feedback/schemas";
 import type { Page } from "@cropmark/contract/files/schemas";
 import type { Mark } from "@cropmark/contract/geometry/schemas";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { createContext, use } from "react";
+import { createContext } from "react";
+import { useRequiredContext } from "@/components/use-required-context";
 import type { LocalAnnotation } from "@/features/feedback/data/pending-messages";
 import type { Proof } from "../use-proof";
 import type { ViewerNavigation } from "../viewer-navigation";
@@ -54,7 +55,5 @@ export interface Review extends MarkDraftControls {
 export const ReviewContext = createContext<Review | null>(null);
 
 export function useReview(): Review {
-  const review = use(ReviewContext);
-  if (!review) throw new Error("useReview was called outside <ReviewProvider>");
-  return review;
+  return useRequiredContext(ReviewContext, "ReviewProvider");
 }

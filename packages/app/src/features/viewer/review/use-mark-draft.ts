@@ -3,9 +3,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useState } from "react";
 import { createStore, useStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { useIdentity } from "@/data/data-context";
-import { useServerUrl } from "@/data/server-url";
-import { DRAFT_KEY_PREFIX, getOwnerKey } from "@/features/offline/storage-keys";
+import { DRAFT_KEY_PREFIX } from "@/features/offline/storage-keys";
+import { useOwnerKey } from "@/features/offline/use-owner-key";
 
 /** Stands in for the number that the server assigns. */
 export const DRAFT_LABEL = "+";
@@ -25,7 +24,7 @@ export interface MarkDraftControls {
 
 /** Keeps one draft per person and version across reloads. Remount the caller for another version. */
 export function useMarkDraft(versionId: string): MarkDraftControls {
-  const ownerKey = getOwnerKey(useServerUrl(), useIdentity().id);
+  const ownerKey = useOwnerKey();
   const [store] = useState(() =>
     createStore(
       persist<{ draft: MarkDraft | null }>(() => ({ draft: null }), {
