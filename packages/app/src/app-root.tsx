@@ -2,7 +2,7 @@ import { ExpoRoot } from "expo-router";
 import Head from "expo-router/head";
 import type { ComponentType, ReactElement } from "react";
 import type { NetworkClients } from "@/data/data-context";
-import { DataRoot } from "@/data/data-root";
+import { DataRoot } from "@/data/providers/data-root";
 
 const routeModules = require.context("./app");
 

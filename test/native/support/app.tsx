@@ -5,7 +5,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { Dimensions, Linking } from "react-native";
 import { hideToast } from "@/components/ui/overlays/toast";
-import { DataRoot } from "@/data/data-root";
+import { DataRoot } from "@/data/providers/data-root";
 import { setServerUrl } from "@/data/server-url";
 import { setSession } from "@/data/session-store";
 import { createFakeServer } from "../../fake-server/fake-server.ts";

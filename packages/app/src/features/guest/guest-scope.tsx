@@ -4,7 +4,7 @@ import type { LinkPreview } from "@cropmark/contract/sharing/schemas";
 import { useQueryClient } from "@tanstack/react-query";
 import { type ReactNode, useEffect, useState } from "react";
 import { OverlayProvider } from "@/components/ui/overlays/overlay-provider";
-import { DataProvider } from "@/data/data-provider";
+import { DataProvider } from "@/data/providers/data-provider";
 import { getQueryKey } from "@/data/queries";
 import { eraseGuestCache } from "@/features/offline/cache/persist-cache";
 import { OfflineFrame } from "@/features/offline/offline-frame";

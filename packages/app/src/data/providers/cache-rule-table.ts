@@ -8,7 +8,7 @@ import { projectsCacheRules } from "@/features/projects/cache-rules";
 import { reportsCacheRules } from "@/features/reports/cache-rules";
 import { sharingCacheRules } from "@/features/sharing/cache-rules";
 import { workspacesCacheRules } from "@/features/workspaces/cache-rules";
-import type { CacheRule } from "./cache-updater";
+import type { CacheRule } from "../cache-updater";
 
 /** What each realtime message makes stale, as declared by the features. */
 export const cacheRules: CacheRule[] = [

@@ -4,9 +4,8 @@ import type { ApiError } from "@cropmark/contract/http/errors";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
 import { OfflineProvider } from "@/features/offline/offline-provider";
-import { cacheRules } from "./cache-rule-table";
-import { type CacheScope, createCacheUpdater } from "./cache-updater";
-import { createId } from "./create-id";
+import { type CacheScope, createCacheUpdater } from "../cache-updater";
+import { createId } from "../create-id";
 import {
   type DataClients,
   DataClientsContext,
@@ -14,9 +13,10 @@ import {
   IdentityContext,
   type NetworkClients,
   useNetworkClients,
-} from "./data-context";
+} from "../data-context";
+import { useServerUrl } from "../server-url";
+import { cacheRules } from "./cache-rule-table";
 import { createQueryClient } from "./query-client";
-import { useServerUrl } from "./server-url";
 
 interface ScopeOptions {
   /** A new object starts a new cache and socket, so memoize it per identity. */

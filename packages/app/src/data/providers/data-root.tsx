@@ -4,11 +4,11 @@ import type { Transport } from "@cropmark/client/transport";
 import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
 import { deleteAllPickedCopies } from "@/device/file-picker";
 import { cancelAllUploads } from "@/features/files/uploads/upload-queue";
-import { createId } from "./create-id";
-import { type Identity, type NetworkClients, NetworkClientsContext } from "./data-context";
+import { createId } from "../create-id";
+import { type Identity, type NetworkClients, NetworkClientsContext } from "../data-context";
+import { useServerUrl } from "../server-url";
+import { getSession, setSession, useUser } from "../session-store";
 import { DataProvider } from "./data-provider";
-import { useServerUrl } from "./server-url";
-import { getSession, setSession, useUser } from "./session-store";
 
 const ANONYMOUS: Identity = { kind: "anonymous", id: null, name: null };
 
@@ -41,13 +41,10 @@ export function DataRoot({ clients, children }: DataRootProps): ReactElement {
     () => createUserCredentials({ userId, serverUrl, transport: clients.transport }),
     [userId, serverUrl, clients.transport],
   );
-  // Neither the upload queue nor the files of an abandoned form may pass to the next account.
+  // Neither the upload queue nor the files of an abandoned form may pass to the next account or run.
   useEffect(() => {
-    if (!userId) return undefined;
-    return () => {
-      cancelAllUploads();
-      deleteAllPickedCopies();
-    };
+    deleteAllPickedCopies();
+    return userId ? cancelAllUploads : undefined;
   }, [userId]);
   const identity: Identity = user
     ? { kind: "user", id: user.id, name: user.displayName }
