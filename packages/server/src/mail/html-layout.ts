@@ -1,5 +1,5 @@
 import escapeHtml from "escape-html";
-import type { MailBlock, MailLink } from "./blocks.ts";
+import type { MailBlock, MailImage, MailLink } from "./blocks.ts";
 
 // Mail clients need tables and inline styles. Those that support dark mode read DARK_STYLES.
 const ACCENT = "#a3218e";
@@ -7,11 +7,15 @@ const MUTED = "#62626b";
 const HAIRLINE = "1px solid #e4e4e7";
 const FONT = "-apple-system,BlinkMacSystemFont,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 const TABLE = 'role="presentation" cellpadding="0" cellspacing="0"';
+const IMAGE_PLACEHOLDER = "<!--image-->";
+/** Low enough to leave the button below it on a phone's first screen. */
+const MAX_IMAGE_SIZE = { width: 480, height: 240 };
 const DARK_STYLES = `@media (prefers-color-scheme: dark) {
   .page { background: #141415 !important; }
   .card { background: #202022 !important; }
   .card, .fact { border-color: #303034 !important; }
   .inset { background: #29292c !important; }
+  .surround { background: #2b2b2b !important; }
   .text { color: #fafafa !important; }
   .muted { color: #a5a5ad !important; }
   .accent { color: #ee92dd !important; }
@@ -53,6 +57,8 @@ function renderBlock(block: MailBlock): string {
       return `<p class="inset" style="margin:0 0 16px;padding:16px 8px;border-radius:8px;background:#f4f4f5;font:600 30px/36px ui-monospace,Menlo,Consolas,monospace;letter-spacing:5px;text-align:center">${renderText(block.text)}</p>`;
     case "facts":
       return `<table ${TABLE} width="100%" style="margin:0 0 16px">${block.facts.map(renderFact).join("")}</table>`;
+    case "image":
+      return IMAGE_PLACEHOLDER;
     case "button":
       return `<table ${TABLE} style="margin:8px 0 20px"><tr><td bgcolor="${ACCENT}" style="border-radius:8px;mso-padding-alt:12px 24px">
 <a href="${escapeHtml(block.url)}" style="display:inline-block;padding:12px 24px;color:#ffffff;font-size:16px;line-height:24px;font-weight:600;text-decoration:none">${renderText(block.label)}</a>
@@ -60,6 +66,17 @@ function renderBlock(block: MailBlock): string {
     case "footer":
       return `<p style="margin:0 0 8px">${renderText(block.text)} ${block.link ? renderLink(block.link) : ""}</p>`;
   }
+}
+
+/** Fills the place of the image block in `html`. Until then, the block shows nothing. */
+export function insertImage(html: string, image: MailImage & { jpeg: Buffer }): string {
+  const { label, url, aspectRatio, jpeg } = image;
+  const width = Math.ceil(Math.min(MAX_IMAGE_SIZE.width, MAX_IMAGE_SIZE.height * aspectRatio));
+  const markup = `<table ${TABLE} width="100%" style="margin:0 0 16px"><tr><td class="surround" align="center" style="padding:16px;border-radius:8px;background:#d9d9d9">
+<a href="${escapeHtml(url)}"><img src="data:image/jpeg;base64,${jpeg.toString("base64")}" alt="${escapeHtml(label)}" width="${width}" style="display:block;width:100%;max-width:${width}px;border:0"></a>
+</td></tr></table>`;
+  // A function keeps a `$` in the label from being read as a replacement pattern.
+  return html.replace(IMAGE_PLACEHOLDER, () => markup);
 }
 
 export function renderHtmlDocument(title: string, blocks: MailBlock[]): string {

@@ -1,6 +1,7 @@
 import type { MailBlock, MailLink } from "./blocks.ts";
 import { renderHtmlDocument } from "./html-layout.ts";
 import type { MailMessage } from "./mail-sender.ts";
+import type { QueuedMail } from "./queue-mail.ts";
 
 interface MailContent extends Omit<MailMessage, "text" | "html"> {
   blocks: MailBlock[];
@@ -24,6 +25,8 @@ function renderTextLines(block: MailBlock): string[] {
       ];
     case "facts":
       return block.facts.map(({ label, value }) => `${label}: ${value}`);
+    case "image":
+      return [];
     case "button":
       return renderLinkLines(block);
     case "footer":
@@ -32,12 +35,14 @@ function renderTextLines(block: MailBlock): string[] {
 }
 
 /** Lays `blocks` out as the HTML part and the text part of one message. */
-export function composeMail({ blocks, ...envelope }: MailContent): MailMessage {
+export function composeMail({ blocks, ...envelope }: MailContent): QueuedMail {
   const subject = envelope.subject.replaceAll(/\s+/g, " ");
+  const paragraphs = blocks.map(renderTextLines).filter((lines) => lines.length > 0);
   return {
     ...envelope,
     subject,
-    text: `${blocks.map((block) => renderTextLines(block).join("\n")).join("\n\n")}\n`,
+    text: `${paragraphs.map((lines) => lines.join("\n")).join("\n\n")}\n`,
     html: renderHtmlDocument(subject, blocks),
+    image: blocks.find((block) => block.type === "image"),
   };
 }

@@ -2,7 +2,12 @@ import { randomUUID } from "node:crypto";
 import { z } from "zod";
 import { defineJob } from "../jobs/job.ts";
 import type { Write } from "../writes/write.ts";
+import type { MailImage } from "./blocks.ts";
 import type { MailMessage } from "./mail-sender.ts";
+
+export interface QueuedMail extends MailMessage {
+  image?: MailImage;
+}
 
 export const sendMailJob = defineJob({
   name: "send-mail",
@@ -13,7 +18,7 @@ export const sendMailJob = defineJob({
 });
 
 /** Sends `message` once `write` commits. Returns the id of its `outgoingMails` row. */
-export async function queueMail(write: Write, message: MailMessage): Promise<string> {
+export async function queueMail(write: Write, message: QueuedMail): Promise<string> {
   const mailId = randomUUID();
   const encryptedMessage = write.cipher.encrypt(JSON.stringify(message));
   await write.database("outgoingMails").insert({ id: mailId, encryptedMessage });

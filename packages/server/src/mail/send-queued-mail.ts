@@ -3,8 +3,9 @@ import { DAY_MS, MINUTE_MS } from "../durations.ts";
 import type { Services } from "../services.ts";
 import { runJobWrite } from "../writes/run-write.ts";
 import type { Write } from "../writes/write.ts";
+import { embedImage } from "./embed-image.ts";
 import { MailRejectedError } from "./mail-sender.ts";
-import { sendMailJob } from "./queue-mail.ts";
+import { type QueuedMail, sendMailJob } from "./queue-mail.ts";
 import type { OutgoingMailRow } from "./tables.ts";
 
 const MIN_RETRY_DELAY_MS = 1000;
@@ -41,7 +42,8 @@ export async function sendQueuedMail(
   const mail = await database("outgoingMails").where({ id: mailId }).first();
   if (!mail?.encryptedMessage) return;
   try {
-    await mailSender.send(JSON.parse(cipher.decrypt(mail.encryptedMessage)));
+    const queuedMail: QueuedMail = JSON.parse(cipher.decrypt(mail.encryptedMessage));
+    await mailSender.send(await embedImage(services, queuedMail));
   } catch (error) {
     if (!(error instanceof Error)) throw error;
     logger.warn({ mailId, reason: error.message }, "sending mail failed");

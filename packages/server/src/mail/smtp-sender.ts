@@ -48,6 +48,8 @@ export function createSmtpSender(settings: Pick<Settings, "smtpUrl" | "mailFrom"
         subject,
         text,
         html,
+        // Mail clients show inline attachments, but most ignore `data:` URLs.
+        attachDataUrls: true,
         headers: buildHeaders(message),
       });
     } catch (error) {

@@ -1,13 +1,13 @@
 import type { MailPurpose } from "@cropmark/contract/approvals/schemas";
 import { composeMail } from "../../mail/layout.ts";
-import type { MailMessage } from "../../mail/mail-sender.ts";
-import { queueMail } from "../../mail/queue-mail.ts";
+import { type QueuedMail, queueMail } from "../../mail/queue-mail.ts";
 import { isMailEnabled } from "../../notifications/mail-preferences.ts";
 import { createUnsubscribeParts } from "../../notifications/unsubscribe.ts";
 import { findActivePersonalLink } from "../../sharing/links.ts";
 import { loadWorkspace } from "../../workspaces/workspace-rows.ts";
 import type { Write } from "../../writes/write.ts";
 import type { ProjectReview } from "../load-review.ts";
+import { findArtworkBlock } from "./artwork-block.ts";
 import { type EvaluatedReviewer, getRoundSequence } from "./due-mail.ts";
 import { buildRequestMessage } from "./request-message.ts";
 import { findReviewUrl } from "./review-url.ts";
@@ -20,11 +20,16 @@ export interface ReviewRequest {
 
 type MailResult = "queued" | "not_subscribed" | "link_inactive";
 
+/** An address that was only typed on a shared link may be a stranger's. */
+function hasTrustedAddress(reviewer: EvaluatedReviewer): boolean {
+  return reviewer.invitedAt !== null || reviewer.confirmedAt !== null;
+}
+
 /** Null when the reviewer has no way to open the proof. */
 async function composeRequestMail(
   write: Write,
   { review, reviewer, purpose }: ReviewRequest,
-): Promise<MailMessage | null> {
+): Promise<QueuedMail | null> {
   const { database } = write;
   const { project } = review;
   const undecidedVersionIds = new Set(reviewer.undecidedVersionIds);
@@ -38,12 +43,16 @@ async function composeRequestMail(
   const link = await findActivePersonalLink(database, reviewer.id);
   const sender = { senderName: link?.senderName ?? null, workspaceName: workspace.name };
   const to = reviewer.email;
+  const [file] = files;
+  const artwork =
+    file && hasTrustedAddress(reviewer) ? await findArtworkBlock(write, { file, url }) : null;
   const { subject, blocks } = buildRequestMessage({
     ...sender,
     purpose,
     project,
     reviewer,
     files,
+    artwork,
     url,
   });
   if (purpose === "invitation") return composeMail({ to, subject, blocks });
@@ -53,8 +62,7 @@ async function composeRequestMail(
 
 async function acceptsMail(write: Write, { reviewer, purpose }: ReviewRequest): Promise<boolean> {
   if (purpose === "invitation") return true;
-  // An address that was only typed may be a stranger's, so its guest must have asked for mail.
-  if (reviewer.invitedAt === null && reviewer.confirmedAt === null) {
+  if (!hasTrustedAddress(reviewer)) {
     const optIn = await write
       .database("guestMailOptIns")
       .join("guests", "guests.id", "guestMailOptIns.guestId")

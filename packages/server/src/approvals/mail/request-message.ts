@@ -17,6 +17,7 @@ interface RequestContent extends LinkSender {
   reviewer: ReviewerRow;
   /** The files that await the reviewer's decision. */
   files: CoveredVersion[];
+  artwork: MailBlock | null;
   url: string;
 }
 
@@ -77,6 +78,7 @@ export function buildRequestMessage(content: RequestContent): {
     { type: "heading", text: subject },
     { type: "paragraph", text: introduction },
     message ? { type: "quote", author: senderName ?? workspaceName, text: message } : null,
+    content.artwork,
     { type: "button", label: "Open the proof", url },
     describeFiles(content),
     {
