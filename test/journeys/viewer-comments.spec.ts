@@ -32,9 +32,9 @@ test("a rectangle is listed with its author, and stays over its area after a zoo
 }) => {
   const { version } = await createBrochure(team);
   const fitted = await openViewer(page, { account: team.owner, version });
-  const corner = { x: 0.4, y: 0.4 };
+  const corner = { x: 0.6, y: 0.4 };
 
-  await drawMark(page, { tool: "Rectangle", path: [corner, { x: 0.6, y: 0.5 }] });
+  await drawMark(page, { tool: "Rectangle", path: [corner, { x: 0.4, y: 0.5 }] });
   await page.getByRole("button", { name: "Post" }).click();
   await expect(page.getByText("Write a comment")).toBeVisible();
   await postComment(page, "Logo too small");
@@ -44,7 +44,7 @@ test("a rectangle is listed with its author, and stays over its area after a zoo
   const label = await getMarkLabel(page, "1").boundingBox();
   expect(zoomed.width).toBeGreaterThan(2.5 * fitted.width);
   expect(label.height).toBeCloseTo(26);
-  expectWithinOnePixel(getBoxCenter(label), toFramePoint(corner, zoomed));
+  expectWithinOnePixel(await getPinTip(page, "1"), toFramePoint(corner, zoomed));
 
   const row = (await openCommentList(page)).getByRole("button", { name: "Logo too small" });
   await expect(row).toContainText(team.owner.user.displayName);
@@ -66,7 +66,7 @@ test("a mark chosen in the list comes into view, and its link opens it again", a
   const list = await openCommentList(page);
   await page.getByRole("button", { name: "Filter: All" }).click();
   await page.getByRole("menuitem", { name: "Team only" }).click();
-  await expect(getMarkLabel(page, "1")).toBeHidden();
+  await expect(getMarkLabel(page, "1 +29")).toBeHidden();
   await list.getByRole("button", { name: "Old price" }).click();
   await expect(page.getByRole("button", { name: "Page 3 of 3" })).toBeVisible();
   await expect(getMarkLabel(page, "T1")).toBeInViewport({ ratio: 0.99 });
@@ -86,7 +86,7 @@ test(
     for (const number of numbers)
       await addMark(team.owner, version.id, { body: `Remark ${number}` });
     const frame = await openViewer(page, { account: team.owner, version });
-    await expect(getMarkLabel(page, "5")).toBeVisible();
+    await expect(getMarkLabel(page, "1 +4")).toBeVisible();
 
     await tapAt(page, getBoxCenter(frame));
 

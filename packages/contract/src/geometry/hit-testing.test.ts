@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { frameArbitrary, markArbitrary } from "../../../../test/support/geometry-arbitraries.ts";
 import { toFramePoint } from "./frames.ts";
 import { findMarksAtPoint } from "./hit-testing.ts";
-import { getLabelAnchor } from "./marks.ts";
+import { getLabelPlacement } from "./labels.ts";
 import type { Mark, Point } from "./schemas.ts";
 
 const sizes = { tolerance: 10, labelSize: 24 };
@@ -18,7 +18,7 @@ const largeBox = { x: 0.1, y: 0.1, width: 0.8, height: 0.8 };
 test("every mark is found at its label anchor, whatever covers it", () => {
   fc.assert(
     fc.property(markArbitrary, fc.array(markArbitrary), frameArbitrary, (mark, others, frame) => {
-      const point = toFramePoint(getLabelAnchor(mark), frame);
+      const point = toFramePoint(getLabelPlacement(mark).anchor, frame);
       expect(findMarksAtPoint([mark, ...others], { ...sizes, frame, point })).toContain(mark);
     }),
   );

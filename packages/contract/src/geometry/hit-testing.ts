@@ -1,6 +1,7 @@
 import { containsPoint, expandBox, getBoxCenter } from "./boxes.ts";
 import { toFrameBox, toFramePoint } from "./frames.ts";
-import { getLabelAnchor, getLabelOffset, getMarkBounds } from "./marks.ts";
+import { getLabelCenter, getLabelPlacement } from "./labels.ts";
+import { getMarkBounds } from "./marks.ts";
 import type { Box, Mark, Point } from "./schemas.ts";
 
 /** Every value is in the units of `frame`. */
@@ -51,10 +52,9 @@ function hitsShape(mark: Mark, options: HitTestOptions): boolean {
   }
 }
 
-function getDistanceToLabel(mark: Mark, { point, frame, labelSize }: HitTestOptions): number {
-  const anchor = toFramePoint(getLabelAnchor(mark), frame);
-  const offset = getLabelOffset(mark.shape, labelSize);
-  return Math.hypot(anchor.x + offset.x - point.x, anchor.y + offset.y - point.y);
+function getDistanceToLabel(mark: Mark, options: HitTestOptions): number {
+  const center = getLabelCenter(getLabelPlacement(mark), options);
+  return Math.hypot(center.x - options.point.x, center.y - options.point.y);
 }
 
 function getBoundsArea(mark: Mark): number {

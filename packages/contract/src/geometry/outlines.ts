@@ -28,7 +28,7 @@ export function getRectanglePath({ x, y, width, height }: Box): string {
 }
 
 /** Uses quarter arcs: the centre of a half arc moves by whole pixels when its radius is rounded. */
-function formatEllipse({ x, y, width, height }: Box): string {
+export function getEllipsePath({ x, y, width, height }: Box): string {
   const radii = { x: width / 2, y: height / 2 };
   const left = { x, y: y + radii.y };
   const vertices = [
@@ -60,7 +60,7 @@ export function getOutlinePath(mark: Mark, { frame, arrowHeadLength }: OutlineOp
     case "rect":
       return getRectanglePath(toFrameBox(mark.geometry, frame));
     case "circle":
-      return formatEllipse(toFrameBox(mark.geometry, frame));
+      return getEllipsePath(toFrameBox(mark.geometry, frame));
     case "arrow": {
       const from = toFramePoint(mark.geometry.from, frame);
       const to = toFramePoint(mark.geometry.to, frame);

@@ -1,8 +1,9 @@
 import { formatAnnotationLabel } from "@cropmark/contract/feedback/labels";
-import { getBoxCenter } from "@cropmark/contract/geometry/boxes";
+import { getBoundingBox, getBoxCenter } from "@cropmark/contract/geometry/boxes";
 import { toFramePoint } from "@cropmark/contract/geometry/frames";
 import { getLabelTextColor } from "@cropmark/contract/geometry/label-color";
-import { getLabelAnchor, getLabelOffset, getMarkBounds } from "@cropmark/contract/geometry/marks";
+import { getLabelCenter, getLabelPlacement } from "@cropmark/contract/geometry/labels";
+import { getMarkBounds } from "@cropmark/contract/geometry/marks";
 import { getOutlinePath } from "@cropmark/contract/geometry/outlines";
 import type { Box, Mark, Size } from "@cropmark/contract/geometry/schemas";
 import { clamp } from "es-toolkit";
@@ -63,7 +64,7 @@ function getFigureFrame(page: Size, mark?: Mark): Box {
 
 function drawAnnotation(layout: Layout, annotation: AnnotationRow, frame: Box): void {
   const { document } = layout;
-  const { color, shape } = annotation;
+  const { color } = annotation;
   const outline = getOutlinePath(annotation, { frame, arrowHeadLength: 7 });
   document.lineCap("round").lineJoin("round");
   if (outline) {
@@ -72,13 +73,13 @@ function drawAnnotation(layout: Layout, annotation: AnnotationRow, frame: Box): 
     document.path(outline).lineWidth(1.4).stroke(color);
   }
 
-  const anchor = toFramePoint(getLabelAnchor(annotation), frame);
-  const offset = getLabelOffset(shape, LABEL_SIZE);
-  const center = { x: anchor.x + offset.x, y: anchor.y + offset.y };
+  const placement = getLabelPlacement(annotation);
+  const center = getLabelCenter(placement, { frame, labelSize: LABEL_SIZE });
+  const corner = getBoundingBox([center, toFramePoint(placement.anchor, frame)]);
   const radius = LABEL_SIZE / 2;
   document.circle(center.x, center.y, radius + 0.8).fill("#ffffff");
   document.circle(center.x, center.y, radius).fill(color);
-  if (shape === "pin") document.rect(anchor.x, center.y, radius, radius).fill(color);
+  document.rect(corner.x, corner.y, radius, radius).fill(color);
 
   const label = formatAnnotationLabel(annotation);
   const style = {

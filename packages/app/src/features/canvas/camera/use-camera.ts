@@ -52,7 +52,7 @@ export function useCamera(options: CameraOptions): CameraController {
   const layout = createCameraLayout({ viewport, insets, content, pixelRatio });
   const live = useSharedValue<Camera>({ x: 0, y: 0, scale: 0 });
   const isTouched = useSharedValue(false);
-  const rendered = useRenderedCamera(live, isTouched);
+  const rendered = useRenderedCamera({ live, isTouched });
   const applied = useRef<AppliedOptions>(null);
 
   useLayoutEffect(() => {

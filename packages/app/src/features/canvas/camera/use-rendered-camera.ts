@@ -6,28 +6,33 @@ import type { Camera } from "./camera";
 
 /** How far beyond the viewport the layers are rendered, and so how far a pan can go unrendered. */
 export const OVERSCAN = 192;
-const MAX_SCALE_DRIFT = 2;
+const DEFAULT_MAX_SCALE_DRIFT = 2;
 const IDLE_TIMEOUT_MS = 100;
 /** Longer under a finger, where one slow frame would otherwise cause a render and so another. */
 const TOUCHED_IDLE_TIMEOUT_MS = 500;
 
-function hasDrifted(live: Camera, rendered: Camera): boolean {
-  const ratio = live.scale / rendered.scale;
-  if (ratio !== 1) return ratio > MAX_SCALE_DRIFT || ratio < 1 / MAX_SCALE_DRIFT;
-  return Math.max(Math.abs(live.x - rendered.x), Math.abs(live.y - rendered.y)) > OVERSCAN;
+interface SamplingOptions {
+  live: SharedValue<Camera>;
+  isTouched: SharedValue<boolean>;
+  /** The factor by which a zoom may stretch the layers before they are rendered again. */
+  maxScaleDrift?: number;
 }
 
 /**
  * Samples `live` into React state when it comes to rest or has drifted far from the last sample.
  * Between samples the layers are only transformed, so a gesture causes no render per frame.
  */
-export function useRenderedCamera(
-  live: SharedValue<Camera>,
-  isTouched: SharedValue<boolean>,
-): Camera | null {
+export function useRenderedCamera(options: SamplingOptions): Camera | null {
+  const { live, isTouched, maxScaleDrift = DEFAULT_MAX_SCALE_DRIFT } = options;
   const [rendered, setRendered] = useState<Camera | null>(null);
   const lastSample = useRef<Camera>(null);
   const idleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function hasDrifted(camera: Camera, sample: Camera): boolean {
+    const ratio = camera.scale / sample.scale;
+    if (ratio !== 1) return Math.max(ratio, 1 / ratio) > maxScaleDrift;
+    return Math.max(Math.abs(camera.x - sample.x), Math.abs(camera.y - sample.y)) > OVERSCAN;
+  }
 
   function sampleCamera(camera: Camera): void {
     if (isEqual(camera, lastSample.current)) return;

@@ -1,13 +1,12 @@
 import type { Annotation } from "@cropmark/contract/feedback/schemas";
-import { findMarksAtPoint } from "@cropmark/contract/geometry/hit-testing";
 import type { Box, Mark, Point } from "@cropmark/contract/geometry/schemas";
-import { hasFinePointer } from "@/device/pointer";
 
 // Sizes in the viewport, which no zoom changes.
 export const LABEL_SIZE = 26;
 export const STROKE_WIDTH = 2.5;
 export const ARROW_HEAD_LENGTH = 14;
-const HIT_TOLERANCE = hasFinePointer ? 4 : 10;
+
+const MAX_UNCROWDED_MARK_COUNT = 40;
 
 export type CanvasMark = Mark & {
   id: string;
@@ -23,8 +22,8 @@ export interface CanvasTap {
   frame: Box;
 }
 
-export function findTappedMarks<T extends Mark>(marks: readonly T[], tap: CanvasTap): T[] {
-  return findMarksAtPoint(marks, { ...tap, tolerance: HIT_TOLERANCE, labelSize: LABEL_SIZE });
+export function isCrowded(marks: readonly CanvasMark[]): boolean {
+  return marks.filter((mark) => mark.label !== null).length > MAX_UNCROWDED_MARK_COUNT;
 }
 
 /** A deleted annotation stays on the page only while other people's replies refer to it. */

@@ -1,21 +1,24 @@
-import { getLabelAnchor, getLabelOffset } from "@cropmark/contract/geometry/marks";
+import type { LabelPlacement } from "@cropmark/contract/geometry/labels";
 import type { Box } from "@cropmark/contract/geometry/schemas";
+import { isEqual } from "es-toolkit/predicate";
 import { memo, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { type Camera, toViewportBox } from "../camera/camera";
 import { transformedLayerStyle } from "../camera/camera-layer";
 import { type CanvasMark, LABEL_SIZE } from "./canvas-mark";
+import type { LabelCluster } from "./label-clusters";
 import { MarkBadge } from "./mark-badge";
 
 /** Up to this many labels are laid out on every frame of a zoom. */
 const MAX_LIVE_LABEL_COUNT = 40;
+const MAX_LABEL_WIDTH = 4 * LABEL_SIZE;
 
 interface LabelLayerProps {
   live: SharedValue<Camera>;
   renderedScale: number;
   bounds: Box;
-  marks: readonly CanvasMark[];
+  clusters: readonly LabelCluster[];
 }
 
 /**
@@ -23,8 +26,8 @@ interface LabelLayerProps {
  * one style however many there are. On a crowded page that view is resized only with the rendered
  * camera and is scaled in between, which keeps layout out of the per-frame cost too.
  */
-export function LabelLayer({ live, renderedScale, bounds, marks }: LabelLayerProps): ReactNode {
-  const fixedScale = marks.length > MAX_LIVE_LABEL_COUNT ? renderedScale : null;
+export function LabelLayer({ live, renderedScale, bounds, clusters }: LabelLayerProps): ReactNode {
+  const fixedScale = clusters.length > MAX_LIVE_LABEL_COUNT ? renderedScale : null;
   const pageStyle = useAnimatedStyle(() => {
     const camera = live.get();
     const frame = toViewportBox(camera, bounds);
@@ -41,57 +44,53 @@ export function LabelLayer({ live, renderedScale, bounds, marks }: LabelLayerPro
   });
   return (
     <Animated.View aria-hidden testID="mark-labels" style={[transformedLayerStyle, pageStyle]}>
-      <Labels marks={marks} />
+      <Labels clusters={clusters} />
     </Animated.View>
   );
 }
 
-function Labels({ marks }: Pick<LabelLayerProps, "marks">): ReactNode {
-  return marks.map(
-    (mark) =>
-      mark.label !== null && (
-        <Label
-          key={mark.id}
-          {...getLabelAnchor(mark)}
-          shape={mark.shape}
-          color={mark.color}
-          emphasis={mark.emphasis}
-          label={mark.label}
-        />
-      ),
-  );
+function Labels({ clusters }: Pick<LabelLayerProps, "clusters">): ReactNode {
+  return clusters.map(({ mark, mergedMarks, anchor, direction }) => (
+    <MemoizedLabel
+      key={mark.id}
+      anchor={anchor}
+      direction={direction}
+      color={mark.color}
+      emphasis={mark.emphasis}
+      label={mergedMarks.length > 0 ? `${mark.label} +${mergedMarks.length}` : `${mark.label}`}
+    />
+  ));
 }
 
-interface LabelProps extends Pick<CanvasMark, "shape" | "color" | "emphasis"> {
-  x: number;
-  y: number;
+interface LabelProps extends LabelPlacement, Pick<CanvasMark, "color" | "emphasis"> {
   label: string;
 }
 
-const Label = memo(function Label({ x, y, shape, color, emphasis, label }: LabelProps): ReactNode {
-  const offset = getLabelOffset(shape, LABEL_SIZE);
+function Label({ anchor, direction, color, emphasis, label }: LabelProps): ReactNode {
+  // The negative margin lets a label at the page's edge overflow instead of wrapping.
+  const horizontalStyle: ViewStyle =
+    direction.x > 0
+      ? { left: `${anchor.x * 100}%`, marginRight: -MAX_LABEL_WIDTH }
+      : { right: `${100 - anchor.x * 100}%`, marginLeft: -MAX_LABEL_WIDTH };
+  const verticalStyle: ViewStyle = {
+    top: `${anchor.y * 100}%`,
+    marginTop: direction.y > 0 ? 0 : -LABEL_SIZE,
+  };
   return (
     <MarkBadge
       label={label}
       color={color}
-      isPin={shape === "pin"}
-      style={[
-        styles[emphasis],
-        {
-          position: "absolute",
-          left: `${x * 100}%`,
-          top: `${y * 100}%`,
-          marginLeft: offset.x - LABEL_SIZE / 2,
-          marginTop: offset.y - LABEL_SIZE / 2,
-          // Lets a label at the page's right edge overflow instead of wrapping.
-          marginRight: -2 * LABEL_SIZE,
-        },
-      ]}
+      direction={direction}
+      style={[styles.label, styles[emphasis], horizontalStyle, verticalStyle]}
     />
   );
-});
+}
+
+// Each render of the camera computes equal placements anew.
+const MemoizedLabel = memo(Label, isEqual);
 
 const styles = StyleSheet.create({
+  label: { position: "absolute" },
   dimmed: { opacity: 0.45 },
   normal: { boxShadow: "0px 1px 3px rgba(0, 0, 0, 0.45)" },
   selected: { zIndex: 1, boxShadow: "0px 0px 0px 2px #18181b, 0px 0px 0px 4px #ffffff" },

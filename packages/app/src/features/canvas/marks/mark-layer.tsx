@@ -1,13 +1,14 @@
-import { expandBox } from "@cropmark/contract/geometry/boxes";
-import type { Box, Size } from "@cropmark/contract/geometry/schemas";
+import { containsPoint, expandBox } from "@cropmark/contract/geometry/boxes";
+import type { Box } from "@cropmark/contract/geometry/schemas";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 import { toViewportBox } from "../camera/camera";
 import { CameraLayer } from "../camera/camera-layer";
 import type { CameraController } from "../camera/use-camera";
-import { OVERSCAN } from "../camera/use-rendered-camera";
-import { type CanvasMark, STROKE_WIDTH } from "./canvas-mark";
+import { OVERSCAN, useRenderedCamera } from "../camera/use-rendered-camera";
+import { type CanvasMark, isCrowded, STROKE_WIDTH } from "./canvas-mark";
+import { clusterLabels } from "./label-clusters";
 import { LabelLayer } from "./label-layer";
 import { groupOutlines } from "./outline-groups";
 
@@ -19,6 +20,8 @@ const STROKES = {
 
 /** A white edge on each side keeps a stroke visible on artwork of its own colour. */
 const HALO_WIDTH = 1;
+/** Keeps a stroke within 0.7 px of its width. */
+const MAX_STROKE_SCALE_DRIFT = 1.25;
 
 interface MarkLayerProps {
   camera: CameraController;
@@ -27,15 +30,30 @@ interface MarkLayerProps {
   marks: readonly CanvasMark[];
 }
 
-export function MarkLayer({ camera, bounds, marks }: MarkLayerProps): ReactNode {
-  const { live, rendered, viewport } = camera;
-  if (!rendered || marks.length === 0) return null;
+export function MarkLayer(props: MarkLayerProps): ReactNode {
+  return props.marks.length > 0 && <SampledMarks {...props} />;
+}
+
+/** Samples the camera more often than the tiles do, so that strokes keep their width in a pinch. */
+function SampledMarks({ camera, bounds, marks }: MarkLayerProps): ReactNode {
+  const { live, isTouched, viewport } = camera;
+  const maxScaleDrift = isCrowded(marks) ? undefined : MAX_STROKE_SCALE_DRIFT;
+  const rendered = useRenderedCamera({ live, isTouched, maxScaleDrift }) ?? camera.rendered;
+  if (!rendered) return null;
+
+  const frame = toViewportBox(rendered, bounds);
+  const region = expandBox({ x: 0, y: 0, ...viewport }, OVERSCAN);
+  const clusters = clusterLabels(marks, frame).filter(({ center }) =>
+    containsPoint(region, center),
+  );
+  const mergedMarks = new Set(clusters.flatMap((cluster) => cluster.mergedMarks));
+  const outlinedMarks = marks.filter((mark) => mark.shape !== "pin" || mergedMarks.has(mark));
   return (
     <>
       <CameraLayer live={live} rendered={rendered}>
-        <Outlines marks={marks} frame={toViewportBox(rendered, bounds)} viewport={viewport} />
+        <Outlines marks={outlinedMarks} frame={frame} region={region} />
       </CameraLayer>
-      <LabelLayer live={live} renderedScale={rendered.scale} bounds={bounds} marks={marks} />
+      <LabelLayer live={live} renderedScale={rendered.scale} bounds={bounds} clusters={clusters} />
     </>
   );
 }
@@ -43,12 +61,11 @@ export function MarkLayer({ camera, bounds, marks }: MarkLayerProps): ReactNode 
 interface OutlinesProps {
   marks: readonly CanvasMark[];
   frame: Box;
-  viewport: Size;
+  region: Box;
 }
 
 /** The SVG covers the viewport and not the page, because iOS and Android back it with a bitmap. */
-function Outlines({ marks, frame, viewport }: OutlinesProps): ReactNode {
-  const region = expandBox({ x: 0, y: 0, ...viewport }, OVERSCAN);
+function Outlines({ marks, frame, region }: OutlinesProps): ReactNode {
   const groups = groupOutlines(marks, { frame, region });
   if (groups.length === 0) return null;
   const { x, y, width, height } = region;

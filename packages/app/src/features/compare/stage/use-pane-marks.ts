@@ -1,9 +1,5 @@
-import {
-  type CanvasMark,
-  type CanvasTap,
-  findTappedMarks,
-  getPageMarks,
-} from "@/features/canvas/marks/canvas-mark";
+import { type CanvasMark, type CanvasTap, getPageMarks } from "@/features/canvas/marks/canvas-mark";
+import { findTappedMarks } from "@/features/canvas/marks/find-tapped-marks";
 import { CHANGE_COLOR } from "../change-color";
 import { type Side, useCompare } from "../state/compare-context";
 

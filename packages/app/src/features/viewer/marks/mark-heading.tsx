@@ -25,7 +25,7 @@ export function MarkHeading({ title, mark, autoFocus, children }: MarkHeadingPro
   return (
     <View style={styles.heading}>
       <View aria-hidden style={styles.badge}>
-        <MarkBadge label={mark.label} color={mark.color} isPin={mark.shape === "pin"} />
+        <MarkBadge label={mark.label} color={mark.color} />
       </View>
       <View ref={titlesRef} accessible tabIndex={-1} aria-live="polite" style={styles.titles}>
         <Text variant="label" weight="semibold" headingLevel={2} numberOfLines={1}>

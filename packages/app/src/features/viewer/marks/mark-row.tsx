@@ -52,7 +52,7 @@ export function MarkRow(props: MarkRowProps): ReactNode {
     <View style={[styles.row, isHighlighted && styles.highlighted]}>
       <Touchable onPress={onPress} style={styles.summary}>
         <View style={styles.badge}>
-          <MarkBadge label={label} color={color} isPin={annotation.shape === "pin"} />
+          <MarkBadge label={label} color={color} />
         </View>
         <View style={styles.content}>
           <MessageByline message={annotation} isNew={isNew} />

@@ -19,7 +19,7 @@ export function StackPicker(): ReactNode {
         {t("viewer.stack.count", { total: stack.length })}
       </Text>
       <ScrollView horizontal keyboardShouldPersistTaps="handled">
-        {stack.map(({ id, label, color, shape }) => (
+        {stack.map(({ id, label, color }) => (
           <Touchable
             key={id}
             aria-label={t("viewer.thread.title", { label })}
@@ -27,7 +27,7 @@ export function StackPicker(): ReactNode {
             onPress={() => selectAnnotation(id)}
             style={[styles.option, id === selected.id && styles.selected]}
           >
-            <MarkBadge label={label} color={color} isPin={shape === "pin"} />
+            <MarkBadge label={label} color={color} />
           </Touchable>
         ))}
       </ScrollView>

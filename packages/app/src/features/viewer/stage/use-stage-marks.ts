@@ -1,12 +1,8 @@
 import { containsPoint } from "@cropmark/contract/geometry/boxes";
 import { toPagePoint } from "@cropmark/contract/geometry/frames";
 import type { Mark } from "@cropmark/contract/geometry/schemas";
-import {
-  type CanvasMark,
-  type CanvasTap,
-  findTappedMarks,
-  getPageMarks,
-} from "@/features/canvas/marks/canvas-mark";
+import { type CanvasMark, type CanvasTap, getPageMarks } from "@/features/canvas/marks/canvas-mark";
+import { findTappedMarks } from "@/features/canvas/marks/find-tapped-marks";
 import { useReview } from "../review/review-context";
 import { DRAFT_LABEL, type MarkDraft } from "../review/use-mark-draft";
 import { useHasSidePanel } from "../use-has-side-panel";
