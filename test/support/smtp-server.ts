@@ -1,11 +1,11 @@
 import type { MailMessage } from "@cropmark/server/mail/mail-sender";
-import { simpleParser, type HeaderLines } from "mailparser";
+import { simpleParser, type ParsedMail } from "mailparser";
 import { SMTPServer } from "smtp-server";
 import { listenOnFreePort } from "../../dev/free-port.ts";
 
 /** Starts a loopback SMTP server. A reply code in `refusals` refuses that recipient. */
 export async function startSmtpServer() {
-  const receivedMail: (MailMessage & { headerLines: HeaderLines })[] = [];
+  const receivedMail: (MailMessage & Pick<ParsedMail, "headerLines" | "attachments">)[] = [];
   const refusals = new Map<string, number>();
   const smtpServer = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
@@ -18,9 +18,22 @@ export async function startSmtpServer() {
       );
     },
     async onData(stream, { envelope }, callback) {
-      const { subject = "", text = "", html, headerLines } = await simpleParser(stream);
+      const {
+        subject = "",
+        text = "",
+        html,
+        headerLines,
+        attachments,
+      } = await simpleParser(stream);
       for (const { address } of envelope.rcptTo) {
-        receivedMail.push({ to: address, subject, text, html: html || undefined, headerLines });
+        receivedMail.push({
+          to: address,
+          subject,
+          text,
+          html: html || undefined,
+          headerLines,
+          attachments,
+        });
       }
       callback();
     },

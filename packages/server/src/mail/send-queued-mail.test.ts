@@ -3,6 +3,7 @@ import { generateEmail } from "../../../../dev/scenario/team.ts";
 import { startSmtpServer } from "../../../../test/support/smtp-server.ts";
 import { setUpTestServer } from "../../../../test/support/test-server.ts";
 import { runJobWrite } from "../writes/run-write.ts";
+import { composeMail } from "./layout.ts";
 import { MailRejectedError } from "./mail-sender.ts";
 import { queueMail } from "./queue-mail.ts";
 import { createSmtpSender } from "./smtp-sender.ts";
@@ -76,4 +77,28 @@ test("an unsubscribe URL becomes the two one-click headers", async () => {
       "List-Unsubscribe-Post: List-Unsubscribe=One-Click",
     ]),
   );
+});
+
+function sendMailWithImage(storageKey: string) {
+  const image = { label: "Preview", url: "https://example.com", storageKey, aspectRatio: 1 };
+  return sendMail(
+    composeMail({ to: generateEmail(), subject: "Subject", blocks: [{ type: "image", ...image }] }),
+  );
+}
+
+test("an image travels as an inline attachment", async () => {
+  const content = Buffer.from("JPEG bytes");
+  await server.services.storage.write("mail-test/image", content);
+
+  const mail = await sendMailWithImage("mail-test/image");
+
+  expect(mail.listReceived()[0]!.attachments).toMatchObject([
+    { contentType: "image/jpeg", related: true, content },
+  ]);
+});
+
+test("a mail whose image is missing is sent without it", async () => {
+  const mail = await sendMailWithImage("mail-test/missing");
+
+  expect(mail.listReceived()[0]!.html).not.toContain("<img");
 });
