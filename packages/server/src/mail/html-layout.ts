@@ -31,7 +31,7 @@ function renderLink({ label, url }: MailLink): string {
 
 function renderQuote({ text, author, link }: Extract<MailBlock, { type: "quote" }>): string {
   return `<div class="inset" style="margin:0 0 16px;padding:12px 16px;border-radius:8px;background:#f4f4f5">
-${author ? `<div dir="auto" style="font-size:14px;font-weight:600">${renderText(author)}</div>` : ""}
+${author ? `<div dir="auto" style="font-size:14px;line-height:20px;font-weight:600">${renderText(author)}</div>` : ""}
 <div dir="auto">${renderText(text)}</div>
 ${link ? `<div style="margin-top:4px;font-size:14px">${renderLink(link)}</div>` : ""}
 </div>`;
@@ -48,7 +48,7 @@ function renderFact({ label, value }: { label: string; value: string }): string 
 function renderBlock(block: MailBlock): string {
   switch (block.type) {
     case "heading":
-      return `<h1 style="margin:0 0 16px;font-size:22px;line-height:28px;font-weight:600">${renderText(block.text)}</h1>`;
+      return `<h1 style="margin:0 0 12px;padding-top:12px;font-size:22px;line-height:28px;font-weight:600">${renderText(block.text)}</h1>`;
     case "paragraph":
       return `<p style="margin:0 0 16px">${renderText(block.text)}</p>`;
     case "quote":
@@ -96,7 +96,7 @@ export function renderHtmlDocument(title: string, blocks: MailBlock[]): string {
 <table ${TABLE} width="100%"><tr><td align="center" style="padding:24px 12px">
 <table ${TABLE} width="100%" style="max-width:560px;font-family:${FONT};text-align:left;word-break:break-word">
 <tr><td class="accent" style="padding:0 24px 16px;color:${ACCENT};font-size:18px;font-weight:600">Cropmark</td></tr>
-<tr><td class="card text" style="padding:28px 24px 12px;border:${HAIRLINE};border-radius:12px;background:#ffffff;color:#1a1a1e;font-size:16px;line-height:24px">
+<tr><td class="card text" style="padding:16px 24px 12px;border:${HAIRLINE};border-radius:12px;background:#ffffff;color:#1a1a1e;font-size:16px;line-height:24px">
 ${bodyBlocks.map(renderBlock).join("\n")}
 </td></tr>
 <tr><td class="muted" style="padding:16px 24px;color:${MUTED};font-size:13px;line-height:20px">

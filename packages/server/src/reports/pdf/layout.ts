@@ -81,10 +81,14 @@ export class Layout {
     if (this.pageCount === pageCount) this.y = Math.max(this.y, top + minHeight);
   }
 
-  /** Draws one line outside the flow, centred vertically on `y`. Text that does not fit is cut. */
+  /** Draws one line outside the flow, centred vertically on `y`. A longer text gets an ellipsis. */
   drawLabel(text: string, style: TextStyle, { x, y, width }: Point & { width: number }): void {
-    const [line] = this.wrapText(text, style, width);
-    if (line) this.drawLine(line, style, { x, y: y - (style.size * LINE_HEIGHT) / 2, width });
+    const [line, nextLine] = this.wrapText(text, style, width);
+    if (!line) return;
+    this.drawLine(line, style, { x, y: y - (style.size * LINE_HEIGHT) / 2, width });
+    if (!nextLine) return;
+    const ellipsisX = line.isRightToLeft ? x + width - line.width - style.size : x + line.width;
+    this.drawLabel("…", style, { x: ellipsisX, y, width: style.size });
   }
 
   private drawFooter(pageLabel: string): void {

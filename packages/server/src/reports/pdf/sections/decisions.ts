@@ -74,7 +74,7 @@ export function addSignOff(context: ReportContext): void {
         layout.addText(formatVersionName(asset, version), TEXT_STYLES.heading, BESIDE_FIGURE);
         layout.addText(`SHA-256 ${version?.sha256}`, TEXT_STYLES.hash, BESIDE_FIGURE);
         if (decisions.length === 0)
-          layout.addText("No decision stands on this version.", TEXT_STYLES.body, BESIDE_FIGURE);
+          layout.addText("No current decision on this version.", TEXT_STYLES.body, BESIDE_FIGURE);
         for (const decision of decisions) {
           layout.addSpace(7);
           layout.reserveHeight(40);

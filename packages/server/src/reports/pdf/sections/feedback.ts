@@ -12,6 +12,8 @@ import {
 } from "./section.ts";
 
 const REPLY_INDENT = 14;
+/** Keeps a byline of up to two lines on the same page as the first line of its message. */
+const MESSAGE_OPENING_HEIGHT = 40;
 
 interface Thread<Root extends MessageRow> {
   root: Root;
@@ -28,7 +30,7 @@ function addMessage(
   if (guestId)
     details.push(content.unconfirmedGuestIds.includes(guestId) ? "unconfirmed guest" : "guest");
   if (editedAt && !deletedAt) details.push("edited");
-  layout.reserveHeight(28);
+  layout.reserveHeight(MESSAGE_OPENING_HEIGHT);
   layout.addText(details.join(" · "), TEXT_STYLES.caption, column);
   if (deletedAt)
     layout.addText("Deleted by its author", { ...TEXT_STYLES.body, color: COLORS.muted }, column);
