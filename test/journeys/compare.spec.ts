@@ -90,6 +90,8 @@ test("versions of different formats and sizes meet under the slider and zoom tog
   const handle = getBoxCenter(await page.getByRole("slider").boundingBox());
   await dragAlong(page, [handle, toFramePoint({ x: 0.9, y: 0.5 }, frame)]);
   await expect.poll(() => readGreyLevel(page, probe)).toBe(255);
+  await page.getByRole("button", { name: "Next change" }).click();
+  await expect.poll(() => readGreyLevel(page, probe)).toBe(0);
 
   await page.getByRole("radio", { name: "Side by side" }).click();
   const fitted = await getProofFrame(page, "Page 1 of version 2");
@@ -118,7 +120,8 @@ test(
 
     await expect(page.getByText("v2 · Page 3")).toBeVisible();
     await expect(page.getByText("No changes found")).toBeVisible();
-    await page.getByRole("button", { name: "Previous page" }).tap();
+    await page.reload();
+    await page.getByRole("button", { name: "Go to next page" }).tap();
     await expect(page.getByText("Page only in v2")).toBeVisible();
   },
 );

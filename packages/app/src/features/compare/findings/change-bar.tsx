@@ -81,6 +81,7 @@ function StepButtons(): ReactNode {
   if (comparisonQuery.isLoadingError) {
     return <Button label={t("common.retry")} onPress={() => comparisonQuery.refetch()} />;
   }
+  if (enabled && count === 0 && !turnsPage) return null;
   return (
     <>
       {count > 1 && (
@@ -96,7 +97,6 @@ function StepButtons(): ReactNode {
         variant="primary"
         label={t(turnsPage && enabled ? "compare.changes.nextPage" : "compare.changes.next")}
         loading={!enabled}
-        disabled={enabled && count === 0 && !turnsPage}
         onPress={() => stepChange(1)}
       />
     </>

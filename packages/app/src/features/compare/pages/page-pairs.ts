@@ -37,3 +37,11 @@ export function listPagePairs(pageCounts: PageLink, links: readonly PageLink[]):
     .flatMap((start, index) => [start, ...pairPagesBetween(start, starts[index + 1] ?? end)])
     .slice(1);
 }
+
+/** The index of the pair with that page of the newer version, or else of the older, or else 0. */
+export function findPairIndex(pairs: readonly PagePair[], pageNumber: number | undefined): number {
+  const pair =
+    pairs.find(({ newer }) => newer === pageNumber) ??
+    pairs.find(({ older }) => older === pageNumber);
+  return pair ? pairs.indexOf(pair) : 0;
+}

@@ -1,5 +1,5 @@
 import ChevronsLeftRight from "lucide-react-native/icons/chevrons-left-right";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
@@ -10,8 +10,8 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { clamp } from "@/features/canvas/camera/camera";
+import type { Slider } from "./use-slider";
 
-export const INITIAL_SLIDER_POSITION = 0.5;
 const HANDLE_SIZE = 44;
 
 /** By key on the web, and by accessibility action on iOS and Android. */
@@ -22,13 +22,11 @@ const STEPS: Partial<Record<string, number>> = {
   increment: 0.1,
 };
 
-interface SliderHandleProps {
-  /** The divider's position, from 0 to 1 across `width`. */
-  position: SharedValue<number>;
+interface SliderHandleProps extends Slider {
   width: number;
 }
 
-interface DragOptions extends SliderHandleProps {
+interface DragOptions extends Pick<SliderHandleProps, "position" | "width"> {
   grabOffset: SharedValue<number>;
   onRelease: (position: number) => void;
 }
@@ -51,10 +49,10 @@ function createDragGesture({ position, width, grabOffset, onRelease }: DragOptio
 }
 
 /** The divider, which can be dragged anywhere along its length. It is white in both themes. */
-export function SliderHandle({ position, width }: SliderHandleProps): ReactNode {
+export function SliderHandle(props: SliderHandleProps): ReactNode {
+  const { position, restingPosition, setRestingPosition, width } = props;
   const { t } = useTranslation();
   const grabOffset = useSharedValue(0);
-  const [restingPosition, setRestingPosition] = useState(INITIAL_SLIDER_POSITION);
   const gesture = createDragGesture({ position, width, grabOffset, onRelease: setRestingPosition });
   const trackStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: Math.round(position.get() * width) }],

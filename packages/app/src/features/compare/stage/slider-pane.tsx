@@ -4,7 +4,6 @@ import Animated, {
   type SharedValue,
   useAnimatedStyle,
   useDerivedValue,
-  useSharedValue,
 } from "react-native-reanimated";
 import { Canvas } from "@/features/canvas/canvas";
 import { MarkLayer } from "@/features/canvas/marks/mark-layer";
@@ -14,8 +13,10 @@ import { usePreviewLoad } from "@/features/canvas/page/use-preview-load";
 import { useCompare } from "../state/compare-context";
 import type { PlacedPage } from "./page-placement";
 import type { PaneView } from "./pane";
-import { INITIAL_SLIDER_POSITION, SliderHandle } from "./slider-handle";
+import { SliderHandle } from "./slider-handle";
 import { usePaneMarks } from "./use-pane-marks";
+import { useSelectionTarget } from "./use-selection-target";
+import { useSlider } from "./use-slider";
 import { VersionTag } from "./version-tag";
 
 interface SliderPaneProps extends PaneView {
@@ -28,7 +29,7 @@ export function SliderPane(props: SliderPaneProps): ReactNode {
   const { older, newer, camera, backdrop, areMarksHidden } = props;
   const { versions } = useCompare();
   const { marks, handleTap } = usePaneMarks("older");
-  const position = useSharedValue(INITIAL_SLIDER_POSITION);
+  const slider = useSlider(camera, useSelectionTarget([older, newer]));
   const previewLoads = {
     older: usePreviewLoad(older.page.previewUrl),
     newer: usePreviewLoad(newer.page.previewUrl),
@@ -38,7 +39,7 @@ export function SliderPane(props: SliderPaneProps): ReactNode {
     <View style={styles.fill}>
       <Canvas camera={camera} bounds={older.bounds} onTap={handleTap}>
         {[older, newer].map(({ side, page, bounds }) => (
-          <SliderClip key={side} position={position} width={width} isLeft={side === "older"}>
+          <SliderClip key={side} position={slider.position} width={width} isLeft={side === "older"}>
             <PageLayer
               camera={camera}
               page={page}
@@ -51,7 +52,7 @@ export function SliderPane(props: SliderPaneProps): ReactNode {
         ))}
         {!areMarksHidden && <MarkLayer camera={camera} bounds={older.bounds} marks={marks} />}
       </Canvas>
-      <SliderHandle position={position} width={width} />
+      <SliderHandle {...slider} width={width} />
       <PreviewStatus
         previewLoad={previewLoads[previewLoads.older.status === "loaded" ? "newer" : "older"]}
       />

@@ -8,7 +8,7 @@ import { type CompareState, type Side, useCompare } from "../state/compare-conte
 import type { PlacedPage } from "./page-placement";
 
 /** A selected change that is smaller than this on screen, such as one digit, is zoomed in on. */
-const MIN_CHANGE_LENGTH = 56;
+const MIN_CHANGE_SIZE = { longerSide: 56, shorterSide: 28 };
 
 /** Returns the selection's box on each side where it has one, in page coordinates. */
 function getSelectedBoxes(state: CompareState): Partial<Record<Side, Box>> {
@@ -37,5 +37,9 @@ export function useSelectionTarget(pages: readonly PlacedPage[]): RevealTarget |
     const box = selectedBoxes[side];
     return box ? [toFrameBox(box, bounds)] : [];
   });
-  return boxes.length > 0 ? { box: getUnionBox(boxes), minLength: MIN_CHANGE_LENGTH } : null;
+  if (boxes.length === 0) return null;
+  const box = getUnionBox(boxes);
+  const aspectRatio = hasArea(box) ? Math.max(box.width / box.height, box.height / box.width) : 1;
+  const { longerSide, shorterSide } = MIN_CHANGE_SIZE;
+  return { box, minLength: Math.max(longerSide, shorterSide * aspectRatio) };
 }

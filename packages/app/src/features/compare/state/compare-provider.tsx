@@ -1,7 +1,14 @@
 import { type ReactNode, useState } from "react";
 import { isDrawn } from "@/features/canvas/marks/canvas-mark";
 import { useAnnotations } from "@/features/feedback/data/use-annotations";
-import { addPageLink, listPagePairs, type PageLink, type PagePair } from "../pages/page-pairs";
+import {
+  addPageLink,
+  findPairIndex,
+  listPagePairs,
+  type PageLink,
+  type PagePair,
+} from "../pages/page-pairs";
+import { usePageLinks } from "../pages/use-page-links";
 import { CompareContext, type CompareSelection, type CompareState } from "./compare-context";
 import { useComparison } from "./use-comparison";
 
@@ -22,13 +29,13 @@ export function CompareProvider({
 }: CompareProviderProps): ReactNode {
   const { annotations: allAnnotations, query: annotationsQuery } = useAnnotations(versions.older);
   const annotations = allAnnotations.filter(isDrawn);
-  const [links, setLinks] = useState<PageLink[]>([]);
-  const [requestedIndex, setRequestedIndex] = useState((initialPage ?? 1) - 1);
+  const [links, setLinks] = usePageLinks(versions);
+  const [requestedIndex, setRequestedIndex] = useState<number>();
   const [selection, setSelection] = useState<CompareSelection | null>(null);
 
   const pageCounts = { older: versions.older.pageCount, newer: versions.newer.pageCount };
   const pairs = listPagePairs(pageCounts, links);
-  const pairIndex = pairs[requestedIndex] ? requestedIndex : 0;
+  const pairIndex = requestedIndex ?? findPairIndex(pairs, initialPage);
   const pair = pairs[pairIndex] ?? EMPTY_PAIR;
   const comparisonQuery = useComparison(versions, pair);
 
