@@ -32,6 +32,12 @@ test("a file that is still rendering is left out", () => {
   expect(listDefaultIds({ assets })).toEqual(["front-1"]);
 });
 
+test("no other file is selected while the one on screen is still rendering", () => {
+  const shown = createAsset("back", { renderState: "pending" });
+  const review = { assets: [front, shown], ownDecisions: [] };
+  expect(getDefaultSelection(shown.currentVersion, review)).toEqual([]);
+});
+
 test("a version that is uploaded meanwhile does not join the selection", () => {
   const selection = [front.currentVersion, back.currentVersion];
   const newBack = createAsset("back", { number: 2 });

@@ -31,9 +31,11 @@ export function listDecidableVersions(assets: Asset[]): Version[] {
 
 /**
  * Every file that awaits a decision, or only the file on screen when it already has one. An earlier
- * decision on another file is therefore never replaced by default.
+ * decision on another file is therefore never replaced by default, and no default leaves out the
+ * file on screen while it covers others.
  */
 export function getDefaultSelection(shownVersion: Version, review: ReviewState): Selection {
+  if (shownVersion.renderState === "pending") return [];
   const undecidedAssets = listUndecidedAssets(review);
   const isShownUndecided = undecidedAssets.some(
     (asset) => asset.currentVersionId === shownVersion.id,
