@@ -1,11 +1,16 @@
 import { getReviewPath, getViewerPath } from "@cropmark/contract/app-paths";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { advanceTime, launchApp, LOGIN, pressControl, scenario } from "./support/app";
 import { layOutViews } from "./support/gestures";
 
 async function openViewer() {
   await launchApp(getViewerPath(scenario.project.id, { versionId: scenario.version.id }));
   await layOutViews();
+}
+
+async function loadPreview() {
+  fireEvent(await screen.findByLabelText("Page 1 of version 1"), "load", { nativeEvent: {} });
+  await advanceTime(0);
 }
 
 test("Next file opens the following file, and is absent from the last", async () => {
@@ -23,11 +28,29 @@ test("Next file opens the following file, and is absent from the last", async ()
 
 test("the hint on how to comment times out", async () => {
   await openViewer();
+  await loadPreview();
   expect(await screen.findByText("Tap the design to comment")).toBeOnTheScreen();
 
   await advanceTime(6_000);
 
   expect(screen.queryByText("Tap the design to comment")).toBeNull();
+});
+
+test("the hint waits for a slow preview", async () => {
+  await openViewer();
+  await advanceTime(6_000);
+
+  await loadPreview();
+
+  expect(screen.getByText("Tap the design to comment")).toBeOnTheScreen();
+});
+
+test("comments that failed to load do not pass for none", async () => {
+  scenario.server.faults.set("listAnnotations", 403);
+
+  await openViewer();
+
+  expect(await screen.findByText("The comments didn’t load.")).toBeOnTheScreen();
 });
 
 test("the guest entry form is filled in from a signed-in account", async () => {

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { type LayoutRectangle, ScrollView, View, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { LocalMessage } from "./data/pending-messages";
@@ -12,12 +12,15 @@ interface ScrollingThreadProps {
   style?: ViewStyle;
 }
 
-/** Opens at the linked or first unread reply, and follows the replies that the user sends. */
+/** Opens at the linked or first unread message, and follows the replies that the user sends. */
 export function ScrollingThread({ root, highlightedId, style }: ScrollingThreadProps): ReactNode {
   const { replies, query } = useReplies(root);
   const scrollRef = useRef<ScrollView>(null);
   const laidOutIds = useRef(new Set<string>());
-  const openingId = highlightedId ?? replies.find((reply) => reply.isUnread)?.id;
+  // Opening the thread marks its root as read.
+  const [wasRootUnread] = useState(root.isUnread);
+  const firstUnread = wasRootUnread ? root : replies.find((reply) => reply.isUnread);
+  const openingId = highlightedId ?? firstUnread?.id;
 
   // The server may confirm a reply before its first layout, so its id outlasts the pending state.
   const sentId = useRef<string>(undefined);
@@ -34,13 +37,7 @@ export function ScrollingThread({ root, highlightedId, style }: ScrollingThreadP
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-
-      style={style}
-    >
+    <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled" style={style}>
       <View style={styles.messages}>
         <ThreadMessages
           root={root}

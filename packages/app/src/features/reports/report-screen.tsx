@@ -8,8 +8,9 @@ import { Button } from "@/components/ui/button";
 import { Header } from "@/components/ui/layout/header";
 import { Screen } from "@/components/ui/layout/screen";
 import { Sheet } from "@/components/ui/overlays/sheet";
+import { ErrorState } from "@/components/ui/status/error-state";
+import { getErrorMessage } from "@/data/error-messages";
 import { useApiQuery } from "@/data/queries";
-import { QueryError } from "@/data/query-state";
 import { useLayoutSize } from "@/styles/use-layout-size";
 import { ReportOptions } from "./report-options";
 import { ReportProgress, ReportView } from "./report-view";
@@ -24,8 +25,15 @@ export function ReportScreen(selection: ReportSelection): ReactNode {
   const generation = useReportGeneration(selection);
 
   function renderContent(): ReactNode {
-    if (generation.error)
-      return <QueryError error={generation.error} onRetry={generation.retryGeneration} />;
+    if (generation.error) {
+      return (
+        <ErrorState
+          title={t("reports.failed")}
+          message={getErrorMessage(generation.error)}
+          onRetry={generation.retryGeneration}
+        />
+      );
+    }
     if (generation.isPending || !reportId) return <ReportProgress />;
     return <ReportView key={reportId} reportId={reportId} />;
   }

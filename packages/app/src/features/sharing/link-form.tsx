@@ -1,4 +1,5 @@
 import type { LinkPermission } from "@cropmark/contract/sharing/schemas";
+import { setStringAsync } from "expo-clipboard";
 import LinkIcon from "lucide-react-native/icons/link";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -36,9 +37,13 @@ export function LinkForm({ projectId, onCreated }: LinkFormProps): ReactNode {
   const [allowDownload, setAllowDownload] = useState(false);
   const createLink = useApiMutation("createShareLink", {
     invalidates: [getRouteKey("listShareLinks", projectId)],
-    onSuccess: () => {
-      showToast(t("sharing.links.created"), { tone: "success" });
+    onSuccess: async ({ url }) => {
       onCreated();
+      // A browser may refuse this long after the press. The list has a Copy button too.
+      const isCopied = await setStringAsync(url);
+      showToast(t(`sharing.links.${isCopied ? "createdAndCopied" : "created"}`), {
+        tone: "success",
+      });
     },
   });
 

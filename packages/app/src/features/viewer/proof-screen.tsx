@@ -6,6 +6,7 @@ import { Screen } from "@/components/ui/layout/screen";
 import { Logo } from "@/components/ui/logo";
 import { EmptyState } from "@/components/ui/status/empty-state";
 import { hasErrorCode } from "@/data/error-messages";
+import { useApiQuery } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
 import { type Proof, useProof } from "./use-proof";
 
@@ -22,12 +23,17 @@ export function ProofScreen(props: ProofScreenProps): ReactNode {
   const { projectId, versionId, onBack, children } = props;
   const { t } = useTranslation();
   const query = useProof(projectId, versionId);
+  const project = useApiQuery("getProject", { params: { id: projectId } });
   if (query.data && !hasErrorCode(query.error, "not_found")) {
     return <Screen>{children(query.data)}</Screen>;
   }
   return (
     <Screen>
-      <Header title={t("viewer.title")} onBack={onBack} leading={!onBack && <Logo size={24} />} />
+      <Header
+        title={project.isSuccess ? project.data.name : t("viewer.title")}
+        onBack={onBack}
+        leading={!onBack && <Logo size={24} />}
+      />
       <QueryState query={query}>
         {() => (
           <EmptyState

@@ -88,7 +88,7 @@ function ViewerBody({ size }: { size: Size }): ReactNode {
 
   return (
     <View style={hasSidePanel ? styles.row : styles.column}>
-      {isPageStripOpen && !isDocked && <PageStrip horizontal={!hasSidePanel} />}
+      {isPageStripOpen && (hasSidePanel || !needsRoom) && <PageStrip horizontal={!hasSidePanel} />}
       <View style={styles.stage}>
         <Stage bottomOffset={getBottomOffset()} showsToolbar={!needsRoom} />
       </View>

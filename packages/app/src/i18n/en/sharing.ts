@@ -25,6 +25,7 @@ export const sharing = {
     new: "New link",
     create: "Create link",
     created: "Link created",
+    createdAndCopied: "Link created and copied",
     listTitle: "Links",
     copy: "Copy link",
     copied: "Link copied",

@@ -11,6 +11,7 @@ export const viewer = {
     position: "File {{number}} of {{total}}",
     next: "Next file",
     description: "v{{number}} · {{status}}",
+    undecided: "Awaiting approval",
   },
   versions: {
     title: "Version",
@@ -25,10 +26,11 @@ export const viewer = {
     withdrawn: "This file was withdrawn from review. Only the team can see it.",
     overprint:
       "This preview doesn’t show overprint or press colour, so the print may look different.",
+    commentsFailed: "The comments didn’t load.",
     openFeedback_one: "{{count}} open comment on v{{number}}",
     openFeedback_other: "{{count}} open comments on v{{number}}",
     openFeedbackShort: "{{count}} open on v{{number}}",
-    checkFeedback: "Check",
+    checkFeedback: "See what changed",
   },
   pages: {
     title: "Pages",
@@ -51,7 +53,7 @@ export const viewer = {
     arrow: "Drag towards what you mean",
     freehand: "Draw on the design",
   },
-  position: "{{region}} of page {{page}}",
+  position: "Page {{page}} · {{region}}",
   regions: {
     topLeft: "Top left",
     top: "Top",

@@ -17,6 +17,8 @@ export interface MenuItem {
   label: string;
   description?: string;
   icon?: LucideIcon;
+  /** Content in place of `icon`, such as a thumbnail. */
+  leading?: ReactNode;
   onSelect: () => void;
   /** Set it on every item of a single choice. */
   checked?: boolean;
@@ -100,6 +102,7 @@ function MenuRow({ item, onPress }: { item: MenuItem; onPress: () => void }): Re
       onPress={onPress}
       style={styles.row}
     >
+      {item.leading}
       {item.icon && <Icon icon={item.icon} color={item.destructive ? "danger" : "muted"} />}
       <View style={styles.text}>
         <Text color={item.destructive ? "danger" : "default"} numberOfLines={2}>

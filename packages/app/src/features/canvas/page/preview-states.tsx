@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/status/empty-state";
 import { Spinner } from "@/components/ui/status/spinner";
 import { Text } from "@/components/ui/text";
+import { useIdentity } from "@/data/data-context";
 import { getErrorMessage, hasErrorCode } from "@/data/error-messages";
 import { useApiQuery } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
@@ -64,6 +65,8 @@ function PreviewUnavailable({
   cause?: string;
 }): ReactNode {
   const { t } = useTranslation();
+  // The cause tells the uploader how to export the file again, which a guest cannot do.
+  const message = useIdentity().kind === "guest" ? t("canvas.unavailableForGuest") : cause;
   // Fetched again, because a guest gets a `downloadUrl` only once a preview has failed.
   const { data: version } = useApiQuery("getVersion", { params: { id: versionId } });
   const downloadButton = version?.downloadUrl && (
@@ -73,7 +76,7 @@ function PreviewUnavailable({
     <EmptyState
       icon={FileX}
       title={t("canvas.unavailable")}
-      message={cause}
+      message={message}
       action={downloadButton}
     />
   );

@@ -7,7 +7,9 @@ import { Icon } from "@/components/ui/icon";
 import { Menu } from "@/components/ui/overlays/menu";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { Thumbnail } from "@/features/files/thumbnail";
 import { useReview } from "../review/review-context";
+import { shortenFileName } from "./shorten-file-name";
 
 /** The header's title in a project with several files. */
 export function FileSwitcher(): ReactNode {
@@ -16,10 +18,13 @@ export function FileSwitcher(): ReactNode {
   const { asset, assets } = proof;
   const items = assets.map((other) => ({
     key: other.id,
-    label: other.title,
+    label: shortenFileName(other.title),
+    leading: <Thumbnail url={other.currentVersion.thumbnailUrl} size={40} />,
     description: t("viewer.files.description", {
       number: other.currentVersion.number,
-      status: t(`common.status.${other.status}`),
+      status: t(
+        other.status === "active" ? "viewer.files.undecided" : `common.status.${other.status}`,
+      ),
     }),
     checked: other === asset,
     onSelect: () => navigation.setTarget({ versionId: other.currentVersionId }),

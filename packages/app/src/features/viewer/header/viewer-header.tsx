@@ -21,10 +21,11 @@ export function ViewerHeader({ menuItems }: { menuItems?: readonly MenuItem[] })
   const { proof, navigation } = useReview();
   const { project, assets, asset, version } = proof;
   const hasSidePanel = useHasSidePanel();
-  const isDesktop = useLayoutSize() === "desktop";
-  const hasSecondRow =
-    !hasSidePanel &&
-    (assets.length > 1 || version.pageCount > 1 || asset.currentVersion.number > 1);
+  const layoutSize = useLayoutSize();
+  const hasPageControls = assets.length > 1 || version.pageCount > 1;
+  const hasSecondRow = !hasSidePanel && (hasPageControls || asset.currentVersion.number > 1);
+  const isCompact = layoutSize === "phone" || (layoutSize === "tablet" && hasPageControls);
+
   const actions = (
     <>
       {hasSidePanel && <PageControls />}
@@ -46,7 +47,7 @@ export function ViewerHeader({ menuItems }: { menuItems?: readonly MenuItem[] })
         titleContent={assets.length > 1 ? <FileSwitcher /> : undefined}
         onBack={navigation.goBack}
         leading={!navigation.goBack && <Logo size={24} />}
-        accessory={!hasSecondRow && <VersionControls isCompact={!isDesktop} />}
+        accessory={hasSidePanel && <VersionControls isCompact={isCompact} />}
         actions={actions}
       />
       {hasSecondRow && (
@@ -61,7 +62,8 @@ export function ViewerHeader({ menuItems }: { menuItems?: readonly MenuItem[] })
 
 function PanelToggle(): ReactNode {
   const { t } = useTranslation();
-  const { annotations, selected, selectAnnotation, isListOpen, setIsListOpen } = useReview();
+  const { annotations, annotationsQuery, selected, selectAnnotation, isListOpen, setIsListOpen } =
+    useReview();
   const count = annotations.filter(isDrawn).length;
   const isExpanded = isListOpen || selected !== undefined;
 
@@ -74,7 +76,7 @@ function PanelToggle(): ReactNode {
     <Button
       variant="ghost"
       icon={MessageSquare}
-      label={String(count)}
+      label={annotationsQuery.data || count > 0 ? String(count) : "–"}
       aria-label={t("viewer.list.toggle", { total: count })}
       aria-expanded={isExpanded}
       onPress={togglePanel}

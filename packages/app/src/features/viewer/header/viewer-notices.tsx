@@ -16,7 +16,7 @@ const MIN_HEIGHT_FOR_NOTICES = 520;
 
 export function ViewerNotices(): ReactNode {
   const { t } = useTranslation();
-  const { proof, pageQuery, draft, selected } = useReview();
+  const { proof, pageQuery, annotationsQuery, isListOpen, draft, selected } = useReview();
   const { project, asset, version, versions } = proof;
   const [isFeedbackDismissed, setIsFeedbackDismissed] = useState(false);
   const hasSidePanel = useHasSidePanel();
@@ -49,6 +49,20 @@ export function ViewerNotices(): ReactNode {
   return (
     <>
       {renderVersionNotice()}
+      {annotationsQuery.isLoadingError && !isListOpen && (
+        <Banner
+          fullBleed
+          tone="danger"
+          message={t("viewer.notices.commentsFailed")}
+          action={
+            <Button
+              variant="link"
+              label={t("common.retry")}
+              onPress={() => annotationsQuery.refetch()}
+            />
+          }
+        />
+      )}
       {pageQuery.data?.pressView === "unavailable" && (
         <Banner fullBleed tone="warning" message={t("viewer.notices.overprint")} />
       )}

@@ -55,7 +55,7 @@ function MarkRows(): ReactNode {
 
 function EmptyList(): ReactNode {
   const { t } = useTranslation();
-  const { annotations, canComment, setFilter } = useReview();
+  const { annotations, canComment, draft, setFilter } = useReview();
   if (annotations.length > 0) {
     return (
       <EmptyState
@@ -65,6 +65,7 @@ function EmptyList(): ReactNode {
       />
     );
   }
+  if (draft) return null;
   return (
     <EmptyState
       icon={MessageCircle}

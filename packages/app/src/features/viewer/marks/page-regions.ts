@@ -17,7 +17,7 @@ export const PAGE_REGIONS = [
   { name: "bottomRight", x: 5 / 6, y: 5 / 6 },
 ] as const;
 
-/** Returns a description such as "Top left of page 2". */
+/** Returns a description such as "Page 2 · Top left". */
 export function describePosition(mark: Mark, page: number): string {
   const center = getBoxCenter(getMarkBounds(mark));
   const nearest = minBy(PAGE_REGIONS, ({ x, y }) => Math.hypot(x - center.x, y - center.y));

@@ -3,10 +3,12 @@ import type { PageSummary } from "@cropmark/contract/files/schemas";
 import { FlashList } from "@shopify/flash-list";
 import { countBy } from "es-toolkit/array";
 import { Image } from "expo-image";
-import type { ReactNode } from "react";
+import ImageOff from "lucide-react-native/icons/image-off";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Icon } from "@/components/ui/icon";
 import { Badge } from "@/components/ui/status/badge";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -69,23 +71,31 @@ interface ThumbnailProps {
 
 function Thumbnail({ page, markCount, isCurrent, onPress }: ThumbnailProps): ReactNode {
   const { t } = useTranslation();
+  // Holds the URL, because the list recycles this component for other pages.
+  const [failedUrl, setFailedUrl] = useState<string>();
   return (
     <Touchable
       aria-label={t("viewer.pages.thumbnail", { number: page.number, count: markCount })}
       aria-current={isCurrent ? "page" : undefined}
-
       onPress={onPress}
       style={styles.thumbnail}
     >
       <View style={[styles.frame, isCurrent && styles.currentFrame]}>
-        <Image
-          source={page.thumbnailUrl}
-          recyclingKey={page.thumbnailUrl}
-          accessibilityLabel=""
-          contentFit="contain"
-          draggable={false}
-          style={imageStyle}
-        />
+        {failedUrl === page.thumbnailUrl ? (
+          <View style={[imageStyle, styles.failure]}>
+            <Icon icon={ImageOff} size={20} />
+          </View>
+        ) : (
+          <Image
+            source={page.thumbnailUrl}
+            recyclingKey={page.thumbnailUrl}
+            accessibilityLabel=""
+            contentFit="contain"
+            draggable={false}
+            onError={() => setFailedUrl(page.thumbnailUrl)}
+            style={imageStyle}
+          />
+        )}
       </View>
       <Text variant="caption" weight="medium" color={isCurrent ? "accent" : "muted"}>
         {page.number}
@@ -98,6 +108,7 @@ function Thumbnail({ page, markCount, isCurrent, onPress }: ThumbnailProps): Rea
 }
 
 const styles = StyleSheet.create((theme) => ({
+  failure: { alignItems: "center", justifyContent: "center" },
   row: { height: 126 },
   column: { flex: 1, width: 116 },
   thumbnail: {

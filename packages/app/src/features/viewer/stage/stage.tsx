@@ -89,7 +89,7 @@ function PageStage({ page, viewport, bottomOffset, showsToolbar }: PageStageProp
   };
   const bottomControls = (
     <>
-      {hasTools && <ToolHint activeShape={activeShape} />}
+      {hasTools && previewLoad.status === "loaded" && <ToolHint activeShape={activeShape} />}
       {hasTools && <Toolbar activeShape={activeShape} onChange={setActiveShape} />}
       {showsToolbar && viewport.width >= MIN_WIDTH_FOR_ZOOM_CONTROL && (
         <ZoomControl camera={camera} />
@@ -121,7 +121,7 @@ function PageStage({ page, viewport, bottomOffset, showsToolbar }: PageStageProp
         top={
           page.backdrop && <BackdropMenu value={backdrop ?? page.backdrop} onChange={setBackdrop} />
         }
-        bottom={bottomControls}
+        bottom={previewLoad.status !== "failed" && bottomControls}
       />
       <PreviewStatus previewLoad={previewLoad} />
     </>

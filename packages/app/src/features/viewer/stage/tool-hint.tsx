@@ -18,7 +18,7 @@ export function ToolHint({ activeShape }: { activeShape: Shape | null }): ReactN
   const isGuest = useIdentity().kind === "guest";
   const isFirstComment = !annotations.some((annotation) => annotation.isOwn || !isGuest);
   const [hasExpired, setHasExpired] = useState(false);
-  const showsIntroduction = isFirstComment && !hasExpired && !draft && !annotationsQuery.isPending;
+  const showsIntroduction = isFirstComment && !hasExpired && !draft && annotationsQuery.isSuccess;
   useEffect(() => {
     if (!showsIntroduction) return undefined;
     const timeoutId = setTimeout(() => setHasExpired(true), INTRODUCTION_DURATION_MS);
