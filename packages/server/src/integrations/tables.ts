@@ -32,7 +32,7 @@ export interface StoreOrderRow {
   personalisation: string;
   customerEmail: string | null;
   isCancelled: boolean;
-  /** The result that the store is known to hold. */
+  /** The result that the store holds: null before the first, and empty while it is unknown. */
   reportedNote: string | null;
 }
 

@@ -81,6 +81,23 @@ test("a throttled write is retried, and never reports an approval that has since
   expect(shopify.tagsByOrderId.get(ORDER_ID)).toEqual(["proof-in-review"]);
 });
 
+test("a new version replaces a request for changes whose write was never confirmed", async () => {
+  await using shopify = await startShopifyStore();
+  const { team, version } = await receiveShopifyOrder(shopify.writeBackConfig);
+  shopify.nextReplies.push(
+    { json: { access_token: "token" } },
+    { json: { errors: [{ message: "Partly applied" }] } },
+  );
+  await createDecision(team.owner, version, { kind: "changes_requested" });
+  await server.waitForJobs();
+  shopify.tagsByOrderId.set(ORDER_ID, ["proof-changes-requested"]);
+
+  await uploadVersion(team.owner, version);
+  await server.waitForJobs();
+
+  expect(shopify.tagsByOrderId.get(ORDER_ID)).toEqual(["proof-in-review"]);
+});
+
 test("the test button makes a test project and reports a missing scope", async () => {
   await using shopify = await startShopifyStore({ scopes: ["read_orders"] });
   const team = await createTeam(server);

@@ -9,6 +9,7 @@ import type { Connection } from "../connections/connection.ts";
 import type { DeliveryAttempt, DeliveryResult } from "../deliveries/delivery-attempt.ts";
 import { queueDelivery, TEST_TOPIC } from "../deliveries/queue-delivery.ts";
 import type { ProjectEvent } from "../events/webhook-event.ts";
+import type { StoreOrderRow } from "../tables.ts";
 import { STORE_PLATFORMS } from "./platforms/platform-table.ts";
 import type { ProofResult } from "./platforms/platform.ts";
 
@@ -32,6 +33,14 @@ const STATUS_PHRASES = {
   approved: "Proof approved",
 };
 
+/** Stands for the note from the start of a request until it succeeds: it may take effect anyway. */
+const UNKNOWN_NOTE = "";
+
+function mayShowChangeRequest({ reportedNote }: StoreOrderRow): boolean {
+  if (reportedNote === null) return false;
+  return reportedNote === UNKNOWN_NOTE || reportedNote.startsWith(STATUS_PHRASES.changes_requested);
+}
+
 export async function queueWriteBack(
   write: Write,
   { connection, event }: { connection: Connection<"store">; event: ProjectEvent },
@@ -44,8 +53,7 @@ export async function queueWriteBack(
     .where({ projectId, integrationId: connection.id })
     .first();
   if (!order?.externalId) return;
-  if (!RESULT_EVENTS.has(type) && !order.reportedNote?.startsWith(STATUS_PHRASES.changes_requested))
-    return;
+  if (!RESULT_EVENTS.has(type) && !mayShowChangeRequest(order)) return;
   const { orderNumber } = await loadProject(write.database, projectId);
   await queueDelivery(write, {
     integrationId: connection.id,
@@ -94,8 +102,7 @@ export async function writeBackResult(
   const order = await database("storeOrders").where({ projectId }).first();
   const result = await describeResult(services, project);
   if (order?.externalId && order.reportedNote !== result.note) {
-    // A request that times out may still take effect, so the store's state is unknown meanwhile.
-    await database("storeOrders").where({ projectId }).update({ reportedNote: null });
+    await database("storeOrders").where({ projectId }).update({ reportedNote: UNKNOWN_NOTE });
     await platform.writeResult(account, { ...result, externalId: order.externalId });
     await database("storeOrders").where({ projectId }).update({ reportedNote: result.note });
   }
