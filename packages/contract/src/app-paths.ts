@@ -86,6 +86,10 @@ export function getInvitationPath(invitationId: string): string {
   return `/invitations/${invitationId}`;
 }
 
+export function getUnsubscribePath(token: string): string {
+  return `/unsubscribe/${token}`;
+}
+
 /** `next` is the path to open after signing in. */
 export function getSignInPath(target: Partial<CodeRequest> = {}): string {
   return appendQuery("/sign-in", target);

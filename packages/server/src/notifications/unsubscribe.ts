@@ -1,5 +1,5 @@
+import { getUnsubscribePath } from "@cropmark/contract/app-paths";
 import { createNotFoundError } from "@cropmark/contract/http/errors";
-import { getUnsubscribePath } from "@cropmark/contract/notifications/paths";
 import { MAIL_TOPICS } from "@cropmark/contract/notifications/schemas";
 import { attempt } from "es-toolkit";
 import { Router } from "express";

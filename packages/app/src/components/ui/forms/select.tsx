@@ -10,22 +10,15 @@ import { Touchable } from "../touchable";
 import { Field, type FieldProps } from "./field";
 import { inputStyles } from "./input-styles";
 
-interface SelectProps<Value extends string | number> extends SingleChoiceProps<Value>, FieldProps {
-  placeholder?: string;
-  disabled?: boolean;
-}
-
 export function Select<Value extends string | number>({
   options,
   value,
   onChange,
-  placeholder,
-  disabled,
   ...field
-}: SelectProps<Value>): ReactNode {
+}: SingleChoiceProps<Value> & FieldProps): ReactNode {
   const { t } = useTranslation();
   const selectedOption = options.find((option) => option.value === value);
-  const valueText = selectedOption?.label ?? placeholder ?? t("common.choose");
+  const valueText = selectedOption?.label ?? t("common.choose");
   const items = options.map((option) => ({
     ...option,
     key: String(option.value),
@@ -38,7 +31,7 @@ export function Select<Value extends string | number>({
       <Touchable
         {...triggerProps}
         aria-label={`${field.label}: ${valueText}`}
-        disabled={disabled}
+
         style={[inputStyles.box, Boolean(field.error) && inputStyles.invalid]}
       >
         <Text

@@ -13,7 +13,6 @@ interface ErrorStateProps {
   message?: string;
   icon?: LucideIcon;
   onRetry?: () => void;
-  retrying?: boolean;
 }
 
 export function ErrorState({
@@ -21,13 +20,10 @@ export function ErrorState({
   message,
   icon = CircleAlert,
   onRetry,
-  retrying,
 }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   useAnnouncement(title);
-  const retryButton = onRetry && (
-    <Button label={t("common.retry")} loading={retrying} onPress={() => onRetry()} />
-  );
+  const retryButton = onRetry && <Button label={t("common.retry")} onPress={() => onRetry()} />;
   return (
     <View role="alert" style={styles.container}>
       <EmptyState icon={icon} title={title} message={message} action={retryButton} />

@@ -2,17 +2,15 @@ import { clamp } from "es-toolkit/math";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import type { Tone } from "@/styles/themes";
 
 interface ProgressBarProps {
   /** The completed fraction, from 0 to 1. */
   value: number;
   /** The accessible name. */
   label: string;
-  tone?: Tone;
 }
 
-export function ProgressBar({ value, label, tone = "accent" }: ProgressBarProps): ReactNode {
+export function ProgressBar({ value, label }: ProgressBarProps): ReactNode {
   const percent = Math.round(clamp(value, 0, 1) * 100);
   return (
     <View
@@ -24,7 +22,7 @@ export function ProgressBar({ value, label, tone = "accent" }: ProgressBarProps)
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={styles.fill(tone, percent)} />
+      <View style={styles.fill(percent)} />
     </View>
   );
 }
@@ -36,10 +34,10 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.full,
     backgroundColor: theme.colors.pressed,
   },
-  fill: (tone: Tone, percent: number) => ({
+  fill: (percent: number) => ({
     width: `${percent}%`,
     height: "100%",
-    backgroundColor: theme.tones[tone].text,
+    backgroundColor: theme.tones.accent.text,
     _web: { transition: "width 150ms linear" },
   }),
 }));

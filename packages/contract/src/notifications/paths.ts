@@ -1,3 +1,0 @@
-export function getUnsubscribePath(token: string): string {
-  return `/unsubscribe/${token}`;
-}
