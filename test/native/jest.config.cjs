@@ -11,7 +11,13 @@ const DEVICE_PACKAGES =
 
 function createProject({ watchPlugins: _watchPlugins, ...preset }) {
   const platform = preset.haste.defaultPlatform;
-  const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
+  const caller = {
+    name: "metro",
+    bundler: "jest",
+    platform,
+    engine: "hermes",
+    supportsReactCompiler: true,
+  };
   return {
     ...preset,
     rootDir,
@@ -20,13 +26,14 @@ function createProject({ watchPlugins: _watchPlugins, ...preset }) {
     resolver: "react-native-worklets/jest/resolver.js",
     transform: {
       "\\.m?[jt]sx?$": [
-        "babel-jest",
+        `${__dirname}/support/babel-transformer.cjs`,
         { configFile: path.join(appDirectory, "babel.config.js"), caller },
       ],
       ...preset.transform,
     },
     transformIgnorePatterns: [
       "/node_modules/(?!.*(react-native|expo|standard-navigation|uuid|@gorhom|@shopify))",
+      "/node_modules/@testing-library/",
       "/babel-preset",
     ],
     moduleNameMapper: {
@@ -44,6 +51,7 @@ function createProject({ watchPlugins: _watchPlugins, ...preset }) {
 
 module.exports = {
   projects: [iosPreset, androidPreset].map(createProject),
-  maxWorkers: 2,
+  // The projects share transformed files only within a process.
+  maxWorkers: 1,
   testTimeout: 240_000,
 };
