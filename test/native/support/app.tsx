@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { Dimensions, Linking } from "react-native";
+import { answerConfirmation } from "@/components/ui/overlays/confirm";
 import { hideToast } from "@/components/ui/overlays/toast";
 import { DataRoot } from "@/data/providers/data-root";
 import { setServerUrl } from "@/data/server-url";
@@ -44,6 +45,7 @@ async function createScenario() {
 beforeEach(async () => {
   resetDevice();
   hideToast();
+  answerConfirmation(false);
   await AsyncStorage.clear();
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   Object.assign(scenario, await createScenario());
