@@ -48,6 +48,8 @@ export async function startTestServer({ environment, ...overrides }: TestServerO
         `select graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
          from graphile_worker.jobs where run_at > now()`,
       );
+      // Rescheduling notifies no worker. A new job wakes them ahead of their next poll.
+      server.services.triggerDispatch();
       await waitUntil("the job queue to drain", isQueueIdle);
     },
     async stop() {

@@ -1,5 +1,5 @@
 import { io } from "socket.io-client";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { createProject, createProof } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest } from "../../../../dev/scenario/reviewers.ts";
 import { addMember, createTeam } from "../../../../dev/scenario/team.ts";
@@ -55,7 +55,9 @@ test("a guest hears of neither Discussion nor team-only marks", async () => {
     .toMatchObject([{ type: "annotation.created", annotationId: sharedPin.id }]);
 });
 
-test("a socket is disconnected once its caller's access ends", async () => {
+test("a socket is disconnected within 30 seconds of its caller's access ending", async () => {
+  vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
+  onTestFinished(() => void vi.useRealTimers());
   const { id } = await createProject(team);
   const member = await addMember(team);
   const callers = [member, await enterAsGuest(team, id)];
@@ -68,10 +70,9 @@ test("a socket is disconnected once its caller's access ends", async () => {
     .database("shareLinks")
     .where({ projectId: id })
     .update({ expiresAt: new Date() });
+  vi.advanceTimersByTime(30_000);
 
-  await expect
-    .poll(() => listeners.map(({ socket }) => socket.connected), { timeout: 30_000 })
-    .toEqual([false, false]);
+  await expect.poll(() => listeners.map(({ socket }) => socket.connected)).toEqual([false, false]);
   expect(listeners.map(({ messages }) => messages.at(-1).error.code)).toEqual([
     "not_found",
     "link_inactive",
