@@ -67,7 +67,7 @@ async function signUp({ email, password }) {
 }
 
 const session = await signUp(CREDENTIALS);
-const stranger = await signUp({ email: "stranger@example.com" });
+const nonMember = await signUp({ email: "stranger@example.com" });
 
 /** Calls as the workspace's owner, and gives the body of a successful response. */
 async function callApi(request, body, key) {
@@ -161,7 +161,7 @@ describe.each([
   test("makes its Idempotency-Key a 409 for another caller", async () => {
     const key = randomUUID();
     await callApi(`POST ${path}`, body, key);
-    expectRefusal(await callAs(stranger.token, `POST ${path}`, { body, key }), 409);
+    expectRefusal(await callAs(nonMember.token, `POST ${path}`, { body, key }), 409);
   });
 });
 

@@ -9,8 +9,8 @@ function listSubschemas({ anyOf = [], oneOf = [], allOf = [], items = [] }) {
   return [anyOf, oneOf, allOf, items].flat();
 }
 
-function holdsId(schema) {
-  return schema.format === "uuid" || listSubschemas(schema).some(holdsId);
+function containsId(schema) {
+  return schema.format === "uuid" || listSubschemas(schema).some(containsId);
 }
 
 function listProperties(schema) {
@@ -24,7 +24,7 @@ function listProperties(schema) {
 export function listIdFields(route) {
   const fields = ["params", "query", "body"].flatMap((part) => {
     const properties = route[part] ? listProperties(toInputSchema(route[part])) : [];
-    return properties.filter(([, schema]) => holdsId(schema)).map(([name]) => `${part}.${name}`);
+    return properties.filter(([, schema]) => containsId(schema)).map(([name]) => `${part}.${name}`);
   });
   return [...new Set(fields)].filter((field) => field !== "params.id");
 }

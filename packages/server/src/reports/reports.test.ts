@@ -42,8 +42,8 @@ describe("an approved project", () => {
       body: { annotationId: teamMark.id, body: "Secret reply" },
     });
     const topic = await addComment(team.owner, project.id, { body: "Secret discussion" });
-    const answer = await addComment(team.owner, project.id, { parentId: topic.id });
-    await addComment(team.owner, project.id, { parentId: answer.id, body: "Secret rejoinder" });
+    const topicReply = await addComment(team.owner, project.id, { parentId: topic.id });
+    await addComment(team.owner, project.id, { parentId: topicReply.id, body: "Secret rejoinder" });
     const deletedMark = await addMark(team.owner, firstVersion.id, { body: "Regretted remark" });
     await api.call("deleteAnnotation", { params: { id: deletedMark.id } });
     const { assetId } = await uploadVersion(team.owner, { projectId: project.id });
