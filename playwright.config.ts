@@ -1,5 +1,10 @@
 import { defineConfig } from "@playwright/test";
-import { DESKTOP, getLaunchOptions, PHONE } from "./test/support/browser/chromium.ts";
+import {
+  DESKTOP,
+  getLaunchOptions,
+  EAGER_SOURCE_POSITIONS_ARGUMENT,
+  PHONE,
+} from "./test/support/browser/chromium.ts";
 
 export default defineConfig({
   testDir: "test/journeys",
@@ -10,7 +15,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: "list",
   use: {
-    launchOptions: getLaunchOptions(),
+    launchOptions: getLaunchOptions(EAGER_SOURCE_POSITIONS_ARGUMENT),
     actionTimeout: 15_000,
     locale: "en-GB",
     timezoneId: "UTC",
@@ -18,9 +23,10 @@ export default defineConfig({
     serviceWorkers: "block",
     screenshot: "only-on-failure",
   },
-  // A journey runs at both sizes unless it is tagged for one.
+  // A journey runs at both sizes unless it is tagged for one. Each worker of a project starts
+  // its own server and browser, which costs as much as three journeys.
   projects: [
-    { name: "phone", use: PHONE, grepInvert: /@desktop/ },
-    { name: "desktop", use: DESKTOP, grepInvert: /@phone/ },
+    { name: "phone", use: PHONE, grepInvert: /@desktop/, workers: 2 },
+    { name: "desktop", use: DESKTOP, grepInvert: /@phone/, workers: 2 },
   ],
 });

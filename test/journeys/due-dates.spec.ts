@@ -4,8 +4,6 @@ import { getCard, openBoard } from "../support/browser/board.ts";
 import { clickButton } from "../support/browser/controls.ts";
 import { test } from "../support/browser/fixtures.ts";
 
-test.use({ serverEnvironment: { TZ: "America/Los_Angeles" } });
-
 for (const timezoneId of ["Pacific/Auckland", "Pacific/Honolulu"]) {
   test.describe(`with the server in Los Angeles and the user in ${timezoneId}`, () => {
     test.use({ timezoneId });

@@ -5,7 +5,7 @@ import { inviteReviewer } from "../../dev/scenario/reviewers.ts";
 import { addMember } from "../../dev/scenario/team.ts";
 import { getCard, getColumn, openBoard } from "../support/browser/board.ts";
 import { test } from "../support/browser/fixtures.ts";
-import { openCommentList } from "../support/browser/viewer.ts";
+import { openCommentList, openViewer } from "../support/browser/viewer.ts";
 import { addComment, addMark } from "../support/feedback.ts";
 import { updateProject } from "../support/projects.ts";
 
@@ -114,5 +114,28 @@ test(
 
     await expect(getCard(page, "Mug")).toBeVisible();
     await expect(getCard(getColumn(page, "Under Review"), "Spring label")).toBeVisible();
+  },
+);
+
+test(
+  "other people's feedback appears in the Viewer without refetching the list",
+  { tag: "@desktop" },
+  async ({ page, team }) => {
+    const sam = await addMember(team);
+    const { project, version } = await createProof(team);
+    await openViewer(page, { account: team.owner, version });
+    const list = await openCommentList(page);
+    await addMark(sam, version.id, { body: "First" });
+    await expect(list).toContainText("First");
+
+    const requestedUrls: string[] = [];
+    page.on("request", (request) => requestedUrls.push(request.url()));
+    const { id } = await addMark(sam, version.id, { body: "Second" });
+    await addComment(sam, project.id, { annotationId: id });
+    await expect(list).toContainText(/Second.*1 reply/);
+    await list.getByText("Second").click();
+    await sam.api.call("updateAnnotation", { params: { id }, body: { resolved: true } });
+    await expect(page.getByText("Resolved by Sam Okafor")).toBeVisible();
+    expect(requestedUrls.filter((url) => url.includes(`${version.id}/annotations`))).toEqual([]);
   },
 );

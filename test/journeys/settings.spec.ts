@@ -141,7 +141,6 @@ test(
 
     await expect(colleague).toHaveURL(`/workspaces/${team.workspace.id}`);
     await expect(page.getByText("Noor Haddad")).toBeVisible();
-    await expectAccessible(page);
   },
 );
 

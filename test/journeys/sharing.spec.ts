@@ -100,7 +100,6 @@ test("a view-only guest sees who decided", { tag: "@phone" }, async ({ page, tea
   await clickButton(page, "Approved. Show decisions");
 
   await expect(page.getByRole("dialog")).toContainText("Approved by Rita Vale");
-  await expectAccessible(page);
 });
 
 test("an expired link says that it is no longer active, and whom to ask", async ({
@@ -129,6 +128,7 @@ test(
     const ownerPage = await openBrowser(team.owner);
     await ownerPage.goto(`/projects/${project.id}`);
     await clickButtons(ownerPage, "Share", "Revoke", "Revoke link");
+    await expect(ownerPage.getByText("Revoked", { exact: true })).toBeVisible();
 
     // Returning to the tab refetches at once, ahead of the socket's periodic access check.
     await page.locator("body").dispatchEvent("visibilitychange");

@@ -18,7 +18,7 @@ import {
 async function openPoster(page, team) {
   const content = await createPdf({ pageCount: 2, width: 595, height: 842 });
   const { version } = await createProof(team, { file: { name: "Poster.pdf", content } });
-  return { version, frame: await openViewer(page, { account: team.owner, version }) };
+  return openViewer(page, { account: team.owner, version });
 }
 
 function toPath(...coordinates) {
@@ -58,34 +58,33 @@ async function expectMarksInPlace(page) {
   }
 }
 
-test("all five shapes, drawn while zoomed, stay within 1 px through resize, rotation and another pixel ratio", async ({
-  page,
-  browser,
-  team,
-}) => {
-  const { version, frame } = await openPoster(page, team);
-  await zoomInAt(page, getBoxCenter(frame));
-  for (const mark of [PIN, ...OUTLINES]) {
-    await page.getByRole("button", { name: "Colour" }).click();
-    await page.getByRole("button", { name: mark.color, exact: true }).click();
-    await drawMark(page, mark);
-    await postComment(page, "Please check");
-  }
-  await expectMarksInPlace(page);
-
-  for (const [width, height] of [
-    [700, 1000],
-    [1000, 700],
-  ]) {
-    await page.setViewportSize({ width, height });
+test(
+  "all five shapes, drawn while zoomed, stay within 1 px through resize, rotation and another pixel ratio",
+  { tag: "@phone" },
+  async ({ page, team, openBrowser }) => {
+    const frame = await openPoster(page, team);
+    await zoomInAt(page, getBoxCenter(frame));
+    for (const mark of [PIN, ...OUTLINES]) {
+      await page.getByRole("button", { name: "Colour" }).click();
+      await page.getByRole("button", { name: mark.color, exact: true }).click();
+      await drawMark(page, mark);
+      await postComment(page, "Please check");
+    }
     await expectMarksInPlace(page);
-  }
 
-  const otherDevice = await browser.newPage({ deviceScaleFactor: 2.625 });
-  await openViewer(otherDevice, { account: team.owner, version });
-  await expectMarksInPlace(otherDevice);
-  await otherDevice.close();
-});
+    for (const [width, height] of [
+      [700, 1000],
+      [1000, 700],
+    ]) {
+      await page.setViewportSize({ width, height });
+      await expectMarksInPlace(page);
+    }
+
+    const otherDevice = await openBrowser(team.owner, { deviceScaleFactor: 2.625 });
+    await otherDevice.goto(page.url());
+    await expectMarksInPlace(otherDevice);
+  },
+);
 
 test.describe("on a tablet", { tag: "@phone" }, () => {
   test.use({ viewport: { width: 820, height: 1180 }, deviceScaleFactor: 1 });
@@ -94,7 +93,7 @@ test.describe("on a tablet", { tag: "@phone" }, () => {
     page,
     team,
   }) => {
-    const { frame: fitted } = await openPoster(page, team);
+    const fitted = await openPoster(page, team);
     const screen = await createTouchScreen(page);
 
     await page.getByRole("button", { name: "Freehand" }).tap();
@@ -143,7 +142,7 @@ test(
   "a trackpad zooms with a pinch and pans with a scroll",
   { tag: "@desktop" },
   async ({ page, team }) => {
-    const { frame: fitted } = await openPoster(page, team);
+    const fitted = await openPoster(page, team);
     const center = getBoxCenter(fitted);
     await page.mouse.move(center.x, center.y);
 

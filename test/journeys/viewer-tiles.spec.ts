@@ -2,19 +2,21 @@ import { expandBox, getBoundingBox, getBoxCenter } from "@cropmark/contract/geom
 import { expect } from "@playwright/test";
 import sharp from "sharp";
 import { createProof } from "../../dev/scenario/proofs.ts";
-import { getLaunchOptions } from "../support/browser/chromium.ts";
+import { getLaunchOptions, EAGER_SOURCE_POSITIONS_ARGUMENT } from "../support/browser/chromium.ts";
 import { test } from "../support/browser/fixtures.ts";
 import { readGreyLevel, readGreyLevels } from "../support/browser/pixels.ts";
 import { zoomInAt } from "../support/browser/pointer.ts";
 import { getProofFrame, openViewer } from "../support/browser/viewer.ts";
 
 const PIXEL_RATIO = 2.625;
-const { args, executablePath } = getLaunchOptions();
 
 // With emulation alone, Chromium snaps layout to CSS pixels. A phone snaps it to device pixels.
 test.use({
   deviceScaleFactor: PIXEL_RATIO,
-  launchOptions: { executablePath, args: [...args, `--force-device-scale-factor=${PIXEL_RATIO}`] },
+  launchOptions: getLaunchOptions(
+    EAGER_SOURCE_POSITIONS_ARGUMENT,
+    `--force-device-scale-factor=${PIXEL_RATIO}`,
+  ),
 });
 
 test(
@@ -32,10 +34,10 @@ test(
     for (let pinch = 0; pinch < 2; pinch++) await zoomInAt(page, center);
     await getProofFrame(page);
     const tiles = page.locator('img[src*="/tiles/"]');
-    await tiles.evaluateAll((images) => Promise.all(images.map((tile) => tile.decode())));
 
     // The viewport spans two columns and three rows of the 81 tiles, with a corner at its centre.
     await expect(tiles).toHaveCount(6);
+    await tiles.evaluateAll((images) => Promise.all(images.map((tile) => tile.decode())));
     const levels = await readGreyLevels(page, expandBox(getBoundingBox([center]), 150));
     expect([...new Set(levels)].filter((level) => Math.abs(level - expected) > 2)).toEqual([]);
   },

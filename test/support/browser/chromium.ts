@@ -33,6 +33,9 @@ const DISABLED_FEATURES = [
   "ThirdPartyStoragePartitioning",
 ];
 
+/** Without it, the inspector's first stack trace makes V8 parse the whole bundle a second time. */
+export const EAGER_SOURCE_POSITIONS_ARGUMENT = "--js-flags=--no-enable-lazy-source-positions";
+
 export const PHONE = {
   viewport: { width: 390, height: 844 },
   deviceScaleFactor: 2,
@@ -53,9 +56,14 @@ function findChromium() {
   return executablePath;
 }
 
-export function getLaunchOptions() {
+export function getLaunchOptions(...extraArguments: string[]) {
   return {
     executablePath: process.env.CHROMIUM_PATH || findChromium(),
-    args: ["--disable-gpu", "--disable-quic", `--disable-features=${DISABLED_FEATURES.join(",")}`],
+    args: [
+      "--disable-gpu",
+      "--disable-quic",
+      `--disable-features=${DISABLED_FEATURES.join(",")}`,
+      ...extraArguments,
+    ],
   };
 }

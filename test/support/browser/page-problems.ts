@@ -1,7 +1,8 @@
 import type { BrowserContext, ConsoleMessage } from "@playwright/test";
 
 // Chromium logs every refused or failed request. Journeys provoke those, and assert on the screen.
-function isApiRequestLog(message: ConsoleMessage) {
+function isExpectedRequestLog(message: ConsoleMessage) {
+  if (message.text().includes("status of 500")) return false;
   const isFailedRequest = message.text().startsWith("Failed to load resource");
   return (
     (isFailedRequest && message.location().url.includes("/api/")) ||
@@ -15,7 +16,7 @@ export function collectPageProblems(context: BrowserContext, serverUrl: string) 
   const problems: string[] = [];
   context.on("weberror", (webError) => problems.push(`Uncaught ${webError.error().stack}`));
   context.on("console", (message) => {
-    if (message.type() !== "error" || isApiRequestLog(message)) return;
+    if (message.type() !== "error" || isExpectedRequestLog(message)) return;
     problems.push(`Console error: ${message.text()} (${message.location().url})`);
   });
   context.on("request", (request) => {

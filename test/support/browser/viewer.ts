@@ -20,6 +20,8 @@ export async function getProofFrame(page: Page, name: string | RegExp = /^Page \
   await expect(async () => {
     const previous = frame;
     await page.waitForTimeout(SETTLE_INTERVAL_MS);
+    // On a busy machine the interval can pass without an animation frame.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     frame = await image.boundingBox();
     expect(frame).toEqual(previous);
   }).toPass({ intervals: [0] });
