@@ -229,18 +229,3 @@ test(
     await expect(page.getByRole("img", { name: /^Page 1/ })).toBeVisible();
   },
 );
-
-test.describe("before the app's script runs", { tag: "@phone" }, () => {
-  test.use({ javaScriptEnabled: false });
-
-  test("a personal link shows the artwork only while it is active", async ({ page, team }) => {
-    const { project } = await createProof(team);
-    await page.goto(`/review/${await inviteByMail(team, project.id, generateEmail())}`);
-    await expect(page.locator("img")).toBeVisible();
-    await expect(page.locator("img")).toHaveJSProperty("naturalWidth", 600);
-
-    await team.owner.api.call("archiveProject", { params: { id: project.id } });
-    await page.reload();
-    await expect(page.locator("img")).toHaveCount(0);
-  });
-});

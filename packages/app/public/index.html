@@ -38,6 +38,29 @@
       #root {
         display: flex;
       }
+      /* A progress bar until the app renders. A transform keeps moving while scripts run. */
+      #root:empty::after {
+        content: "";
+        position: fixed;
+        z-index: 1;
+        top: env(safe-area-inset-top);
+        width: 40vw;
+        height: 3px;
+        background: light-dark(#a3218e, #ee92dd);
+        transform: translateX(-40vw);
+        animation: start-up-progress 1.4s 0.4s ease-in-out infinite;
+      }
+      @keyframes start-up-progress {
+        to {
+          transform: translateX(100vw);
+        }
+      }
+      @media (prefers-reduced-motion) {
+        #root:empty::after {
+          transform: none;
+          animation: none;
+        }
+      }
       * {
         scrollbar-width: thin;
         scrollbar-color: var(--colors-border-strong) transparent;

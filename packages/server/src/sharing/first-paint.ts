@@ -1,22 +1,15 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { idSchema } from "@cropmark/contract/http/fields";
+import type { LinkPreview } from "@cropmark/contract/sharing/schemas";
 import escapeHtml from "escape-html";
 import { Router } from "express";
 import type { Services } from "../services.ts";
 import { findOpeningPreview } from "./link-preview.ts";
 
-type OpeningPreview = NonNullable<Awaited<ReturnType<typeof findOpeningPreview>>>;
-
 /** The app's index.html styles #first-paint, and the app removes it once the Viewer has drawn. */
-function buildPreviewMarkup({
-  previewUrl,
-  previewSize,
-  backdrop,
-  isPersonal,
-}: OpeningPreview): string {
+function buildPreviewMarkup({ previewUrl, previewSize, backdrop }: LinkPreview): string {
   const url = escapeHtml(previewUrl);
-  if (!isPersonal) return `<link rel="preload" as="image" href="${url}">`;
   const { width, height } = previewSize;
   return `<div id="first-paint"><img src="${url}" alt="" fetchpriority="high" class="${backdrop ?? "light"}" style="--aspect-ratio:${width / height}"></div>`;
 }

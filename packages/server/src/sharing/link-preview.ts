@@ -42,13 +42,12 @@ export async function findLinkPreview(
 export async function findOpeningPreview(
   services: Services,
   { token, versionId }: { token: string; versionId?: string },
-): Promise<(LinkPreview & { isPersonal: boolean }) | null> {
+): Promise<LinkPreview | null> {
   const link = await findLinkByToken(services.database, token);
   if (!link?.isActive) return null;
   const files = await loadCurrentVersions(services.database, link.projectId);
   const file = versionId ? files.find((each) => each.versionId === versionId) : files[0];
-  const preview = file && (await findLinkPreview(services, { link, versionId: file.versionId }));
-  return preview ? { ...preview, isPersonal: link.reviewerId !== null } : null;
+  return file ? findLinkPreview(services, { link, versionId: file.versionId }) : null;
 }
 
 export async function sendLinkPreview(
