@@ -46,7 +46,7 @@ export async function buildPdf({ pages, catalog = {}, encryption = undefined }) 
 
   for (const { content = "", ...entries } of pages) {
     const Contents = context.register(context.flateStream(content));
-    assignEntries(document.addPage([100, 100]).node, { ...entries, Contents });
+    assignEntries(document.addPage([100, 100]).node, { Contents, ...entries });
   }
   assignEntries(document.catalog, catalog);
   if (encryption) document.encrypt(encryption);

@@ -15,6 +15,7 @@ import { openPdfiumPage, type PdfiumPage } from "./pdfium/pdfium-page.ts";
 import { isGhostscriptAvailable } from "./press/ghostscript.ts";
 import { openPressView } from "./press/press-view.ts";
 import { applyDefaultRgb, hasCustomDefaultRgb } from "./screen/default-rgb.ts";
+import { createJpxPreloader } from "./screen/jpx-preload.ts";
 import { openScreenView } from "./screen/screen-view.ts";
 import { convertCalibratedSpaces, listCalibratedSpaces } from "./structure/calibrated-spaces.ts";
 import {
@@ -72,7 +73,11 @@ async function createPageReader(
   const source = { filePath: structure.filePath, pageNumber, edits };
   const view = await (info.pressView === "shown"
     ? openPressView({ ...source, content, size, profile: structure.readPressProfile() })
-    : openScreenView(page, { ...source, maxScale: info.fullSize.width / size.width }));
+    : openScreenView(page, {
+        ...source,
+        maxScale: info.fullSize.width / size.width,
+        preloadJpx: createJpxPreloader(content, structure.loadStream),
+      }));
   let imageCheck: Promise<void> | undefined;
   return {
     ...view,

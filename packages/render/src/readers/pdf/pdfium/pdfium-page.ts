@@ -1,6 +1,8 @@
+import { rmSync } from "node:fs";
+import { writeScratchFile } from "../../../pool/scratch-file.ts";
 import { RenderError } from "../../../render-error.ts";
 import type { Pixels, Region, Size, Word } from "../../reader.ts";
-import type { PdfiumDocument } from "./pdfium-document.ts";
+import { openPdfiumDocument, type PdfiumDocument } from "./pdfium-document.ts";
 import { limitPageScale } from "./pdfium-max-scale.ts";
 import { readPageWords } from "./pdfium-words.ts";
 import { allocateMemory, freeMemory, pdfium, runtime } from "./pdfium.ts";
@@ -28,14 +30,14 @@ export function openPdfiumPage(document: PdfiumDocument, pageNumber: number): Pd
   let exactScale: number | undefined;
 
   async function renderRegion(region: Region): Promise<Pixels> {
-    const { width, height } = region;
+    const { width, height, pageWidth, pageHeight } = region;
     const stride = width * CHANNEL_COUNT;
     const start = allocateMemory(stride * height);
     const end = start + stride * height;
     runtime.HEAPU8.fill(0xff, start, end);
 
     const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, BITMAP_FORMAT_BGR, start, stride);
-    const placement = [-region.left, -region.top, region.pageWidth, region.pageHeight] as const;
+    const placement = [-region.left, -region.top, pageWidth, pageHeight] as const;
     pdfium.FPDF_RenderPageBitmap(bitmap, handle, ...placement, 0, RENDER_FLAGS);
     pdfium.FPDF_FFLDraw(document.formHandle, bitmap, handle, ...placement, 0, RENDER_FLAGS);
     pdfium.FPDFBitmap_Destroy(bitmap);
@@ -53,6 +55,21 @@ export function openPdfiumPage(document: PdfiumDocument, pageNumber: number): Pd
     close: () => {
       pdfium.FORM_OnBeforeClosePage(handle, document.formHandle);
       pdfium.FPDF_ClosePage(handle);
+    },
+  };
+}
+
+/** Opens a page of a PDF that was made in memory. Closing the page closes its document too. */
+export function openScratchPage(pdf: Uint8Array, pageNumber: number): PdfiumPage {
+  const filePath = writeScratchFile(pdf);
+  const document = openPdfiumDocument(filePath);
+  const page = openPdfiumPage(document, pageNumber);
+  return {
+    ...page,
+    close: () => {
+      page.close();
+      document.close();
+      rmSync(filePath);
     },
   };
 }

@@ -1,7 +1,8 @@
 import { rmSync } from "node:fs";
+import { writeScratchFile } from "../../../pool/scratch-file.ts";
 import { RenderError } from "../../../render-error.ts";
 import type { PageAddress, PageView, Pixels, Region, Size } from "../../reader.ts";
-import { writeEditedCopy, type PageEdit } from "../structure/edited-copy.ts";
+import { createEditedCopy, type PageEdit } from "../structure/edited-copy.ts";
 import type { PageContent } from "../structure/pdf-objects.ts";
 import { downsampleBand, readBands } from "./cmyk-bands.ts";
 import { streamSeparations, type GhostscriptPage } from "./ghostscript.ts";
@@ -64,7 +65,8 @@ export async function openPressView(page: PressPage): Promise<PageView> {
   const edits = [...page.edits];
   if (spotHandling === "declare") edits.push(declareSpotInks);
   if (listExpressionMemberships(page.content).length > 0) edits.push(resolveVisibilityExpressions);
-  const copyPath = edits.length > 0 ? await writeEditedCopy(page, edits) : undefined;
+  const copyPath =
+    edits.length > 0 ? writeScratchFile(await createEditedCopy(page, edits)) : undefined;
   const source = {
     ...page,
     filePath: copyPath ?? page.filePath,

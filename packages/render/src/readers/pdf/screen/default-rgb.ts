@@ -49,7 +49,7 @@ export function applyDefaultRgb(content: PageContent): void {
   const { page, objects, resolve } = content;
   const pageSpace = page.getResources().getDict("ColorSpace", resolve)?.get("DefaultRGB");
   if (pageSpace) {
-    writePageOperators(content, replaceDeviceRgb(readOperators(listPageStreams(content))));
+    writePageOperators(content, replaceDeviceRgb(readOperators(listPageStreams(content), resolve)));
   }
   for (const object of objects) {
     const space = getDefaultRgb(object, resolve) ?? pageSpace;
@@ -63,6 +63,6 @@ export function applyDefaultRgb(content: PageContent): void {
     spaces.set("DefaultRGB", space);
     resources.set("ColorSpace", spaces);
     object.set("Resources", resources);
-    object.setData(Buffer.from(replaceDeviceRgb(readOperators([object])), "latin1"));
+    object.setData(Buffer.from(replaceDeviceRgb(readOperators([object], resolve)), "latin1"));
   }
 }

@@ -1,10 +1,9 @@
-import { rmSync } from "node:fs";
 import { extractPixels, loadPixels } from "../../../images/pixels.ts";
 import type { PageAddress, PageView, Pixels, Region } from "../../reader.ts";
-import { openPdfiumDocument } from "../pdfium/pdfium-document.ts";
 import { MAX_SEGMENT_PIXELS } from "../pdfium/pdfium-max-scale.ts";
-import { openPdfiumPage, type PdfiumPage } from "../pdfium/pdfium-page.ts";
-import { writeEditedCopy, type PageEdit } from "../structure/edited-copy.ts";
+import { openScratchPage, type PdfiumPage } from "../pdfium/pdfium-page.ts";
+import { createEditedCopy, type PageEdit } from "../structure/edited-copy.ts";
+import type { JpxPreloader } from "./jpx-preload.ts";
 import { subdividePaths } from "./subdivide-paths.ts";
 
 interface ScreenPage extends PageAddress {
@@ -12,23 +11,14 @@ interface ScreenPage extends PageAddress {
   edits: PageEdit[];
   /** The highest scale that is requested, in pixels per user space unit. */
   maxScale: number;
+  preloadJpx: JpxPreloader;
 }
 
 /** Up to this page side, in pixels, a page is drawn without measuring its segments. */
 const MAX_UNMEASURED_SIDE = 4096;
 
 async function openEditedPage(address: PageAddress, edits: PageEdit[]): Promise<PdfiumPage> {
-  const copyPath = await writeEditedCopy(address, edits);
-  const document = openPdfiumDocument(copyPath);
-  const page = openPdfiumPage(document, address.pageNumber);
-  return {
-    ...page,
-    close: () => {
-      page.close();
-      document.close();
-      rmSync(copyPath);
-    },
-  };
+  return openScratchPage(await createEditedCopy(address, edits), address.pageNumber);
 }
 
 /** Draws `region` at a resolution that is `factor` times lower, and resamples it. */
@@ -60,7 +50,7 @@ export async function openScreenView(
   originalPage: PdfiumPage,
   options: ScreenPage,
 ): Promise<PageView> {
-  const { edits, maxScale } = options;
+  const { edits, maxScale, preloadJpx } = options;
   const editedPage = edits.length > 0 ? await openEditedPage(options, edits) : undefined;
   const page = editedPage ?? originalPage;
   let subdividedPage: PdfiumPage | undefined;
@@ -68,7 +58,10 @@ export async function openScreenView(
   async function renderRegion(region: Region): Promise<Pixels> {
     const scale = region.pageWidth / page.size.width;
     const isSmall = Math.max(region.pageWidth, region.pageHeight) <= MAX_UNMEASURED_SIDE;
-    if (isSmall || scale <= page.getExactScale(maxScale)) return page.renderRegion(region);
+    if (isSmall || scale <= page.getExactScale(maxScale)) {
+      await preloadJpx(page, region);
+      return page.renderRegion(region);
+    }
 
     // Half the limit leaves room for rounding.
     const maxLength = MAX_SEGMENT_PIXELS / maxScale / 2;
@@ -76,6 +69,7 @@ export async function openScreenView(
       ...edits,
       (content) => subdividePaths(content, maxLength),
     ]);
+    await preloadJpx(subdividedPage, region);
     const factor = Math.ceil(scale / subdividedPage.getExactScale(maxScale));
     return factor > 1
       ? renderUpscaled(subdividedPage, { ...region, factor })

@@ -59,7 +59,7 @@ function subdivideForm(name: string, context: StreamContext): void {
   const { resolve, ancestors } = context;
   const form = context.resources.getDict("XObject", resolve)?.get(name, resolve);
   if (!(form instanceof PdfStream) || !form.has("BBox") || ancestors.includes(form)) return;
-  const operators = readOperators([form]);
+  const operators = readOperators([form], resolve);
   const subdividedOperators = subdivideOperators(operators, {
     ...context,
     matrix: compose(context.matrix, createMatrix(readNumbers(form.getArray("Matrix", resolve)))),
@@ -114,7 +114,7 @@ function subdivideOperators(operators: string, initialContext: StreamContext): s
 /** Splits each curve and diagonal of the page that is longer than `maxLength` user space units. */
 export function subdividePaths(content: PageContent, maxLength: number): void {
   const { page, resolve } = content;
-  const operators = subdivideOperators(readOperators(listPageStreams(content)), {
+  const operators = subdivideOperators(readOperators(listPageStreams(content), resolve), {
     matrix: identity(),
     maxLength,
     resources: page.getResources(),

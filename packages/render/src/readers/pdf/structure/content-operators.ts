@@ -1,12 +1,13 @@
-import { constants, inflateRawSync } from "node:zlib";
 import { PdfStream } from "@libpdf/core";
-import { getContentStreams, listValues, type PageContent } from "./pdf-objects.ts";
+import { getContentStreams, listValues, type PageContent, type Resolver } from "./pdf-objects.ts";
+import { applyFilters, listFilters } from "./stream-data.ts";
 
-const ZLIB_HEADER_BYTES = 2;
+/** Image data can hold these letters too, but is then unlikely to go on as text. */
+export const INLINE_IMAGE_END_PATTERN = String.raw`(?<=[\s>])EI(?!\S)(?=[\s!-~]{16}|[\s\0!-~]*$)`;
 
 /** Inline images, strings and comments, whose content is not operators. */
 const SKIPPED_TOKEN_PATTERNS = [
-  String.raw`\bID\s.*?\sEI\b`,
+  String.raw`(?<![/\w])ID\s.*?${INLINE_IMAGE_END_PATTERN}`,
   String.raw`\((?:\\.|\([^()\\]*\)|[^\\)])*\)`,
   String.raw`<[^<>]*>|%[^\r\n]*`,
 ];
@@ -24,17 +25,10 @@ export function listPageStreams(content: PageContent): PdfStream[] {
   return streams.filter((stream) => stream instanceof PdfStream);
 }
 
-/** Native zlib is faster than the parser's, and keeps all of a stream that lacks its checksum. */
-function decodeStream(stream: PdfStream): Buffer {
-  if (stream.getName("Filter")?.value !== "FlateDecode" || stream.has("DecodeParms")) {
-    return Buffer.from(stream.getDecodedData());
-  }
-  const blocks = stream.data.subarray(ZLIB_HEADER_BYTES);
-  return inflateRawSync(blocks, { finishFlush: constants.Z_SYNC_FLUSH });
-}
-
-export function readOperators(streams: PdfStream[]): string {
-  return streams.map((stream) => decodeStream(stream).toString("latin1")).join("\n");
+export function readOperators(streams: PdfStream[], resolve: Resolver): string {
+  return streams
+    .map((stream) => applyFilters(stream.data, listFilters(stream, resolve)).toString("latin1"))
+    .join("\n");
 }
 
 export function writePageOperators({ document, page }: PageContent, operators: string): void {
