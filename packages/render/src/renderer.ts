@@ -1,4 +1,4 @@
-import { availableParallelism, constants } from "node:os";
+import { availableParallelism } from "node:os";
 import { PROCESS_MEMORY_LIMIT_BYTES, TASK_TIMEOUT_MS } from "./limits.ts";
 import { createProcessPool, type PoolTask } from "./pool/process-pool.ts";
 import type { TaskName, TaskOutput } from "./pool/tasks.ts";
@@ -38,10 +38,7 @@ export function createRenderer(options: RendererOptions = {}): Renderer {
   const workerOptions = { ghostscriptPath, timeoutMs, memoryLimitBytes };
   const pools = {
     interactive: createProcessPool(processCount, workerOptions),
-    background: createProcessPool(1, {
-      ...workerOptions,
-      niceness: constants.priority.PRIORITY_BELOW_NORMAL,
-    }),
+    background: createProcessPool(1, { ...workerOptions, hasLowPriority: true }),
   };
 
   return {

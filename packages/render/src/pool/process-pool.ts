@@ -1,7 +1,11 @@
 import type { PageAddress } from "../readers/reader.ts";
+import {
+  startRenderProcess,
+  type RenderProcess,
+  type RenderProcessOptions,
+} from "./render-process.ts";
 import { selectSlot, type SlotState } from "./select-slot.ts";
 import type { TaskName, TaskOutput, TaskRequest } from "./tasks.ts";
-import { startWorkerProcess, type WorkerOptions, type WorkerProcess } from "./worker-process.ts";
 
 export interface PoolTask<Name extends TaskName> extends TaskRequest<Name> {
   /** Skips the task if it aborts before a process is free. */
@@ -14,7 +18,7 @@ interface ProcessPool {
 }
 
 interface Slot extends SlotState {
-  worker?: WorkerProcess;
+  worker?: RenderProcess;
 }
 
 interface Waiter {
@@ -25,7 +29,10 @@ interface Waiter {
 /** Above this share of its limit a process is replaced, so that the next file gets the rest. */
 const RECYCLE_MEMORY_FRACTION = 0.4;
 
-export function createProcessPool(processCount: number, options: WorkerOptions): ProcessPool {
+export function createProcessPool(
+  processCount: number,
+  options: RenderProcessOptions,
+): ProcessPool {
   const slots = Array.from({ length: processCount }, (): Slot => ({ isBusy: false, usedAt: 0 }));
   const waiters = new Set<Waiter>();
   let isClosed = false;
@@ -61,7 +68,7 @@ export function createProcessPool(processCount: number, options: WorkerOptions):
     try {
       signal?.throwIfAborted();
       if (isClosed) throw new Error("The renderer is closed");
-      if (!slot.worker?.isRunning()) slot.worker = startWorkerProcess(options);
+      if (!slot.worker?.isRunning()) slot.worker = startRenderProcess(options);
       return await slot.worker.runTask({ name, input });
     } finally {
       slot.isBusy = false;

@@ -1,10 +1,9 @@
 // The entry point of a render process. It runs one task at a time.
 import { availableParallelism } from "node:os";
 import sharp from "sharp";
+import { serveRequests } from "../processes/serve-requests.ts";
 import { RenderError } from "../render-error.ts";
-import { exitWithParent } from "./exit-with-parent.ts";
 import { executeTask, type TaskReply, type TaskRequest, type TaskResult } from "./tasks.ts";
-import { getScratchDirectory } from "./worker-settings.ts";
 
 const MAX_THREAD_COUNT = 4;
 const RESOURCE_ERROR_PATTERN = /^RangeError: .*(?:call stack|allocation failed)/;
@@ -27,18 +26,16 @@ function describeFailure(error: unknown): TaskResult {
   return { status: "file_error", code: "damaged", message };
 }
 
-async function handleRequest(request: TaskRequest): Promise<void> {
+async function handleRequest(request: TaskRequest): Promise<TaskReply> {
   const result = await executeTask(request).then(
     (output): TaskResult => ({ status: "done", output }),
     describeFailure,
   );
-  process.send?.({ result, residentBytes: process.memoryUsage.rss() } satisfies TaskReply);
+  return { result, residentBytes: process.memoryUsage.rss() };
 }
 
 // sharp defaults to one thread under glibc, and its cache would keep whole images alive.
 sharp.concurrency(Math.min(availableParallelism(), MAX_THREAD_COUNT));
 sharp.cache(false);
 
-process.on("message", handleRequest);
-exitWithParent(getScratchDirectory());
-process.send?.("ready");
+serveRequests(handleRequest);

@@ -1,6 +1,6 @@
 import { rmSync } from "node:fs";
-import { writeScratchFile } from "../../pool/scratch-file.ts";
-import { getGhostscriptPath } from "../../pool/worker-settings.ts";
+import { writeScratchFile } from "../../processes/scratch-file.ts";
+import { getGhostscriptPath } from "../../processes/worker-settings.ts";
 import { RenderError } from "../../render-error.ts";
 import {
   getPhysicalSize,

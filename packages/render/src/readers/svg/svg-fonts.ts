@@ -1,6 +1,6 @@
 import { writeFileSync } from "node:fs";
 import path from "node:path";
-import { getScratchDirectory } from "../../pool/worker-settings.ts";
+import { getScratchDirectory } from "../../processes/worker-settings.ts";
 import { getFontPath, SCRIPT_FAMILIES, TEXT_FAMILIES } from "../fonts.ts";
 
 /** Every other missing family becomes Arimo. */

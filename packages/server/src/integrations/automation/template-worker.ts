@@ -1,5 +1,6 @@
-// The entry point of the template process. It exits when its parent does.
+// The entry point of the template process.
 import { ApiError } from "@cropmark/contract/http/errors";
+import { serveRequests } from "@cropmark/render/processes/serve-requests";
 import type { TemplateReply, TemplateTask } from "./template-process.ts";
 import { checkTemplateSyntax, renderTemplate } from "./templates.ts";
 
@@ -14,5 +15,4 @@ function runTask({ template, variables }: TemplateTask): TemplateReply {
   }
 }
 
-process.on("message", (task: TemplateTask) => process.send?.(runTask(task)));
-process.send?.({});
+serveRequests(runTask);

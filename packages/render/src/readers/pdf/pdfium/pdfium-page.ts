@@ -1,5 +1,5 @@
 import { rmSync } from "node:fs";
-import { writeScratchFile } from "../../../pool/scratch-file.ts";
+import { writeScratchFile } from "../../../processes/scratch-file.ts";
 import { RenderError } from "../../../render-error.ts";
 import type { Pixels, Region, Size, Word } from "../../reader.ts";
 import { openPdfiumDocument, type PdfiumDocument } from "./pdfium-document.ts";

@@ -2,7 +2,7 @@ import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 import { PROCESS_MEMORY_LIMIT_BYTES, TASK_TIMEOUT_MS } from "../../../limits.ts";
-import { getGhostscriptPath } from "../../../pool/worker-settings.ts";
+import { getGhostscriptPath } from "../../../processes/worker-settings.ts";
 import { RenderError } from "../../../render-error.ts";
 import { getFontPath } from "../../fonts.ts";
 import { POINTS_PER_INCH } from "../../page-geometry.ts";

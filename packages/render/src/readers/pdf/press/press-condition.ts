@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 import { rmSync } from "node:fs";
 import { LRUCache } from "lru-cache";
 import { createColorConverter, type ColorConverter } from "../../../color/color-converter.ts";
-import { writeScratchFile } from "../../../pool/scratch-file.ts";
+import { writeScratchFile } from "../../../processes/scratch-file.ts";
 
 /** The press and paper that a CMYK profile describes. */
 export interface PressCondition {

@@ -1,5 +1,5 @@
 import { rmSync } from "node:fs";
-import { writeScratchFile } from "../../../pool/scratch-file.ts";
+import { writeScratchFile } from "../../../processes/scratch-file.ts";
 import { RenderError } from "../../../render-error.ts";
 import type { PageAddress, PageView, Pixels, Region, Size } from "../../reader.ts";
 import { createEditedCopy, type PageEdit } from "../structure/edited-copy.ts";

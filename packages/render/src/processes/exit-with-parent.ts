@@ -1,4 +1,5 @@
 import { Worker } from "node:worker_threads";
+import { getScratchDirectory } from "./worker-settings.ts";
 
 const POLL_INTERVAL_MS = 500;
 
@@ -9,9 +10,7 @@ const WATCHDOG_SOURCE = `
 
   function terminateProcess() {
     try {
-      if (workerData.scratchDirectory) {
-        rmSync(workerData.scratchDirectory, { recursive: true, force: true });
-      }
+      rmSync(workerData.scratchDirectory, { recursive: true, force: true });
       // Throws unless this process leads a process group.
       process.kill(-process.pid, "SIGKILL");
     } finally {
@@ -29,8 +28,8 @@ const WATCHDOG_SOURCE = `
  * Ends this child process, and the programs that it runs, when its parent ends. A thread watches
  * for that, because a main thread that is busy decoding never sees the `disconnect` event.
  */
-export function exitWithParent(scratchDirectory?: string): void {
-  const workerData = { parentPid: process.ppid, scratchDirectory };
+export function exitWithParent(): void {
+  const workerData = { parentPid: process.ppid, scratchDirectory: getScratchDirectory() };
   const watchdog = new Worker(WATCHDOG_SOURCE, { eval: true, execArgv: [], workerData });
   function reportDisconnection(): void {
     watchdog.postMessage("disconnect", []);

@@ -1,8 +1,8 @@
-// Set by worker-process.ts, and available only inside a render process.
+// Set by the parent, and available only inside a worker process.
 
 function requireVariable(name: string): string {
   const value = process.env[name];
-  if (value === undefined) throw new Error(`${name} is not set: this is not a render process`);
+  if (value === undefined) throw new Error(`${name} is not set: this is not a worker process`);
   return value;
 }
 
