@@ -65,25 +65,27 @@ async function createPageReader(
   if (pageStructure.isFromIllustrator && isIllustratorPlaceholder(page)) {
     throw new RenderError("not_pdf_compatible", "The page is Illustrator's placeholder");
   }
+  const { filePath, loadStream } = structure;
   const { size } = page;
   const { content } = pageStructure;
   const info = await getPageInfo(size, pageStructure);
+  const isPressView = info.pressView === "shown";
   const edits = listCalibratedSpaces(content).length > 0 ? [convertCalibratedSpaces] : [];
-  if (info.pressView !== "shown" && hasCustomDefaultRgb(content)) edits.push(applyDefaultRgb);
-  const source = { filePath: structure.filePath, pageNumber, edits };
-  const view = await (info.pressView === "shown"
+  if (!isPressView && hasCustomDefaultRgb(content)) edits.push(applyDefaultRgb);
+  const source = { filePath, pageNumber, edits };
+  const view = await (isPressView
     ? openPressView({ ...source, content, size, profile: structure.readPressProfile() })
     : openScreenView(page, {
         ...source,
         maxScale: info.fullSize.width / size.width,
-        preloadJpx: createJpxPreloader(content, structure.loadStream),
+        preloadJpx: createJpxPreloader(content, loadStream),
       }));
   let imageCheck: Promise<void> | undefined;
   return {
     ...view,
     info,
     renderRegion: async (region) => {
-      imageCheck ??= checkPageImages(content, structure.loadStream);
+      imageCheck ??= checkPageImages(content, { loadStream, isPressView });
       const pixels = view.renderRegion(region);
       // Waiting for both keeps a Ghostscript process from outliving its task.
       await Promise.allSettled([imageCheck, pixels]);

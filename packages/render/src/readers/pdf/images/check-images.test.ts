@@ -2,7 +2,10 @@ import { deflateSync } from "node:zlib";
 import { PDFRef } from "@cantoo/pdf-lib";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
-import { shouldTestPressView } from "../../../../../../test/support/render/pdf-files.ts";
+import {
+  PdfStreamSource,
+  shouldTestPressView,
+} from "../../../../../../test/support/render/pdf-files.ts";
 import {
   encodeBlackGroup3,
   encodeGroup4,
@@ -81,6 +84,7 @@ test.each([
     createImage(Buffer.from(jbig2).fill(0xff, 41, 49), "JBIG2Decode", BILEVEL),
   ],
   ["an image in an unknown compression", createImage(flate, "UnknownDecode")],
+  ["an image whose filter is null", createImage(NOISE_SAMPLES, null)],
   ["an image without a width", createImage(jpeg, "DCTDecode", { Width: MISSING_OBJECT })],
   [
     "a missing colour profile",
@@ -109,6 +113,15 @@ test.each([
   ["a deflated JPEG", createImage(deflateSync(jpeg), ["FlateDecode", "DCTDecode"])],
   ["a Flate image that lacks only its checksum", createImage(flate.subarray(0, -4), "FlateDecode")],
   ["a JPEG 2000", createImage(jpx, "JPXDecode")],
+  [
+    "a JPEG 2000 that states its own colour space",
+    new PdfStreamSource(jpx, {
+      Subtype: "Image",
+      Width: IMAGE_SIDE,
+      Height: IMAGE_SIDE,
+      Filter: "JPXDecode",
+    }),
+  ],
   ["a CMYK JPEG 2000", createImage(cmykJpx, "JPXDecode", { ColorSpace: "DeviceCMYK" })],
   ["an LZW image", createImage(lzw, "LZWDecode")],
   ["a run-length image", createImage(runLength, "RunLengthDecode")],

@@ -18,6 +18,8 @@ const BATCH_SIZE = 64;
 /** Shared by a batch. zlib pauses after each chunk for as long as PDFium is drawing. */
 const INFLATE_BUFFER_BYTES = 128 * 1024 ** 2;
 
+const PDFIUM_JPX_COMPONENT_COUNTS = new Set([1, 3, 4]);
+
 function checkByteCount(byteCount: number, format: ImageFormat): void {
   if (byteCount < format.byteCount) {
     throw new Error(`The image has ${byteCount} of ${format.byteCount} bytes`);
@@ -41,7 +43,7 @@ async function countInflatedBytes(data: Buffer, chunkBytes: number): Promise<num
  */
 export async function checkPageImages(
   content: PageContent,
-  loadStream: StreamLoader,
+  { loadStream, isPressView }: { loadStream: StreamLoader; isPressView: boolean },
 ): Promise<void> {
   const { resolve } = content;
   const images = listDrawnImages(content, loadStream);
@@ -64,6 +66,8 @@ export async function checkPageImages(
         return checkJpeg(data);
       case "JPXDecode":
         checkJpxStructure(data);
+        // Ghostscript can also draw duotones and other sets of inks.
+        if (isPressView && !PDFIUM_JPX_COMPONENT_COUNTS.has(format.componentCount)) return;
         return checkWithPdfium(image, Math.ceil(format.width / 2 ** readJpxLevelCount(data)));
       case "JBIG2Decode":
         checkJbig2Structure(data);

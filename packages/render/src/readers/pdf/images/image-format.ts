@@ -1,8 +1,9 @@
-import { PdfArray, PdfRef, PdfStream, type PdfObject } from "@libpdf/core";
+import { PdfArray, PdfNull, PdfRef, PdfStream, type PdfObject } from "@libpdf/core";
 import type { Size } from "../../reader.ts";
 import { listValues, readName, type Resolver } from "../structure/pdf-objects.ts";
 
 export interface ImageFormat extends Size {
+  componentCount: number;
   /** The length of its samples once they are decoded. */
   byteCount: number;
 }
@@ -49,12 +50,14 @@ export function readImageFormat(image: PdfStream, resolve: Resolver): ImageForma
   for (const key of ["ColorSpace", "SMask", "Mask", "Filter", "DecodeParms"]) {
     if (hasMissingObject(image.get(key), resolve)) throw new Error(`${key} is not in the file`);
   }
+  if (image.get("Filter", resolve) instanceof PdfNull) throw new Error("Filter is null");
   const [width = 0, height = 0, bitsPerComponent = 1] = ["Width", "Height", "BitsPerComponent"].map(
     (key) => image.getNumber(key, resolve)?.value,
   );
   if (!(width >= 1 && height >= 1)) throw new Error(`The image measures ${width}x${height}`);
   const space = image.get("ColorSpace", resolve);
   const isStencil = !space || image.getBool("ImageMask", resolve)?.value;
-  const bitsPerPixel = isStencil ? 1 : bitsPerComponent * getComponentCount(space, resolve);
-  return { width, height, byteCount: Math.ceil((width * bitsPerPixel) / 8) * height };
+  const componentCount = isStencil ? 1 : getComponentCount(space, resolve);
+  const rowBytes = Math.ceil((width * componentCount * (isStencil ? 1 : bitsPerComponent)) / 8);
+  return { width, height, componentCount, byteCount: rowBytes * height };
 }

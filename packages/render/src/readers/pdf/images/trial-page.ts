@@ -48,15 +48,16 @@ function createImagePdf(image: EncodedImage): Promise<Uint8Array> {
   }
 
   const format = filter.name === "JPXDecode" ? image.dictionary : BILEVEL_FORMAT;
-  const entries = {
+  const entries: Record<string, PdfObject> = {
     Subtype: PdfName.of("Image"),
     Width: PdfNumber.of(image.width),
     Height: PdfNumber.of(image.height),
-    ColorSpace: copyObject(format.get("ColorSpace")),
-    BitsPerComponent: copyObject(format.get("BitsPerComponent")),
     Filter: PdfName.of(filter.name),
     DecodeParms: copyObject(filter.parameters),
   };
+  for (const key of ["ColorSpace", "BitsPerComponent"]) {
+    if (format.has(key)) entries[key] = copyObject(format.get(key));
+  }
   const page = document.addPage({ width: 1, height: 1 });
   page.getResources().set("XObject", PdfDict.of({ Image: document.createStream(entries, data) }));
   page.dict.set("Contents", document.createStream({}, Buffer.from(OPERATORS)));
