@@ -5,7 +5,8 @@ import {
   fromDefinition,
   fromTransformAttribute,
   identity,
-  inverse,
+  scale,
+  translate,
   type Matrix,
 } from "transformation-matrix";
 import { findElements, readNumbers } from "./svg-document.ts";
@@ -13,33 +14,24 @@ import { findElements, readNumbers } from "./svg-document.ts";
 /** How far a filter primitive moves ink, as a multiple of each attribute. */
 const REACH_FACTORS = { stdDeviation: 3, dx: 1, dy: 1, radius: 1, scale: 0.5 };
 
-function readTransform(element: Element, attribute: string): Matrix {
+export function readTransform(element: Element, attribute: string): Matrix {
   const transformList = element.getAttribute(attribute)?.trim();
   if (!transformList) return identity();
   return compose(fromDefinition(fromTransformAttribute(transformList)));
 }
 
-/**
- * Moves each pattern's origin next to the artwork's by a whole number of repeats. Illustrator puts
- * it thousands of units away, where cairo's fixed-point coordinates overflow and the fill vanishes.
- */
-export function recenterPatterns(root: Element): void {
-  for (const pattern of findElements(root, "pattern")) {
-    const [x = 0, y = 0, width = 0, height = 0] = ["x", "y", "width", "height"].map(
-      (attribute) => readNumbers(pattern, attribute)[0],
-    );
-    if (pattern.getAttribute("patternUnits") !== "userSpaceOnUse" || !width || !height) continue;
-    const toPatternSpace = inverse(readTransform(pattern, "patternTransform"));
-    const origin = applyToPoint(toPatternSpace, { x: 0, y: 0 });
-    pattern.setAttribute("x", String(x + Math.round((origin.x - x) / width) * width));
-    pattern.setAttribute("y", String(y + Math.round((origin.y - y) / height) * height));
+/** From the space of an element of a simplified SVG to the page's CSS pixels. */
+export function getPageMatrix(element: Element): Matrix {
+  if (element.parentElement) {
+    return compose(getPageMatrix(element.parentElement), readTransform(element, "transform"));
   }
+  const [width = 1] = readNumbers(element, "width");
+  const [left = 0, top = 0, viewBoxWidth = width] = readNumbers(element, "viewBox");
+  return compose(scale(width / viewBoxWidth), translate(-left, -top));
 }
 
-function getCumulativeScale(element: Element | null): number {
-  if (!element) return 1;
-  const { a, b, c, d } = readTransform(element, "transform");
-  return Math.max(Math.hypot(a, b), Math.hypot(c, d)) * getCumulativeScale(element.parentElement);
+export function getMatrixScale({ a, b, c, d }: Matrix): number {
+  return Math.max(Math.hypot(a, b), Math.hypot(c, d));
 }
 
 function sumPrimitiveReaches(filter: Element): number {
@@ -64,9 +56,7 @@ export function measureFilterReach(simplifiedRoot: Element): number {
   for (const group of findElements(simplifiedRoot, "g")) {
     const references = group.getAttribute("filter")?.split(" ") ?? [];
     const reach = references.reduce((sum, name) => sum + (reachesByReference.get(name) ?? 0), 0);
-    if (reach > 0) maxReach = Math.max(maxReach, reach * getCumulativeScale(group));
+    if (reach > 0) maxReach = Math.max(maxReach, reach * getMatrixScale(getPageMatrix(group)));
   }
-  const [width = 1] = readNumbers(simplifiedRoot, "width");
-  const [, , viewBoxWidth = width] = readNumbers(simplifiedRoot, "viewBox");
-  return (maxReach * width) / viewBoxWidth;
+  return maxReach;
 }

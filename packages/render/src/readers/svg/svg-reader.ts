@@ -15,8 +15,9 @@ import { checkSelfContained } from "./svg-checks.ts";
 import { findElements, parseSvg, readInlineStyle, SVG_NAMESPACE } from "./svg-document.ts";
 import { convertEmbeddedImages } from "./svg-embedded-images.ts";
 import { configureSvgFonts } from "./svg-fonts.ts";
-import { measureFilterReach, recenterPatterns } from "./svg-geometry.ts";
+import { measureFilterReach } from "./svg-geometry.ts";
 import { clipImageFills } from "./svg-image-fills.ts";
+import { measureMaxPatternScale, recenterPatterns } from "./svg-patterns.ts";
 import { simplifySvg } from "./svg-simplify.ts";
 import { CSS_PIXELS_PER_INCH, hasPhysicalUnits, readSvgSize } from "./svg-size.ts";
 
@@ -25,6 +26,7 @@ interface Artwork {
   size: Size;
   markup: string;
   filterReach: number;
+  maxScale: number;
 }
 
 const BLOCK_SIZE = 1024;
@@ -35,8 +37,8 @@ const MAX_SIDE = 1e9;
 /** libvips draws an SVG once for every 2,000 px, so a block with its margins stays within that. */
 const MAX_FILTER_MARGIN = (2000 - BLOCK_SIZE) / 2;
 
-/** librsvg rasterises a pattern's whole tile, and cairo drops a fill 32,767 px from its origin. */
-const MAX_PATTERNED_SIDE = 8192;
+/** A page of this many pixels can be drawn whatever its patterns measure. */
+const MIN_PATTERNED_SIDE = 8192;
 
 const FILTER_PATTERN = /filter\s*[:=]/;
 const PLAIN_COLOR_PATTERN = /^(?:#?\w+|(?:rgb|hsl)a?\([\d\s.,%/]+\))$/;
@@ -66,20 +68,17 @@ function prepareArtwork(root: Element): Artwork {
 
   // librsvg omits text on a path.
   const hasTextPath = findElements(root, "textPath").length > 0;
-  const markup = (hasTextPath ? simplifySvg(root) : root).toString();
-  return {
-    size,
-    markup: createBackground(root, size) + markup,
-    filterReach: FILTER_PATTERN.test(markup) ? measureFilterReach(simplifySvg(root)) : 0,
-  };
-}
-
-function getMaxScale({ size, markup, filterReach }: Artwork): number {
-  return Math.min(
+  const hasPattern = findElements(root, "pattern").length > 0;
+  const needsSimplifying = hasTextPath || hasPattern || FILTER_PATTERN.test(root.toString());
+  const simplifiedRoot = needsSimplifying ? simplifySvg(root) : root;
+  const markup = (hasTextPath ? simplifiedRoot : root).toString();
+  const filterReach = measureFilterReach(simplifiedRoot);
+  const maxScale = Math.min(
     MAX_VECTOR_DPI / CSS_PIXELS_PER_INCH,
     MAX_FILTER_MARGIN / filterReach,
-    markup.includes("<pattern") ? MAX_PATTERNED_SIDE / getLongSide(size) : Infinity,
+    Math.max(measureMaxPatternScale(simplifiedRoot), MIN_PATTERNED_SIDE / getLongSide(size)),
   );
+  return { size, markup: createBackground(root, size) + markup, filterReach, maxScale };
 }
 
 /** Draws a margin around `region` too, because a blur reads pixels from beyond its edges. */
@@ -112,7 +111,7 @@ async function openArtwork(filePath: string): Promise<PageReader> {
     info: {
       ...artwork.size,
       physicalSize: getPhysicalSize(artwork.size, pixelsPerInch),
-      fullSize: getVectorFullSize(artwork.size, getMaxScale(artwork)),
+      fullSize: getVectorFullSize(artwork.size, artwork.maxScale),
       pressView: "not_needed",
     },
     blockSize: BLOCK_SIZE,
