@@ -1,7 +1,7 @@
 import { ApiError, createLinkInactiveError } from "@cropmark/contract/http/errors";
 import type { Knex } from "knex";
 import { hashToken, TOKEN_PREFIXES } from "../crypto/tokens.ts";
-import { runPrepared } from "../database/rows.ts";
+import { runBatched } from "../database/batched-query.ts";
 import { type Caller, type CallerReference, getCredentialId } from "./callers.ts";
 
 const SELECT_SESSION = `
@@ -19,27 +19,25 @@ const SELECT_GUEST = `
   join share_links on share_links.id = guests.share_link_id
   join projects on projects.id = share_links.project_id`;
 
-const SELECT_INTEGRATION = `
-  select 'integration' as kind, id, name, workspace_id, can_write from integrations where active`;
+const INTEGRATION_COLUMNS = "'integration' as kind, id, name, workspace_id, can_write";
 
-/** Each query takes one parameter and returns at most one caller. */
+/** Each query returns at most one caller. */
 const CALLER_QUERIES = {
   userByToken: `${SELECT_SESSION}
     join session_tokens on session_tokens.session_id = sessions.id
-    where session_tokens.token_hash = ? and session_tokens.kind = 'access'
+    where token_hash = key."tokenHash" and session_tokens.kind = 'access'
       and session_tokens.expires_at > now()`,
-  userByCredentialId: `${SELECT_SESSION} where sessions.id = ?`,
+  userByCredentialId: `${SELECT_SESSION} where sessions.id = key."credentialId"`,
   guestByToken: `${SELECT_GUEST}
-    join guest_tokens on guest_tokens.guest_id = guests.id where guest_tokens.token_hash = ?`,
-  guestByCredentialId: `${SELECT_GUEST} where guests.id = ?`,
+    join guest_tokens on guest_tokens.guest_id = guests.id
+    where guest_tokens.token_hash = key."tokenHash"`,
+  guestByCredentialId: `${SELECT_GUEST} where guests.id = key."credentialId"`,
   integrationByToken: `
-    with caller as (${SELECT_INTEGRATION} and token_hash = ?),
-    last_use as (
-      update integrations set last_used_at = now() where id = (select id from caller)
-        and (last_used_at is null or last_used_at < now() - interval '1 minute')
-    )
-    select * from caller`,
-  integrationByCredentialId: `${SELECT_INTEGRATION} and id = ?`,
+    select ${INTEGRATION_COLUMNS},
+      last_used_at is null or last_used_at < now() - interval '1 minute' as is_last_use_stale
+    from integrations where active and token_hash = key."tokenHash"`,
+  integrationByCredentialId: `
+    select ${INTEGRATION_COLUMNS} from integrations where active and id = key."credentialId"`,
 };
 
 const UNAUTHENTICATED_MESSAGES: Record<Caller["kind"], string> = {
@@ -48,24 +46,31 @@ const UNAUTHENTICATED_MESSAGES: Record<Caller["kind"], string> = {
   integration: "This API key is unknown or was revoked",
 };
 
-interface CallerLookup {
-  kind: Caller["kind"];
-  by: "Token" | "CredentialId";
-  value: string;
-}
+type CallerKey = { tokenHash: string } | { credentialId: string };
+
+type CallerRow = Caller & { isLinkInactive?: boolean | null; isLastUseStale?: boolean };
 
 export function createUnauthenticatedError(kind: Caller["kind"] = "user"): ApiError {
   return new ApiError({ code: "unauthenticated", message: UNAUTHENTICATED_MESSAGES[kind] });
 }
 
-async function queryCaller(database: Knex, { kind, by, value }: CallerLookup): Promise<Caller> {
-  const query = `${kind}By${by}` as const;
-  const [caller] = await runPrepared<Caller & { isLinkInactive?: boolean | null }>(
-    query,
-    database.raw(CALLER_QUERIES[query], [value]),
-  );
+async function queryCaller(
+  database: Knex,
+  { kind, key }: { kind: Caller["kind"]; key: CallerKey },
+): Promise<Caller> {
+  const name = `${kind}By${"tokenHash" in key ? "Token" : "CredentialId"}` as const;
+  const [caller] = await runBatched<CallerRow>(database, {
+    name,
+    keyColumns: '"tokenHash" text, "credentialId" uuid',
+    sql: CALLER_QUERIES[name],
+    key,
+  });
   if (!caller) throw createUnauthenticatedError(kind);
   if (caller.isLinkInactive) throw createLinkInactiveError();
+  if (caller.isLastUseStale)
+    await database("integrations")
+      .where({ id: caller.id })
+      .update({ lastUsedAt: database.fn.now() });
   return caller;
 }
 
@@ -77,14 +82,13 @@ export async function authenticateToken(database: Knex, token: string): Promise<
     const message = `This is not a Cropmark token. An API key starts with ${TOKEN_PREFIXES.integration}`;
     throw new ApiError({ code: "unauthenticated", message });
   }
-  return queryCaller(database, { kind, by: "Token", value: hashToken(token) });
+  return queryCaller(database, { kind, key: { tokenHash: hashToken(token) } });
 }
 
 /** Loads a caller that was authenticated earlier, and throws if its credential has ended since. */
 export function reloadCaller(database: Knex, caller: CallerReference): Promise<Caller> {
   return queryCaller(database, {
     kind: caller.kind,
-    by: "CredentialId",
-    value: getCredentialId(caller),
+    key: { credentialId: getCredentialId(caller) },
   });
 }

@@ -1,29 +1,29 @@
 import type { MemberRole } from "@cropmark/contract/access/permissions";
 import type { ResourceKind } from "@cropmark/contract/http/route";
 import type { Knex } from "knex";
-import { runPrepared } from "../database/rows.ts";
+import { runBatched } from "../database/batched-query.ts";
 
 const WORKSPACE_ID_QUERIES = {
-  workspace: "select id as workspace_id from workspaces where id = :id",
-  stage: "select workspace_id from stages where id = :id",
-  integration: "select workspace_id from integrations where id = :id",
+  workspace: "select id as workspace_id from workspaces where id = key.id",
+  stage: "select workspace_id from stages where id = key.id",
+  integration: "select workspace_id from integrations where id = key.id",
 };
 
 export type WorkspaceResourceKind = keyof typeof WORKSPACE_ID_QUERIES;
 
 /** Each query yields the record's project, and whether the record is for the team alone. */
 const PROJECT_ID_QUERIES: Record<Exclude<ResourceKind, WorkspaceResourceKind>, string> = {
-  project: "select cast(:id as uuid), false",
-  asset: "select project_id, withdrawn_at is not null from assets where id = :id",
+  project: "select key.id, false",
+  asset: "select project_id, withdrawn_at is not null from assets where id = key.id",
   version: `
     select assets.project_id, assets.withdrawn_at is not null
-    from versions join assets on assets.id = versions.asset_id where versions.id = :id`,
+    from versions join assets on assets.id = versions.asset_id where versions.id = key.id`,
   annotation: `
     select assets.project_id, annotations.team_only or assets.withdrawn_at is not null
     from annotations
     join versions on versions.id = annotations.version_id
     join assets on assets.id = versions.asset_id
-    where annotations.id = :id`,
+    where annotations.id = key.id`,
   comment: `
     select comments.project_id,
       annotations.id is null or annotations.team_only or assets.withdrawn_at is not null
@@ -31,10 +31,10 @@ const PROJECT_ID_QUERIES: Record<Exclude<ResourceKind, WorkspaceResourceKind>, s
     left join annotations on annotations.id = comments.annotation_id
     left join versions on versions.id = annotations.version_id
     left join assets on assets.id = versions.asset_id
-    where comments.id = :id`,
-  reviewer: "select project_id, true from reviewers where id = :id",
-  shareLink: "select project_id, true from share_links where id = :id and reviewer_id is null",
-  report: "select project_id, true from reports where id = :id",
+    where comments.id = key.id`,
+  reviewer: "select project_id, true from reviewers where id = key.id",
+  shareLink: "select project_id, true from share_links where id = key.id and reviewer_id is null",
+  report: "select project_id, true from reports where id = key.id",
 };
 
 export interface ResourceScope {
@@ -78,10 +78,12 @@ export async function findResourceScope(
     select scope.*, memberships.role as member_role
     from (${buildScopeSql(lookup)}) as scope
     left join memberships
-      on memberships.workspace_id = scope.workspace_id and memberships.user_id = :userId`;
-  const [scope] = await runPrepared<ResourceScope>(
-    `scope:${lookup.resource}:${lookup.lockProject}`,
-    database.raw(sql, { id: lookup.id, userId: lookup.userId }),
-  );
+      on memberships.workspace_id = scope.workspace_id and memberships.user_id = key."userId"`;
+  const [scope] = await runBatched<ResourceScope>(database, {
+    name: `scope:${lookup.resource}:${lookup.lockProject}`,
+    keyColumns: 'id uuid, "userId" uuid',
+    sql,
+    key: { id: lookup.id, userId: lookup.userId },
+  });
   return scope;
 }

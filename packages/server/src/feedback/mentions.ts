@@ -9,6 +9,7 @@ import type { List } from "@cropmark/contract/http/pagination";
 import { uniq, zip } from "es-toolkit";
 import type { Knex } from "knex";
 import type { ProjectGrant } from "../access/policy.ts";
+import { runBatched } from "../database/batched-query.ts";
 import { paginateQuery } from "../database/pagination.ts";
 import type { ApiRequest } from "../http/api-request.ts";
 import type { Services } from "../services.ts";
@@ -16,27 +17,29 @@ import type { MessageRow } from "./tables.ts";
 import type { Thread } from "./threads.ts";
 
 // A member who is also a reviewer appears once, as a member.
-const CANDIDATES_SQL = `(
+const CANDIDATES_SQL = `
   with members as (
     select users.id, display_name as name, 'member' as kind, email
-    from memberships join users on users.id = user_id where workspace_id = :workspaceId
+    from memberships join users on users.id = user_id where workspace_id = key."workspaceId"
   )
   select * from members
   union all
   select id, name, 'reviewer', email from reviewers
-  where project_id = :projectId and removed_at is null and email not in (select email from members)
-) as candidates`;
+  where project_id = key."projectId" and removed_at is null
+    and email not in (select email from members)`;
 
-function selectCandidates(database: Knex, grant: ProjectGrant): Knex.QueryBuilder {
-  return database.fromRaw(database.raw(CANDIDATES_SQL, { ...grant }));
-}
+const CANDIDATE_KEY_COLUMNS = '"workspaceId" uuid, "projectId" uuid';
 
 export function listMentionCandidates(
   { database }: Services,
   { caller, grant, query }: ApiRequest<"listMentionCandidates">,
 ): Promise<List<MentionCandidate>> {
   const email = caller.kind === "guest" ? database.raw("null as email") : "email";
-  const candidates = selectCandidates(database, grant).select("id", "name", "kind", email);
+  const source = database.raw(
+    `json_to_record(?) as key (${CANDIDATE_KEY_COLUMNS}), lateral (${CANDIDATES_SQL}) as candidates`,
+    [JSON.stringify(grant)],
+  );
+  const candidates = database.fromRaw(source).select("id", "name", "kind", email);
   return paginateQuery(candidates, { ...query, orderBy: ["name", "id"] });
 }
 
@@ -60,7 +63,12 @@ export async function resolveMessageMentions(
   const chosenIds = input.mentions ?? [];
   if (chosenIds.length === 0 && !hasMentionSign(input.body)) return NO_MENTIONS;
 
-  const people = await selectCandidates(database, grant).options({ name: "listMentionable" });
+  const people = await runBatched<MentionCandidate>(database, {
+    name: "listMentionable",
+    keyColumns: CANDIDATE_KEY_COLUMNS,
+    sql: CANDIDATES_SQL,
+    key: grant,
+  });
   const candidates = filterMentionable(people, thread.kind);
   const namesById = new Map(zip(previous.mentions, previous.mentionNames));
   for (const { id, name } of candidates) namesById.set(id, name);

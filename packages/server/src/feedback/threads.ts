@@ -4,6 +4,7 @@ import type { ThreadKind } from "@cropmark/contract/feedback/mentions";
 import type { Knex } from "knex";
 import type { Caller } from "../access/callers.ts";
 import type { ProjectGrant } from "../access/policy.ts";
+import { runBatched } from "../database/batched-query.ts";
 import { requireRow } from "../database/rows.ts";
 import type { VersionRow } from "../files/tables.ts";
 import type { AnnotationRow, CommentRow } from "./tables.ts";
@@ -30,18 +31,24 @@ export interface AnnotatedVersion extends Pick<VersionRow, "pageCount" | "render
 
 type NumberedAnnotation = Pick<AnnotationRow, "id" | "number" | "teamOnly" | "page">;
 
-function selectVersions(database: Knex): Knex.QueryBuilder {
-  return database("versions")
-    .join("assets", "assets.id", "versions.assetId")
-    .select("assetId", "pageCount", "renderState", "withdrawnAt", {
-      versionId: "versions.id",
-      versionNumber: "versions.number",
-      assetTitle: "assets.title",
-    });
-}
+const VERSION_COLUMNS_SQL = `
+  versions.id as version_id, versions.number as version_number, page_count, render_state,
+  asset_id, assets.title as asset_title, withdrawn_at`;
+
+const SELECT_ANNOTATION_SQL = `
+  select annotations.id, annotations.number, team_only, page, ${VERSION_COLUMNS_SQL}
+  from annotations
+  join versions on versions.id = annotations.version_id
+  join assets on assets.id = versions.asset_id
+  where annotations.id = key.id and annotations.project_id = key."projectId"`;
 
 export async function loadAnnotatedVersion(database: Knex, id: string): Promise<AnnotatedVersion> {
-  return requireRow(await selectVersions(database).where("versions.id", id));
+  return requireRow(
+    await database("versions")
+      .join("assets", "assets.id", "versions.assetId")
+      .where("versions.id", id)
+      .select<AnnotatedVersion[]>(database.raw(VERSION_COLUMNS_SQL)),
+  );
 }
 
 export function createAnnotationThread(
@@ -61,11 +68,12 @@ export async function loadAnnotationThread(
   database: Knex,
   { id, projectId }: Pick<AnnotationRow, "id" | "projectId">,
 ): Promise<Required<Thread>> {
-  const rows: (NumberedAnnotation & AnnotatedVersion)[] = await selectVersions(database)
-    .join("annotations", "annotations.versionId", "versions.id")
-    .select("annotations.id", "annotations.number", "teamOnly", "page")
-    .where({ "annotations.id": id, "annotations.projectId": projectId })
-    .options({ name: "loadAnnotationThread" });
+  const rows = await runBatched<NumberedAnnotation & AnnotatedVersion>(database, {
+    name: "loadAnnotationThread",
+    keyColumns: 'id uuid, "projectId" uuid',
+    sql: SELECT_ANNOTATION_SQL,
+    key: { id, projectId },
+  });
   return createAnnotationThread(requireRow(rows));
 }
 
