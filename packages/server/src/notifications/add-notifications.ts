@@ -1,5 +1,5 @@
 import { eventSubjectSchema } from "@cropmark/contract/realtime";
-import { compact, uniq } from "es-toolkit";
+import { compact, uniq, uniqBy } from "es-toolkit";
 import { queuePushMessages } from "../push/push-messages.ts";
 import type { RecordedEvent, Write } from "../writes/write.ts";
 import { scheduleDigest } from "./mail/send-digest.ts";
@@ -81,7 +81,11 @@ export async function addNotifications(write: Write, plans: PlannedNotification[
   for (const email of emails) scheduleDigest(write, email);
 
   const userNotifications = notifications.filter(({ recipientKind }) => recipientKind === "user");
-  for (const { recipientId, projectId } of userNotifications) {
+  const announcements = uniqBy(
+    userNotifications,
+    (each) => `${each.recipientId} ${each.projectId}`,
+  );
+  for (const { recipientId, projectId } of announcements) {
     write.runAfterCommit(() =>
       write.broadcaster.sendToUser(recipientId, { type: "notification.created", projectId }),
     );

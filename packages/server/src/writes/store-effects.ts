@@ -30,6 +30,7 @@ export async function storeEffects(
   { inserts, events, jobs }: WriteEffects,
   receipts: WriteReceiptRow[],
 ): Promise<void> {
+  if ([inserts, events, jobs, receipts].every((effects) => effects.length === 0)) return;
   const hasJobs = jobs.length > 0;
   const jobsQuery = hasJobs ? buildAddJobsQuery(database, jobs).toSQL() : NO_JOBS_QUERY;
   const insertClauses = inserts.map(({ sql }, index) => `insert_${index} as (${sql}), `);
