@@ -1,11 +1,11 @@
 import { z } from "zod";
-import { createTextSchema, emailSchema, idSchema, instantSchema } from "../http/fields.ts";
+import { createNameSchema, emailSchema, idSchema, instantSchema } from "../http/fields.ts";
 
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MINUTES = 10;
 export const MIN_PASSWORD_LENGTH = 8;
 
-export const displayNameSchema = createTextSchema({
+export const displayNameSchema = createNameSchema({
   min: 1,
   max: 80,
   requiredMessage: "Enter your name",

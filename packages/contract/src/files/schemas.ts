@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { createTextSchema, idSchema, instantSchema } from "../http/fields.ts";
+import { createNameSchema, createTextSchema, idSchema, instantSchema } from "../http/fields.ts";
 
 /** 200 MB, inclusive. */
 export const MAX_FILE_BYTES = 200 * 1024 * 1024;
@@ -81,7 +81,7 @@ export const pageSchema = z
 export type Page = z.infer<typeof pageSchema>;
 
 export const assetInputSchema = z.object({
-  title: createTextSchema({ min: 1, max: 255, requiredMessage: "Enter a name" }),
+  title: createNameSchema({ min: 1, max: 255, requiredMessage: "Enter a name" }),
 });
 
 /** Multipart fields that precede the file, or the query of a raw upload. */

@@ -46,6 +46,15 @@ export function createTextSchema({ min = 0, max, requiredMessage }: TextLimits):
     .refine(isStorableText, "This text contains a character that can’t be saved");
 }
 
+export function toSingleLine(text: string): string {
+  return text.replace(/[\t\n\v\f\r\u2028\u2029]+/g, " ");
+}
+
+/** A name stands inside sentences, where a line break could pass for a new entry of a log or mail. */
+export function createNameSchema(limits: TextLimits): z.ZodString {
+  return createTextSchema(limits).overwrite(toSingleLine);
+}
+
 /** Text that may be left out. Blank text becomes null, which clears the stored value. */
 export function createOptionalTextSchema(
   max: number,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { events, type EventType } from "../event-table.ts";
-import { createOptionalTextSchema, createTextSchema } from "../http/fields.ts";
+import { createNameSchema, createOptionalTextSchema, createTextSchema } from "../http/fields.ts";
 import { TOPIC_EVENT_TYPES } from "./event-topics.ts";
 
 export const MAX_TEMPLATE_LENGTH = 20_000;
@@ -54,7 +54,7 @@ const credentialSchema = createOptionalPatternSchema(
 export const eventTypeSchema = z.enum(Object.keys(events) as EventType[]);
 
 export const apiKeyConfigSchema = z.object({
-  name: createTextSchema({ min: 1, max: 60, requiredMessage: "Enter a name for this key" }),
+  name: createNameSchema({ min: 1, max: 60, requiredMessage: "Enter a name for this key" }),
   access: z.enum(["read", "read_write"]).default("read_write"),
 });
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import {
   calendarDateSchema,
+  createNameSchema,
   createOptionalTextSchema,
   createTextSchema,
   idSchema,
@@ -43,7 +44,7 @@ export const projectSchema = z
 export type Project = z.infer<typeof projectSchema>;
 
 export const projectInputSchema = z.object({
-  name: createTextSchema({
+  name: createNameSchema({
     min: 1,
     max: MAX_PROJECT_NAME_LENGTH,
     requiredMessage: "Enter a project name",

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { MEMBER_ROLES } from "../access/permissions.ts";
-import { createTextSchema, emailSchema, idSchema, instantSchema } from "../http/fields.ts";
+import { createNameSchema, emailSchema, idSchema, instantSchema } from "../http/fields.ts";
 
 export const MAX_STAGE_COUNT = 30;
 
@@ -26,7 +26,7 @@ export const workspaceSchema = z
 export type Workspace = z.infer<typeof workspaceSchema>;
 
 export const workspaceInputSchema = z.object({
-  name: createTextSchema({ min: 2, max: 60, requiredMessage: "Use at least 2 characters" }),
+  name: createNameSchema({ min: 2, max: 60, requiredMessage: "Use at least 2 characters" }),
 });
 
 export const workspaceChangesSchema = workspaceInputSchema
@@ -46,7 +46,7 @@ export const stageSchema = z
 export type Stage = z.infer<typeof stageSchema>;
 
 export const stageInputSchema = z.object({
-  name: createTextSchema({ min: 1, max: 40, requiredMessage: "Enter a stage name" }),
+  name: createNameSchema({ min: 1, max: 40, requiredMessage: "Enter a stage name" }),
 });
 
 export const stageChangesSchema = stageInputSchema

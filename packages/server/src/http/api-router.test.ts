@@ -39,12 +39,18 @@ test("JSON is read without a JSON Content-Type, and with a byte order mark", asy
   });
 });
 
+test("line breaks and tabs in a name become spaces", async () => {
+  const { body } = await postProject(JSON.stringify({ name: "Spring\r\nlabel\tv2\n" }));
+
+  expect(body.name).toBe("Spring label v2");
+});
+
 test("a response holds no column that the contract does not declare", async () => {
   expect((await postProject('{"name": "Label"}')).body).not.toHaveProperty("reopenedSequence");
 });
 
 test.each([
-  ["malformed JSON", "{name", 400, "The request body is not valid JSON"],
+  ["malformed JSON", "{name", 400, expect.stringMatching(/is not valid JSON: .* at position 1/)],
   [
     "Windows-1252 text",
     Buffer.from('{"name": "Café"}', "latin1"),

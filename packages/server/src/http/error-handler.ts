@@ -8,7 +8,6 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 const OUTAGE_RETRY_SECONDS = 5;
 
 const MESSAGES_BY_ERROR_TYPE: Record<string, string> = {
-  "entity.parse.failed": "The request body is not valid JSON",
   "entity.verify.failed": "Encode the request body as UTF-8",
   "charset.unsupported": "Encode the request body as UTF-8",
 };
@@ -17,10 +16,16 @@ const MESSAGES_BY_ERROR_TYPE: Record<string, string> = {
 const requestErrorSchema = z.object({
   status: z.int().min(400).max(499),
   type: z.string().default(""),
+  message: z.string(),
   limit: z.number().optional(),
 });
 
-function convertRequestError({ type, limit = 0 }: z.infer<typeof requestErrorSchema>): ApiError {
+function convertRequestError(error: z.infer<typeof requestErrorSchema>): ApiError {
+  const { type, limit = 0 } = error;
+  if (type === "entity.parse.failed") {
+    const message = `The request body is not valid JSON: ${error.message}`;
+    return new ApiError({ code: "invalid", message });
+  }
   if (type === "entity.too.large") {
     return new ApiError({
       code: "too_large",

@@ -1,4 +1,4 @@
-import { emailSchema } from "@cropmark/contract/http/fields";
+import { emailSchema, toSingleLine } from "@cropmark/contract/http/fields";
 import { MAX_IMPORTED_FILES } from "@cropmark/contract/integrations/project-import";
 import { MAX_PROJECT_NAME_LENGTH } from "@cropmark/contract/projects/schemas";
 import type { Recipient } from "@cropmark/contract/sharing/recipients";
@@ -57,7 +57,7 @@ export function describeOrder(order: Order): OrderContent {
   const titles = uniq(compact(items.map((item) => item.title))).join(", ");
   const personalisedItems = items.filter(({ lines }) => lines.length > 0);
   return {
-    name: fitText(titles || `Order ${order.number}`, MAX_PROJECT_NAME_LENGTH),
+    name: fitText(toSingleLine(titles) || `Order ${order.number}`, MAX_PROJECT_NAME_LENGTH),
     description: fitText(paragraphs.join("\n\n"), MAX_DESCRIPTION_LENGTH),
     personalisation: JSON.stringify(
       personalisedItems
@@ -65,7 +65,7 @@ export function describeOrder(order: Order): OrderContent {
         .toSorted(),
     ),
     customer: email
-      ? { email, name: fitText(order.customerName, MAX_CUSTOMER_NAME_LENGTH) || null }
+      ? { email, name: fitText(toSingleLine(order.customerName), MAX_CUSTOMER_NAME_LENGTH) || null }
       : null,
     artwork: artwork.slice(0, MAX_IMPORTED_FILES),
   };

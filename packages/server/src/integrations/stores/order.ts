@@ -44,6 +44,11 @@ export const looseTextSchema = z
   .nullish()
   .transform((value) => toStorableText(String(value ?? "")));
 
+/** A missing quantity is 1. Coerced to 0, it would mean that the item was removed. */
+export const quantitySchema = looseTextSchema
+  .transform((text) => Number(text || 1))
+  .pipe(z.number());
+
 /** Sorts snapshots. Stores give times in whole seconds, so ties go by the order's life cycle. */
 export function getRevision({ updatedAt, isFirstSnapshot, isCancelled }: Order): number {
   return updatedAt * 4 + Number(isCancelled) * 2 + Number(!isFirstSnapshot);

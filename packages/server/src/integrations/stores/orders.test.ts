@@ -228,3 +228,10 @@ test("a deleted WooCommerce order archives its project", async () => {
 
   expect(await listProofs(team)).toMatchObject([{ status: "archived" }]);
 });
+
+test.each([null, "", undefined])("an item whose quantity is %j counts once", async (quantity) => {
+  const { team, sendOrder } = await openShop();
+  await sendOrder({ line_items: [{ name: "Mug", quantity }] });
+
+  expect((await listProofs(team))[0].description).toContain("1 × Mug");
+});

@@ -4,6 +4,7 @@ import {
   looseTextSchema as text,
   MAX_ITEM_PROPERTIES,
   MAX_ORDER_ITEMS,
+  quantitySchema,
   type StoreNotice,
 } from "../order.ts";
 
@@ -21,7 +22,7 @@ const itemSchema = z.object({
   admin_graphql_api_id: text,
   name: text,
   title: text,
-  quantity: z.coerce.number().default(1),
+  quantity: quantitySchema,
   current_quantity: z.number().nullish(),
   properties: propertiesSchema.nullish(),
 });

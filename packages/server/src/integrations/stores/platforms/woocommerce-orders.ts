@@ -4,13 +4,14 @@ import {
   looseTextSchema as text,
   MAX_ITEM_PROPERTIES,
   MAX_ORDER_ITEMS,
+  quantitySchema,
   type StoreNotice,
 } from "../order.ts";
 
 const itemSchema = z.object({
   id: text,
   name: text,
-  quantity: z.coerce.number().default(1),
+  quantity: quantitySchema,
   meta_data: z
     .array(z.object({ key: text, value: z.unknown().default(null) }))
     .max(MAX_ITEM_PROPERTIES)
