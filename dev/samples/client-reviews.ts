@@ -45,7 +45,7 @@ export async function seedCoffeeLabel(studio: Studio): Promise<[string, string]>
   });
   await addMark(jonas, version, {
     shape: "arrow",
-    geometry: { from: { x: 0.82, y: 0.83 }, to: { x: 0.88, y: 0.89 } },
+    geometry: { from: { x: 0.91, y: 0.82 }, to: { x: 0.88, y: 0.89 } },
     color: "#1d6fe0",
     body: "Do we need the weight in ounces too, for export?",
   });

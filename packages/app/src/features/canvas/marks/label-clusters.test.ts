@@ -56,6 +56,8 @@ test("a shared label shows an open mark's number before a resolved one's", () =>
 test("a tap on a shared label's count finds it", () => {
   const clusters = clusterLabels(toCanvasMarks([createPin(0.5), createPin(0.5)]), phoneFrame);
   const [{ center }] = clusters;
-  const point = { x: center.x + 30, y: center.y };
-  expect(findClusterAtPoint(clusters, { point, tolerance: 0 })).toBe(clusters[0]);
+  const point = { x: phoneFrame.x + center.x + 30, y: phoneFrame.y + center.y };
+  expect(findClusterAtPoint(clusters, { point, frame: phoneFrame, tolerance: 0 })).toBe(
+    clusters[0],
+  );
 });

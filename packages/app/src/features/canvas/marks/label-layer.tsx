@@ -92,6 +92,6 @@ const MemoizedLabel = memo(Label, isEqual);
 const styles = StyleSheet.create({
   label: { position: "absolute" },
   dimmed: { opacity: 0.45 },
-  normal: { boxShadow: "0px 1px 3px rgba(0, 0, 0, 0.45)" },
-  selected: { zIndex: 1, boxShadow: "0px 0px 0px 2px #18181b, 0px 0px 0px 4px #ffffff" },
+  normal: { zIndex: 1, boxShadow: "0px 1px 3px rgba(0, 0, 0, 0.45)" },
+  selected: { zIndex: 2, boxShadow: "0px 0px 0px 2px #18181b, 0px 0px 0px 4px #ffffff" },
 });

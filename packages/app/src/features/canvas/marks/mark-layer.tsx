@@ -1,6 +1,6 @@
 import { containsPoint, expandBox } from "@cropmark/contract/geometry/boxes";
 import type { Box } from "@cropmark/contract/geometry/schemas";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 import { toViewportBox } from "../camera/camera";
@@ -39,13 +39,18 @@ function SampledMarks({ camera, bounds, marks }: MarkLayerProps): ReactNode {
   const { live, isTouched, viewport } = camera;
   const maxScaleDrift = isCrowded(marks) ? undefined : MAX_STROKE_SCALE_DRIFT;
   const rendered = useRenderedCamera({ live, isTouched, maxScaleDrift }) ?? camera.rendered;
+  const width = bounds.width * (rendered?.scale ?? 0);
+  const height = bounds.height * (rendered?.scale ?? 0);
+  const pageClusters = useMemo(
+    () => clusterLabels(marks, { width, height }),
+    [marks, width, height],
+  );
   if (!rendered) return null;
 
   const frame = toViewportBox(rendered, bounds);
   const region = expandBox({ x: 0, y: 0, ...viewport }, OVERSCAN);
-  const clusters = clusterLabels(marks, frame).filter(({ center }) =>
-    containsPoint(region, center),
-  );
+  const regionOnPage = { ...region, x: region.x - frame.x, y: region.y - frame.y };
+  const clusters = pageClusters.filter(({ center }) => containsPoint(regionOnPage, center));
   const mergedMarks = new Set(clusters.flatMap((cluster) => cluster.mergedMarks));
   const outlinedMarks = marks.filter((mark) => mark.shape !== "pin" || mergedMarks.has(mark));
   return (
