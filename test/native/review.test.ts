@@ -53,6 +53,15 @@ test("comments that failed to load do not pass for none", async () => {
   expect(await screen.findByText("The comments didn’t load.")).toBeOnTheScreen();
 });
 
+test("the Decision sheet points out a comment that was never posted", async () => {
+  await openViewer();
+  await pressControl("New comment");
+
+  await pressControl("Decide");
+
+  expect(await screen.findByText("Your comment isn’t posted yet.")).toBeOnTheScreen();
+});
+
 test("the guest entry form is filled in from a signed-in account", async () => {
   const { token } = await scenario.api.call("createShareLink", {
     params: { id: scenario.project.id },

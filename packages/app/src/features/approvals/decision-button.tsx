@@ -18,10 +18,12 @@ interface DecisionButtonProps {
   asset: Asset;
   /** The version on screen, which need not be the current one. */
   version: Version;
+  hasUnpostedComment: boolean;
   onOpenVersion: (versionId: string) => void;
 }
 
-function DecideButton({ project, version, onOpenVersion }: DecisionButtonProps): ReactNode {
+function DecideButton(props: DecisionButtonProps): ReactNode {
+  const { project, version, hasUnpostedComment, onOpenVersion } = props;
   const { t } = useTranslation();
   const input = { params: { id: project.id } };
   const assets = useWholeList("listAssets", input);
@@ -51,6 +53,7 @@ function DecideButton({ project, version, onOpenVersion }: DecisionButtonProps):
           assets={assets.data.filter((asset) => asset.withdrawnAt === null)}
           summary={summary.data}
           shownVersion={version}
+          hasUnpostedComment={hasUnpostedComment}
           onOpenVersion={onOpenVersion}
         />
       ) : (

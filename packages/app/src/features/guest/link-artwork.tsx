@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { getContainScale } from "@/features/canvas/camera/camera-layout";
 import { MeasuredView } from "@/features/canvas/measured-view";
 import { BACKDROP_COLORS } from "@/features/canvas/page/backdrops";
 
@@ -16,7 +17,7 @@ export function LinkArtwork({ preview }: { preview: LinkPreview }): ReactNode {
     <View style={styles.surround}>
       <MeasuredView>
         {(frame) => {
-          const scale = Math.min(frame.width / width, frame.height / height);
+          const scale = getContainScale(preview.previewSize, frame);
           return (
             <View style={styles.centered}>
               <Image

@@ -15,7 +15,7 @@ import { Text } from "@/components/ui/text";
 import { getErrorMessage } from "@/data/error-messages";
 import { getRouteKey } from "@/data/query-keys";
 import { useApiMutation } from "@/data/use-api-mutation";
-import { toCalendarDate } from "@/i18n/format";
+import { useToday } from "@/device/clock";
 
 const PERMISSIONS = ["comment", "view"] as const;
 
@@ -31,7 +31,7 @@ interface LinkFormProps {
 
 export function LinkForm({ projectId, onCreated }: LinkFormProps): ReactNode {
   const { t } = useTranslation();
-  const [today] = useState(() => toCalendarDate(new Date()));
+  const today = useToday();
   const [permission, setPermission] = useState<LinkPermission>("comment");
   const [expiryDate, setExpiryDate] = useState<string | null>(null);
   const [allowDownload, setAllowDownload] = useState(false);

@@ -20,6 +20,8 @@ export const approvals = {
     unseenPages: "You haven’t seen {{count}} of its {{pageCount}} pages",
     stillRendering: "Its preview is still being prepared",
     noPreview: "It has no preview. Download it to check it",
+    unpostedComment: "Your comment isn’t posted yet.",
+    finishComment: "Finish it",
     viewFile: "View {{title}}",
     note: "Note",
     replacesDecision: "This replaces your earlier decision. Both stay on the record.",

@@ -13,7 +13,7 @@ export const canvas = {
   pageLabel: "Page {{page}} of version {{version}}",
   pending: { title: "Preparing the preview", message: "It opens here as soon as it is ready." },
   unavailable: "Preview unavailable",
-  unavailableForGuest: "Download the original to check it, or request a new copy with Decide.",
+  unavailableForGuest: "{{cause}} You can download it, or ask the sender for a new copy.",
   download: "Download original",
   loadFailed: {
     title: "This page didn’t load",

@@ -2,7 +2,10 @@ import type { DecisionKind, DecisionSummary } from "@cropmark/contract/approvals
 import type { Asset, Version } from "@cropmark/contract/files/schemas";
 import type { ProjectSummary } from "@cropmark/contract/projects/schemas";
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/button";
 import { type SheetState, useSheet } from "@/components/ui/forms/form-sheet";
+import { Banner } from "@/components/ui/status/banner";
 import { useIdentity } from "@/data/data-context";
 import { getErrorMessage, hasErrorCode } from "@/data/error-messages";
 import { EMPTY_DRAFT, useDraft } from "@/features/feedback/composer/use-draft";
@@ -24,12 +27,14 @@ interface DecisionFlowProps extends SheetState {
   assets: Asset[];
   summary: DecisionSummary;
   shownVersion: Version;
+  hasUnpostedComment: boolean;
   onOpenVersion: (versionId: string) => void;
 }
 
 /** Leads from the Decision sheet, by way of a code if need be, to a receipt or a newer version. */
 export function DecisionFlow(props: DecisionFlowProps): ReactNode {
   const { project, assets, summary, shownVersion, open, onClose } = props;
+  const { t } = useTranslation();
   const review = { assets, ownDecisions: summary.ownDecisions };
   const [selection, setSelection] = useState(() => getDefaultSelection(shownVersion, review));
   const [receipt, setReceipt] = useState<Receipt>();
@@ -82,6 +87,15 @@ export function DecisionFlow(props: DecisionFlowProps): ReactNode {
         errorMessage={error ? getErrorMessage(error) : undefined}
         onDecide={decideOnSelection}
       >
+        {props.hasUnpostedComment && (
+          <Banner
+            tone="warning"
+            message={t("approvals.sheet.unpostedComment")}
+            action={
+              <Button variant="link" label={t("approvals.sheet.finishComment")} onPress={onClose} />
+            }
+          />
+        )}
         <FileList
           assets={assets}
           summary={summary}

@@ -20,7 +20,7 @@ import { downloadVersion } from "@/features/files/download-version";
 export function UnrenderedVersion({ version }: { version: Version }): ReactNode {
   const { t } = useTranslation();
   if (version.renderState === "failed") {
-    return <PreviewUnavailable versionId={version.id} cause={version.renderError ?? undefined} />;
+    return <PreviewUnavailable versionId={version.id} explanation={version.renderError ?? ""} />;
   }
   return (
     <View role="status" style={styles.pending}>
@@ -43,7 +43,7 @@ interface PageQueryStateProps {
 
 export function PageQueryState({ versionId, query, children }: PageQueryStateProps): ReactNode {
   if (hasErrorCode(query.error, "render_failed")) {
-    return <PreviewUnavailable versionId={versionId} cause={getErrorMessage(query.error)} />;
+    return <PreviewUnavailable versionId={versionId} explanation={getErrorMessage(query.error)} />;
   }
   const loading = (
     <View style={styles.loading}>
@@ -57,16 +57,16 @@ export function PageQueryState({ versionId, query, children }: PageQueryStatePro
   );
 }
 
-function PreviewUnavailable({
-  versionId,
-  cause,
-}: {
+interface PreviewUnavailableProps {
   versionId: string;
-  cause?: string;
-}): ReactNode {
+  /** One sentence for the cause, then one that tells the uploader how to fix it. */
+  explanation: string;
+}
+
+function PreviewUnavailable({ versionId, explanation }: PreviewUnavailableProps): ReactNode {
   const { t } = useTranslation();
-  // The cause tells the uploader how to export the file again, which a guest cannot do.
-  const message = useIdentity().kind === "guest" ? t("canvas.unavailableForGuest") : cause;
+  const isGuest = useIdentity().kind === "guest";
+  const cause = explanation.replace(/\. .*/, ".");
   // Fetched again, because a guest gets a `downloadUrl` only once a preview has failed.
   const { data: version } = useApiQuery("getVersion", { params: { id: versionId } });
   const downloadButton = version?.downloadUrl && (
@@ -76,7 +76,7 @@ function PreviewUnavailable({
     <EmptyState
       icon={FileX}
       title={t("canvas.unavailable")}
-      message={message}
+      message={isGuest ? t("canvas.unavailableForGuest", { cause }) : explanation}
       action={downloadButton}
     />
   );

@@ -18,7 +18,7 @@ import { ViewerMenu } from "./viewer-menu";
 
 /** One row, and on a phone a second one when there are several files, versions or pages. */
 export function ViewerHeader({ menuItems }: { menuItems?: readonly MenuItem[] }): ReactNode {
-  const { proof, navigation } = useReview();
+  const { proof, navigation, draft } = useReview();
   const { project, assets, asset, version } = proof;
   const hasSidePanel = useHasSidePanel();
   const layoutSize = useLayoutSize();
@@ -35,6 +35,7 @@ export function ViewerHeader({ menuItems }: { menuItems?: readonly MenuItem[] })
         project={project}
         asset={asset}
         version={version}
+        hasUnpostedComment={draft !== null}
         onOpenVersion={(versionId) => navigation.setTarget({ versionId })}
       />
     </>

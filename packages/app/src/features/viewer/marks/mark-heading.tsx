@@ -3,8 +3,8 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Text } from "@/components/ui/text";
-import { moveFocus } from "@/device/move-focus";
 import { MarkBadge } from "@/features/canvas/marks/mark-badge";
+import { moveFocus } from "@/keyboard/move-focus";
 import { describePosition } from "./page-regions";
 
 interface MarkHeadingProps {
@@ -20,7 +20,7 @@ interface MarkHeadingProps {
 export function MarkHeading({ title, mark, autoFocus, children }: MarkHeadingProps): ReactNode {
   const titlesRef = useRef<View>(null);
   useEffect(() => {
-    if (autoFocus && titlesRef.current) moveFocus(titlesRef.current);
+    if (autoFocus) moveFocus(titlesRef.current);
   }, [autoFocus]);
   return (
     <View style={styles.heading}>
