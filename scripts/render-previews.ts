@@ -17,7 +17,7 @@ const renderer = createRenderer();
 async function writePreview(filePath: string, outputPath: string): Promise<string> {
   try {
     const input = { filePath, pageNumber: 1 };
-    const { preview, pageCount, info } = await renderer.runTask({ name: "renderPreview", input });
+    const { preview, pageCount, info } = await renderer.renderPreview(input);
     await sharp(preview).png({ compressionLevel: 1 }).toFile(outputPath);
     const size = `${info.width.toFixed(2)}x${info.height.toFixed(2)}`;
     return `pages=${pageCount} size=${size} pressView=${info.pressView}`;

@@ -31,7 +31,7 @@ test("a file that cannot be read is not reported as damaged", async () => {
   const renderer = createRenderer();
   const input = { filePath: `${import.meta.dirname}/missing`, pageNumber: 1 };
 
-  const rendering = renderer.runTask({ name: "renderPreview", input }).finally(renderer.close);
+  const rendering = renderer.renderPreview(input).finally(renderer.close);
 
   await expect(rendering).rejects.not.toBeInstanceOf(RenderError);
 });

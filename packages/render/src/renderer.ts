@@ -1,17 +1,19 @@
 import { availableParallelism } from "node:os";
+import type { RenderedPreview } from "./images/render-preview.ts";
 import { PROCESS_MEMORY_LIMIT_BYTES, TASK_TIMEOUT_MS } from "./limits.ts";
 import { createProcessPool, type PoolTask } from "./pool/process-pool.ts";
 import type { TaskName, TaskOutput } from "./pool/tasks.ts";
 import { isGhostscriptAvailable } from "./readers/pdf/press/ghostscript.ts";
+import type { PageAddress } from "./readers/reader.ts";
 
 /** A person is waiting for an `interactive` task. A `background` task never delays one. */
 export type RenderPriority = "interactive" | "background";
 
+/** Each method that takes a file runs in child processes, and throws RenderError for a bad one. */
 export interface Renderer {
-  /** Runs a task from `pool/tasks.ts` in a child process. Throws RenderError for a bad file. */
-  runTask<Name extends TaskName>(
-    task: PoolTask<Name> & { priority?: RenderPriority },
-  ): Promise<TaskOutput<Name>>;
+  renderPreview(address: PageAddress, priority?: RenderPriority): Promise<RenderedPreview>;
+  /** Runs an interactive task from `pool/tasks.ts`. */
+  runTask<Name extends TaskName>(task: PoolTask<Name>): Promise<TaskOutput<Name>>;
   /** False when Ghostscript is not installed. */
   isPressViewAvailable(): Promise<boolean>;
   close(): Promise<void>;
@@ -41,8 +43,26 @@ export function createRenderer(options: RendererOptions = {}): Renderer {
     background: createProcessPool(1, { ...workerOptions, hasLowPriority: true }),
   };
 
+  async function renderPreview(
+    address: PageAddress,
+    priority: RenderPriority = "interactive",
+  ): Promise<RenderedPreview> {
+    const { runTask, countIdleProcesses } = pools[priority];
+    // One process stays free for another file.
+    const input = { ...address, maxBandCount: countIdleProcesses() - 1 };
+    const output = await runTask({ name: "renderOrSplitPreview", input });
+    if (!Array.isArray(output)) return output;
+    const bands = await Promise.all(
+      output.map((region, copyIndex) =>
+        runTask({ name: "renderBand", input: { ...address, region }, copyIndex }),
+      ),
+    );
+    return runTask({ name: "joinBands", input: { ...address, bands } });
+  }
+
   return {
-    runTask: ({ priority = "interactive", ...task }) => pools[priority].runTask(task),
+    renderPreview,
+    runTask: pools.interactive.runTask,
     isPressViewAvailable: () => isGhostscriptAvailable(ghostscriptPath),
     close: async () => {
       await Promise.all([pools.interactive.close(), pools.background.close()]);

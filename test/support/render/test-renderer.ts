@@ -13,7 +13,7 @@ export function setUpRenderer(options?: Parameters<typeof createRenderer>[0]) {
 
   async function renderPreview(content: Uint8Array | string, pageNumber = 1) {
     const input = { filePath: saveFile(content), pageNumber };
-    const output = await renderer.runTask({ name: "renderPreview", input });
+    const output = await renderer.renderPreview(input);
     const { fullSize } = output.info;
 
     /** Renders part of the page, by default at its full size. */

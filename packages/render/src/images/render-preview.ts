@@ -1,6 +1,6 @@
 import { getPageCount, openPage } from "../readers/open-page.ts";
 import { fitSize, getWholePageRegion } from "../readers/page-geometry.ts";
-import type { PageAddress, PageInfo, Pixels, Size } from "../readers/reader.ts";
+import type { PageAddress, PageInfo, PageReader, Pixels, Region, Size } from "../readers/reader.ts";
 import { BACKDROP_COLORS, selectBackdrop, type Backdrop } from "./backdrop.ts";
 import { encodeImage, JPEG_OPTIONS } from "./encode-image.ts";
 import { loadPixels } from "./pixels.ts";
@@ -13,7 +13,7 @@ export interface RenderedPageInfo extends PageInfo {
   backdrop: Backdrop | null;
 }
 
-interface RenderedPreview {
+export interface RenderedPreview {
   pageCount: number;
   info: RenderedPageInfo;
   preview: Buffer;
@@ -29,10 +29,16 @@ function encodeThumbnail(pixels: Pixels, backdrop: Backdrop | null): Promise<Buf
     .toBuffer();
 }
 
-export async function renderPreview(address: PageAddress): Promise<RenderedPreview> {
+export function getPreviewRegion({ info }: PageReader): Region {
+  return getWholePageRegion(fitSize(info.fullSize, PREVIEW_SIDE));
+}
+
+export async function encodePreview(
+  address: PageAddress,
+  pixels: Pixels,
+): Promise<RenderedPreview> {
   const page = await openPage(address);
-  const previewSize = fitSize(page.info.fullSize, PREVIEW_SIDE);
-  const pixels = await page.renderRegion(getWholePageRegion(previewSize));
+  const previewSize = { width: pixels.width, height: pixels.height };
   const backdrop = selectBackdrop(pixels);
   const [preview, thumbnail] = await Promise.all([
     encodeImage(pixels),
@@ -40,4 +46,9 @@ export async function renderPreview(address: PageAddress): Promise<RenderedPrevi
   ]);
   const pageCount = await getPageCount(address.filePath);
   return { pageCount, info: { ...page.info, previewSize, backdrop }, preview, thumbnail };
+}
+
+export async function renderPreview(address: PageAddress): Promise<RenderedPreview> {
+  const page = await openPage(address);
+  return encodePreview(address, await page.renderRegion(getPreviewRegion(page)));
 }

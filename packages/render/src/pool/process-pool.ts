@@ -1,19 +1,20 @@
-import type { PageAddress } from "../readers/reader.ts";
 import {
   startRenderProcess,
   type RenderProcess,
   type RenderProcessOptions,
 } from "./render-process.ts";
-import { selectSlot, type SlotState } from "./select-slot.ts";
+import { selectSlot, type PageCopy, type SlotState } from "./select-slot.ts";
 import type { TaskName, TaskOutput, TaskRequest } from "./tasks.ts";
 
-export interface PoolTask<Name extends TaskName> extends TaskRequest<Name> {
+export interface PoolTask<Name extends TaskName>
+  extends TaskRequest<Name>, Pick<PageCopy, "copyIndex"> {
   /** Skips the task if it aborts before a process is free. */
   signal?: AbortSignal;
 }
 
 interface ProcessPool {
   runTask<Name extends TaskName>(task: PoolTask<Name>): Promise<TaskOutput<Name>>;
+  countIdleProcesses(): number;
   close(): Promise<void>;
 }
 
@@ -22,7 +23,7 @@ interface Slot extends SlotState {
 }
 
 interface Waiter {
-  page: PageAddress;
+  page: PageCopy;
   resolve(slot: Slot): void;
 }
 
@@ -37,12 +38,12 @@ export function createProcessPool(
   const waiters = new Set<Waiter>();
   let isClosed = false;
 
-  function assignSlot(slot: Slot, { filePath, pageNumber }: PageAddress): void {
+  function assignSlot(slot: Slot, page: PageCopy): void {
     const residentBytes = slot.worker?.getResidentBytes() ?? 0;
     const isOversized = residentBytes > options.memoryLimitBytes * RECYCLE_MEMORY_FRACTION;
-    if (isOversized && slot.page?.filePath !== filePath) void slot.worker?.stop();
+    if (isOversized && slot.page?.filePath !== page.filePath) void slot.worker?.stop();
     slot.isBusy = true;
-    slot.page = { filePath, pageNumber };
+    slot.page = page;
     slot.usedAt = performance.now();
   }
 
@@ -60,9 +61,11 @@ export function createProcessPool(
     name,
     input,
     signal,
+    copyIndex = 0,
   }: PoolTask<Name>): Promise<TaskOutput<Name>> {
+    const page = { filePath: input.filePath, pageNumber: input.pageNumber, copyIndex };
     const slot = await new Promise<Slot>((resolve) => {
-      waiters.add({ page: input, resolve });
+      waiters.add({ page, resolve });
       dispatchWaiters();
     });
     try {
@@ -81,5 +84,5 @@ export function createProcessPool(
     await Promise.all(slots.map(async (slot) => slot.worker?.stop()));
   }
 
-  return { runTask, close };
+  return { runTask, countIdleProcesses: () => slots.filter((slot) => !slot.isBusy).length, close };
 }

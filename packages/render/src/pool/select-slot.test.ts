@@ -19,6 +19,12 @@ test("a page waits for its own process rather than being parsed again", () => {
   expect(selectSlot(slots, { filePath: "a", pageNumber: 1 })).toBeUndefined();
 });
 
+test("another copy of a page does not wait for the first", () => {
+  const slots = [createSlot("a", { isBusy: true }), UNSTARTED, UNSTARTED];
+
+  expect(selectSlot(slots, { filePath: "a", pageNumber: 1, copyIndex: 1 })).toBe(slots[1]);
+});
+
 test("a new page takes the least recently used process that is already warm", () => {
   const slots = [UNSTARTED, createSlot("a", { usedAt: 9 }), createSlot("b", { usedAt: 2 })];
 

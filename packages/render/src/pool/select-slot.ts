@@ -1,9 +1,14 @@
 import type { PageAddress } from "../readers/reader.ts";
 
+export interface PageCopy extends PageAddress {
+  /** Each copy of a page is opened in a process of its own. */
+  copyIndex?: number;
+}
+
 export interface SlotState {
   isBusy: boolean;
   /** The page of its current or last task. Undefined until its process has started. */
-  page?: PageAddress;
+  page?: PageCopy;
   usedAt: number;
 }
 
@@ -15,13 +20,15 @@ export interface SlotState {
  */
 export function selectSlot<Slot extends SlotState>(
   slots: Slot[],
-  page: PageAddress,
+  page: PageCopy,
 ): Slot | undefined {
   const fileSlots = slots.filter((slot) => slot.page?.filePath === page.filePath);
   const busyCount = fileSlots.filter((slot) => slot.isBusy).length;
   if (busyCount >= Math.max(slots.length - 1, 1)) return undefined;
 
-  const pageSlot = fileSlots.find((slot) => slot.page?.pageNumber === page.pageNumber);
+  const pageSlot = fileSlots.find(
+    (slot) => slot.page?.pageNumber === page.pageNumber && slot.page.copyIndex === page.copyIndex,
+  );
   if (pageSlot) return pageSlot.isBusy ? undefined : pageSlot;
 
   const idleSlots = slots.filter((slot) => !slot.isBusy).toSorted((a, b) => a.usedAt - b.usedAt);

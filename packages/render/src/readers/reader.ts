@@ -47,6 +47,8 @@ export interface PageView {
 
 export interface PageReader extends PageView {
   info: PageInfo;
+  /** It has so many shapes that several processes draw it faster, though each must parse it. */
+  isDense?: boolean;
   /** Only a PDF page has words. */
   readWords?(): Word[];
 }

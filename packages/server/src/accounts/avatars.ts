@@ -53,9 +53,7 @@ export function uploadAvatar(
 
   async function commit({ storagePath }: StoredOriginal): Promise<Profile> {
     const input = { filePath: await storage.getLocalPath(storagePath), pageNumber: 1 };
-    const { thumbnail } = await renderer
-      .runTask({ name: "renderPreview", input })
-      .catch(rethrowAsApiError);
+    const { thumbnail } = await renderer.renderPreview(input).catch(rethrowAsApiError);
     const key = getAvatarKey(avatarId);
     return withStrayFileCheck(services, key, async () => {
       await storage.write(key, thumbnail);

@@ -25,8 +25,6 @@ export async function sendReportPage(
   const { storagePath, pageCount } = await waitForReport(database, params.id);
   if (params.page > pageCount) throw createNotFoundError();
   const input = { filePath: await storage.getLocalPath(storagePath), pageNumber: params.page };
-  const { preview } = await renderer
-    .runTask({ name: "renderPreview", input })
-    .catch(rethrowAsApiError);
+  const { preview } = await renderer.renderPreview(input).catch(rethrowAsApiError);
   await sendImage(httpResponse, { image: preview });
 }

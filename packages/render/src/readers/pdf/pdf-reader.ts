@@ -26,6 +26,9 @@ import {
 
 const MAX_PRESS_VIEW_DPI = 1200;
 
+/** About a third of a second of drawing. */
+const MIN_DENSE_OPERATOR_BYTES = 400_000;
+
 const hasGhostscript = isGhostscriptAvailable(getGhostscriptPath());
 
 /**
@@ -62,7 +65,8 @@ async function createPageReader(
   { structure, pageNumber }: { structure: PdfStructure; pageNumber: number },
 ): Promise<PageReader> {
   const pageStructure = structure.readPage(pageNumber);
-  if (pageStructure.isFromIllustrator && isIllustratorPlaceholder(page)) {
+  const isDense = pageStructure.operatorByteCount >= MIN_DENSE_OPERATOR_BYTES;
+  if (pageStructure.isFromIllustrator && !isDense && isIllustratorPlaceholder(page)) {
     throw new RenderError("not_pdf_compatible", "The page is Illustrator's placeholder");
   }
   const { filePath, loadStream } = structure;
@@ -84,6 +88,7 @@ async function createPageReader(
   return {
     ...view,
     info,
+    isDense,
     renderRegion: async (region) => {
       imageCheck ??= checkPageImages(content, { loadStream, isPressView });
       const pixels = view.renderRegion(region);

@@ -1,6 +1,5 @@
 import type { Element } from "@xmldom/xmldom";
 import {
-  applyToPoint,
   compose,
   fromDefinition,
   fromTransformAttribute,

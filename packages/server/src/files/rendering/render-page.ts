@@ -20,7 +20,7 @@ export async function renderPage(
   { version, pageNumber, priority }: PageRequest,
 ): Promise<{ page: RenderedPage; pageCount: number }> {
   const input = { filePath: await storage.getLocalPath(version.storagePath), pageNumber };
-  const output = await renderer.runTask({ name: "renderPreview", input, priority });
+  const output = await renderer.renderPreview(input, priority);
   const page = { versionId: version.id, number: pageNumber, info: output.info, renderError: null };
   await Promise.all([
     storage.write(getPageImageKey(page, "preview"), output.preview),

@@ -5,7 +5,7 @@ import type { Pixels, Region, Size, Word } from "../../reader.ts";
 import { openPdfiumDocument, type PdfiumDocument } from "./pdfium-document.ts";
 import { limitPageScale } from "./pdfium-max-scale.ts";
 import { readPageWords } from "./pdfium-words.ts";
-import { allocateMemory, freeMemory, pdfium, runtime } from "./pdfium.ts";
+import { allocateMemory, allocateStruct, freeMemory, pdfium, runtime } from "./pdfium.ts";
 
 export interface PdfiumPage {
   /** The CropBox after rotation, in user space units. */
@@ -23,13 +23,34 @@ const CHANNEL_COUNT = 3;
 /** FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER, which turns BGR into RGB. */
 const RENDER_FLAGS = 0x01 | 0x10;
 
-export function openPdfiumPage(document: PdfiumDocument, pageNumber: number): PdfiumPage {
+function readPageSize(document: PdfiumDocument, pageNumber: number): Size {
+  const pointer = allocateStruct([0, 0]);
+  const hasPage = pdfium.FPDF_GetPageSizeByIndexF(document.handle, pageNumber - 1, pointer);
+  const [width = 0, height = 0] = runtime.HEAPF32.subarray(pointer / 4, pointer / 4 + 2);
+  freeMemory(pointer);
+  if (!hasPage) throw new RenderError("damaged", `PDFium finds no page ${pageNumber}`);
+  return { width, height };
+}
+
+function loadPage(document: PdfiumDocument, pageNumber: number): number {
   const handle = pdfium.FPDF_LoadPage(document.handle, pageNumber - 1);
   if (!handle) throw new RenderError("damaged", `FPDF_LoadPage failed for page ${pageNumber}`);
   pdfium.FORM_OnAfterLoadPage(handle, document.formHandle);
+  return handle;
+}
+
+/** The content is parsed on first use, which never comes for a page that Ghostscript draws. */
+export function openPdfiumPage(document: PdfiumDocument, pageNumber: number): PdfiumPage {
+  let loadedHandle: number | undefined;
   let exactScale: number | undefined;
 
+  function getHandle(): number {
+    loadedHandle ??= loadPage(document, pageNumber);
+    return loadedHandle;
+  }
+
   async function renderRegion(region: Region): Promise<Pixels> {
+    const handle = getHandle();
     const { width, height, pageWidth, pageHeight } = region;
     const stride = width * CHANNEL_COUNT;
     const start = allocateMemory(stride * height);
@@ -48,13 +69,14 @@ export function openPdfiumPage(document: PdfiumDocument, pageNumber: number): Pd
   }
 
   return {
-    size: { width: pdfium.FPDF_GetPageWidthF(handle), height: pdfium.FPDF_GetPageHeightF(handle) },
+    size: readPageSize(document, pageNumber),
     renderRegion,
-    getExactScale: (maxScale) => (exactScale ??= limitPageScale(handle, maxScale)),
-    readWords: () => readPageWords(handle),
+    getExactScale: (maxScale) => (exactScale ??= limitPageScale(getHandle(), maxScale)),
+    readWords: () => readPageWords(getHandle()),
     close: () => {
-      pdfium.FORM_OnBeforeClosePage(handle, document.formHandle);
-      pdfium.FPDF_ClosePage(handle);
+      if (!loadedHandle) return;
+      pdfium.FORM_OnBeforeClosePage(loadedHandle, document.formHandle);
+      pdfium.FPDF_ClosePage(loadedHandle);
     },
   };
 }

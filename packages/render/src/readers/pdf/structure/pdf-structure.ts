@@ -1,6 +1,7 @@
 // Reads the parts of a PDF's object graph that PDFium's API does not expose.
 import { readFile } from "node:fs/promises";
 import { PDF, PdfArray, PdfName, PdfStream, type PdfDict, type PdfObject } from "@libpdf/core";
+import { listPageStreams } from "./content-operators.ts";
 import {
   collectPageContent,
   listDictionaries,
@@ -14,6 +15,8 @@ export interface PageStructure {
   /** Points per user space unit. */
   userUnit: number;
   isFromIllustrator: boolean;
+  /** The stored length of the drawing instructions of the page, its forms and its patterns. */
+  operatorByteCount: number;
   /** The page uses overprint, a press output intent or CMYK blending. */
   needsPressView: boolean;
 }
@@ -73,6 +76,13 @@ function usesPressFeatures({ objects, graphicsStates, resolve }: PageContent): b
   );
 }
 
+function countOperatorBytes(content: PageContent): number {
+  const forms = content.objects.filter((object) => object.has("BBox"));
+  return [...listPageStreams(content), ...forms]
+    .filter((object) => object instanceof PdfStream)
+    .reduce((sum, stream) => sum + stream.data.length, 0);
+}
+
 /** Objects are parsed on demand, so the cost follows the page and not the document. */
 export async function openPdfStructure(filePath: string): Promise<PdfStructure> {
   const sparseDocument = await PDF.load(readObjectBytes(filePath));
@@ -98,6 +108,7 @@ export async function openPdfStructure(filePath: string): Promise<PdfStructure> 
         content,
         userUnit: page.getNumber("UserUnit", resolve)?.value || 1,
         isFromIllustrator: page.getDict("PieceInfo", resolve)?.has("Illustrator") ?? false,
+        operatorByteCount: countOperatorBytes(content),
         needsPressView: pressIntent !== undefined || usesPressFeatures(content),
       };
     },
