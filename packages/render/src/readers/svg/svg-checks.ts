@@ -20,12 +20,19 @@ function isHtmlArtwork(foreignObject: Element): boolean {
   return hasContent && foreignObject.parentElement?.localName !== "switch";
 }
 
+function hasUndecodedBytes(text: Element): boolean {
+  return text.textContent?.includes("\uFFFD") ?? false;
+}
+
 /** Refuses artwork of which a visible part would be silently missing from the preview. */
-export function checkSelfContained(root: Element): void {
+export function checkCompleteness(root: Element): void {
   if (findElements(root, "image").filter(isLinkedImage).some(isDisplayed)) {
     throw new RenderError("linked_image", "An <image> refers to an external resource");
   }
   if (findElements(root, "foreignObject").filter(isHtmlArtwork).some(isDisplayed)) {
     throw new RenderError("embedded_html", "A <foreignObject> holds HTML and has no fallback");
+  }
+  if (findElements(root, "text").filter(hasUndecodedBytes).some(isDisplayed)) {
+    throw new RenderError("damaged", "A <text> is not in the encoding that the file declares");
   }
 }

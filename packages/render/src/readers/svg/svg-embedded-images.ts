@@ -11,8 +11,11 @@ const RASTER_URL_PREFIX_PATTERN = /^\s*data:(?!image\/svg)[^,]*;base64,(?=.)/is;
 /** Gives an upright sRGB picture in PNG or JPEG. */
 async function convertImage(bytes: Buffer): Promise<Buffer> {
   const { format, icc, space, orientation = 1 } = await openSharpImage(bytes).metadata();
-  if (["png", "jpeg"].includes(format) && !icc && space !== "cmyk" && orientation === 1)
+  if (["png", "jpeg"].includes(format) && !icc && space !== "cmyk" && orientation === 1) {
+    // This throws for damaged data, which librsvg would leave out without an error.
+    await openSharpImage(bytes).resize(1, 1, { fit: "fill" }).raw().toBuffer();
     return bytes;
+  }
   const page = createRasterPage(await openSharpSource(bytes));
   return encodeImage(await page.renderRegion(getWholePageRegion(page.info)).finally(page.close));
 }

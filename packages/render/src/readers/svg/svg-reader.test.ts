@@ -1,6 +1,11 @@
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { createPng } from "../../../../../test/support/artwork.ts";
+import {
+  NOISE_SAMPLES,
+  RAW_FORMAT,
+  truncateData,
+} from "../../../../../test/support/render/pdf-images.ts";
 import { BLUE, expectColor, RED } from "../../../../../test/support/render/picture.ts";
 import { setUpRenderer } from "../../../../../test/support/render/test-renderer.ts";
 
@@ -58,6 +63,21 @@ test.each([
   ],
 ])("shows an SVG with %s", async (_description, svg) => {
   expectColor((await renderPreview(svg)).picture.getColor(), RED);
+});
+
+test.each(["png", "jpeg"])("a truncated embedded %s fails as damaged", async (format) => {
+  const image = await sharp(NOISE_SAMPLES, { raw: RAW_FORMAT }).toFormat(format).toBuffer();
+  const url = `data:image/${format};base64,${truncateData(image).toString("base64")}`;
+
+  const rendering = renderPreview(createSvg(`<image ${FULL_SIZE} href="${url}"/>`));
+
+  await expect(rendering).rejects.toMatchObject({ code: "damaged" });
+});
+
+test("text in an encoding that the file does not declare fails as damaged", async () => {
+  const svg = Buffer.from(createSvg('<text y="20">Café</text>'), "latin1");
+
+  await expect(renderPreview(svg)).rejects.toMatchObject({ code: "damaged" });
 });
 
 test.each([

@@ -11,7 +11,7 @@ import {
   MAX_VECTOR_DPI,
 } from "../page-geometry.ts";
 import type { DocumentReader, PageReader, Pixels, Region, Size } from "../reader.ts";
-import { checkSelfContained } from "./svg-checks.ts";
+import { checkCompleteness } from "./svg-checks.ts";
 import { findElements, parseSvg, readInlineStyle, SVG_NAMESPACE } from "./svg-document.ts";
 import { convertEmbeddedImages } from "./svg-embedded-images.ts";
 import { configureSvgFonts } from "./svg-fonts.ts";
@@ -103,7 +103,7 @@ function renderArtwork({ size, markup, filterReach }: Artwork, region: Region): 
 
 async function openArtwork(filePath: string): Promise<PageReader> {
   const root = parseSvg(decodeXml(await readFile(filePath)));
-  checkSelfContained(root);
+  checkCompleteness(root);
   await convertEmbeddedImages(root);
   const pixelsPerInch = hasPhysicalUnits(root) ? CSS_PIXELS_PER_INCH : undefined;
   const artwork = prepareArtwork(root);
