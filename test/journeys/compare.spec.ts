@@ -65,7 +65,7 @@ test("a new version becomes current, and Compare checks the older marks against 
   await expect(getMarkLabel(page, "2")).toBeVisible();
   await expect(page.getByRole("button", { name: "The soup costs" })).toContainText("Area changed");
   await expect(page.getByRole("button", { name: "which salad" })).toContainText("No change found");
-  await expect(page.getByRole("button", { name: /^Change \d \w+ left/ })).toHaveText([/^Change 2/]);
+  await expect(page.getByRole("button", { name: /^Change \d Page 1 / })).toHaveText([/^Change 2/]);
   await expect(page.getByRole("button", { name: "Removed: 4.00, Added: 9.00" })).toBeAttached();
   await expectAccessible(page);
 
