@@ -22,6 +22,14 @@ const SWAGGER_OPTIONS = {
   validatorUrl: null,
 };
 
+// Swagger UI switches to its dark theme by a class, not by a media query.
+const START_SCRIPT = `
+  const darkScheme = matchMedia("(prefers-color-scheme: dark)");
+  const applyTheme = () => document.documentElement.classList.toggle("dark-mode", darkScheme.matches);
+  darkScheme.addEventListener("change", applyTheme);
+  applyTheme();
+  SwaggerUIBundle(${JSON.stringify(SWAGGER_OPTIONS)});`;
+
 const PAGE = `<!doctype html>
 <html lang="en">
   <meta charset="utf-8">
@@ -39,7 +47,7 @@ export function createReferenceRouter(): Router {
   router.get(API_REFERENCE_PATH, (_request, response) => void response.send(PAGE));
   // The content security policy forbids inline scripts.
   router.get(`${API_REFERENCE_PATH}/start.js`, (_request, response) => {
-    response.type("js").send(`SwaggerUIBundle(${JSON.stringify(SWAGGER_OPTIONS)});`);
+    response.type("js").send(START_SCRIPT);
   });
   for (const filePath of SWAGGER_FILE_PATHS) {
     router.get(`${API_REFERENCE_PATH}/${path.basename(filePath)}`, (_request, response) => {
