@@ -84,6 +84,8 @@ test(
     const secondTab = await context.newPage();
     await secondTab.goto(link);
     await clickButton(secondTab, "Sign in");
+    await fillField(secondTab, "Your name", "Olive Marsh");
+    await clickButton(secondTab, "Continue");
     await expect(secondTab).toHaveURL("/workspaces");
     await expect(page).toHaveURL("/workspaces");
   },

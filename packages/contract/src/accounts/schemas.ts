@@ -11,6 +11,11 @@ export const displayNameSchema = createNameSchema({
   requiredMessage: "Enter your name",
 });
 
+/** The name of an account that was created without one, until its owner gives it. */
+export function getDefaultDisplayName(email: string): string {
+  return email.replace(/@.*/, "");
+}
+
 const CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code`;
 
 /** Accepts a code as people paste or type it: grouped, or in full-width digits. */

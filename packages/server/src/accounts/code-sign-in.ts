@@ -1,5 +1,10 @@
 import { randomUUID } from "node:crypto";
-import type { CodeRequest, Session, VerifyInput } from "@cropmark/contract/accounts/schemas";
+import {
+  type CodeRequest,
+  getDefaultDisplayName,
+  type Session,
+  type VerifyInput,
+} from "@cropmark/contract/accounts/schemas";
 import { requireRow } from "../database/rows.ts";
 import { queueMail } from "../mail/queue-mail.ts";
 import type { RateLimit } from "../rate-limits/rate-limiter.ts";
@@ -54,7 +59,7 @@ export async function requestSignInCode(
 }
 
 export async function verifySignInCode(write: Write, input: VerifyInput): Promise<Session> {
-  const { email, code, displayName = email.replace(/@.*/, ""), password } = input;
+  const { email, code, displayName = getDefaultDisplayName(email), password } = input;
   await redeemCode(write, { purpose: SIGN_IN_PURPOSE, address: email, code });
 
   // Merging an unchanged column makes the statement return an existing account too.

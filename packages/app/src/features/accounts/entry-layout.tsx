@@ -11,17 +11,25 @@ import { ProofIllustration } from "./proof-illustration";
 interface EntryLayoutProps {
   title: string;
   description?: string;
+  /** Shows the illustration in a narrow window too. */
+  illustrated?: boolean;
   children: ReactNode;
 }
 
 /** The frame of the screens that come before a session: signing in and joining a workspace. */
-export function EntryLayout({ title, description, children }: EntryLayoutProps): ReactNode {
+export function EntryLayout({
+  title,
+  description,
+  illustrated,
+  children,
+}: EntryLayoutProps): ReactNode {
   const isDesktop = useLayoutSize() === "desktop";
   return (
     <Screen documentTitle={title} style={styles.screen}>
       <View style={styles.pane}>
         <ScreenContent centered maxWidth={408}>
           <Logo withName />
+          {illustrated && !isDesktop && <ProofIllustration />}
           <View style={styles.titles}>
             <Text variant="display" headingLevel={1}>
               {title}

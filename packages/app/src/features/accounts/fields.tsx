@@ -28,6 +28,20 @@ export function EmailField<Values extends FieldValues, Output>(
   );
 }
 
+export function NameField<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output>,
+): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormTextField
+      label={t("accounts.name")}
+      autoComplete="name"
+      autoCapitalize="words"
+      {...props}
+    />
+  );
+}
+
 export function CodeField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output>,
 ): ReactNode {

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 import { StyleSheet, withUnistyles } from "react-native-unistyles";
 import { Text } from "@/components/ui/text";
+import { useLayoutSize } from "@/styles/use-layout-size";
 
 interface PosterProps {
   cropMarkColor: string;
@@ -51,14 +52,16 @@ const ThemedPoster = withUnistyles(Poster, (theme) => ({
   annotationColor: theme.colors.accent,
 }));
 
+/** Fills the pane beside the form on desktop, and is a strip above the form otherwise. */
 export function ProofIllustration(): ReactNode {
   const { t } = useTranslation();
+  const isDesktop = useLayoutSize() === "desktop";
   return (
-    <View style={styles.canvas}>
-      <View aria-hidden style={styles.poster}>
+    <View style={[styles.canvas, isDesktop ? styles.pane : styles.strip]}>
+      <View aria-hidden style={isDesktop ? styles.largePoster : styles.smallPoster}>
         <ThemedPoster />
       </View>
-      <Text weight="medium" align="center">
+      <Text weight="medium" style={styles.tagline}>
         {t("accounts.tagline")}
       </Text>
     </View>
@@ -66,12 +69,15 @@ export function ProofIllustration(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  canvas: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: theme.spacing[6],
-    backgroundColor: theme.colors.canvas,
+  canvas: { alignItems: "center", gap: theme.spacing[4] },
+  pane: { flex: 1, justifyContent: "center", backgroundColor: theme.colors.canvas },
+  strip: {
+    flexDirection: "row",
+    padding: theme.spacing[3],
+    borderRadius: theme.radius.lg,
+    backgroundColor: theme.colors.border,
   },
-  poster: { width: "70%", height: "62%", maxHeight: 640 },
+  largePoster: { width: "70%", height: "62%", maxHeight: 640 },
+  smallPoster: { width: 95, height: 120 },
+  tagline: { flexShrink: 1 },
 }));

@@ -48,6 +48,11 @@ export const accounts = {
     "sign-up": { title: "Create your account", submit: "Create account" },
     "reset-password": { title: "Choose a new password", submit: "Set password" },
   },
+  welcome: {
+    title: "What’s your name?",
+    description: "Your team and your reviewers see it on your comments and invitations.",
+    submit: "Continue",
+  },
   profile: { signingIn: "Signing in", changeName: "Change your name" },
   avatar: { title: "Picture", upload: "Upload", change: "Change", remove: "Remove picture" },
   changePassword: {

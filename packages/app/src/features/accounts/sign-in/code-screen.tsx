@@ -2,6 +2,7 @@ import {
   CODE_LENGTH,
   CODE_LIFETIME_MINUTES,
   type CodeIntent,
+  getDefaultDisplayName,
   verifyInputSchema,
 } from "@cropmark/contract/accounts/schemas";
 import { getSignInPath } from "@cropmark/contract/app-paths";
@@ -13,7 +14,6 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
-import { FormTextField } from "@/components/ui/forms/form-text-field";
 import { navigateBack } from "@/components/ui/layout/header";
 import { showToast } from "@/components/ui/overlays/toast";
 import { showErrorToast } from "@/data/error-messages";
@@ -21,7 +21,8 @@ import { setSession, useUser } from "@/data/session-store";
 import { useApiMutation } from "@/data/use-api-mutation";
 import { useFormSubmit } from "@/data/use-form-submit";
 import { EntryLayout } from "../entry-layout";
-import { CodeField, PasswordField } from "../fields";
+import { CodeField, NameField, PasswordField } from "../fields";
+import { NameForm } from "./name-form";
 import { SignedInRedirect } from "./signed-in-redirect";
 import { SubmitButton } from "./submit-button";
 import { useSignInParams } from "./use-sign-in-params";
@@ -61,7 +62,10 @@ export function CodeScreen(): ReactNode {
 
   // The link may have been used in another tab. A password can be reset while signed in.
   const isAlreadySignedIn = user?.email === email && intent !== "reset-password";
-  if (verifyCode.isSuccess || isAlreadySignedIn) return <SignedInRedirect />;
+  if (verifyCode.isSuccess || isAlreadySignedIn) {
+    const needsName = intent !== "sign-up" && user?.displayName === getDefaultDisplayName(email);
+    return needsName ? <NameForm /> : <SignedInRedirect />;
+  }
   if (!emailSchema.safeParse(email).success) return <Redirect href={getSignInPath({ next })} />;
 
   const origin = code ? "link" : channel;
@@ -80,15 +84,7 @@ export function CodeScreen(): ReactNode {
       })}
     >
       <CodeField {...fieldProps} name="code" autoFocus={!code} />
-      {intent === "sign-up" && (
-        <FormTextField
-          {...fieldProps}
-          name="displayName"
-          label={t("accounts.name")}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
-      )}
+      {intent === "sign-up" && <NameField {...fieldProps} name="displayName" />}
       {intent !== "sign-in" && (
         <PasswordField {...fieldProps} name="password" label={t("accounts.newPassword")} isNew />
       )}

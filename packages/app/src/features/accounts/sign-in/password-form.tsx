@@ -35,7 +35,7 @@ export function PasswordForm(): ReactNode {
   }
 
   return (
-    <EntryLayout title={t("accounts.signIn")}>
+    <EntryLayout title={t("accounts.signIn")} illustrated>
       <EmailField
         control={form.control}
         name="email"
