@@ -2,6 +2,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
@@ -10,9 +11,12 @@ import { Text } from "@/components/ui/text";
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
+/** Clears the tab bar, a composer, a toolbar or the button of a form. */
+const BOTTOM_OFFSET = 80;
 
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -28,7 +32,7 @@ export function ToastHost(): ReactNode {
 
   // The live region stays mounted, because screen readers announce only changes inside one.
   return (
-    <View aria-live="polite" pointerEvents="box-none" style={styles.region}>
+    <View aria-live="polite" pointerEvents="box-none" style={styles.region(keyboardHeight)}>
       {toast && (
         <View
           role={toast.tone === "danger" ? "alert" : "status"}
@@ -48,13 +52,13 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
-  region: {
+  region: (keyboardHeight: number) => ({
     position: "absolute",
-    top: runtime.insets.top + theme.spacing[16],
+    bottom: Math.max(keyboardHeight, runtime.insets.bottom) + BOTTOM_OFFSET,
     left: theme.spacing[4],
     right: theme.spacing[4],
     alignItems: "center",
-  },
+  }),
   toast: {
     flexDirection: "row",
     alignItems: "center",

@@ -2,7 +2,6 @@ import { type ReactNode, useId, useState } from "react";
 import type { FormSubmission } from "@/data/use-form-submit";
 import { Button } from "../button";
 import { Sheet } from "../overlays/sheet";
-import { Banner } from "../status/banner";
 
 export interface SheetState {
   open: boolean;
@@ -49,12 +48,12 @@ export function FormSheet({
     <Sheet
       {...sheetProps}
       hasUnsavedChanges={isDirty && !destructive}
+      errorMessage={errorMessage}
       footer={
         <Button label={submitLabel} variant={variant} loading={isSubmitting} onPress={submit} />
       }
     >
       {children}
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
     </Sheet>
   );
 }

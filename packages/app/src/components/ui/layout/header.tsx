@@ -102,5 +102,6 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: { xs: theme.spacing[0.5], md: theme.spacing[2] },
+    marginLeft: theme.spacing[1],
   },
 }));

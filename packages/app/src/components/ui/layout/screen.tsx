@@ -30,13 +30,16 @@ export interface ScreenContentProps {
   children: ReactNode;
 }
 
+/** The room between the focused input and the keyboard, for a hint and a form's pinned buttons. */
+const KEYBOARD_OFFSET = 112;
+
 const scrollContentStyle = { flexGrow: 1 };
 
 /** A scrolling ScreenColumn that keeps the focused input above the keyboard. */
 export function ScreenContent(props: ScreenContentProps): ReactNode {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={64}
+      bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={scrollContentStyle}
     >

@@ -119,7 +119,7 @@ function SheetBackground(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
-  viewport: { flex: 1, marginTop: runtime.insets.top + theme.spacing[6] },
+  viewport: { flex: 1, marginTop: runtime.insets.top + theme.spacing[1.5] },
   background: {
     position: "absolute",
     inset: 0,

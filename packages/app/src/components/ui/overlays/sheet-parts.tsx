@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { selectByDensity } from "@/styles/tokens";
 import { IconButton } from "../icon-button";
 import { Text } from "../text";
 
@@ -41,10 +42,6 @@ export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): Rea
   );
 }
 
-export function SheetFooter({ children }: { children: ReactNode }): ReactNode {
-  return children ? <View style={styles.footer}>{children}</View> : null;
-}
-
 const styles = StyleSheet.create((theme) => ({
   header: {
     flexDirection: "row",
@@ -55,16 +52,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingLeft: { xs: theme.spacing[4], md: theme.spacing[6] },
     paddingRight: { xs: theme.spacing[1], md: theme.spacing[4] },
   },
-  titles: { flex: 1, justifyContent: "center", minHeight: theme.sizes.control },
-  footer: {
-    // The main action is last in source order: rightmost in a dialog, topmost on a phone.
-    flexDirection: { xs: "column-reverse", md: "row" },
-    flexWrap: { xs: "nowrap", md: "wrap" },
-    justifyContent: "flex-end",
-    gap: theme.spacing[2],
-    paddingHorizontal: { xs: theme.spacing[4], md: theme.spacing[6] },
-    paddingVertical: theme.spacing[3],
-    borderTopWidth: 1,
-    borderColor: theme.colors.border,
-  },
+  // Centres the title's first line on the close button, however many lines follow.
+  titles: { flex: 1, paddingTop: selectByDensity(11, 5) },
 }));

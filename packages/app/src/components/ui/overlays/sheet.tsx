@@ -2,10 +2,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useLayoutSize } from "@/styles/use-layout-size";
+import { FormActions } from "../forms/form-actions";
 import { BottomSheetFrame } from "./bottom-sheet-frame";
 import { confirmDiscard } from "./confirm";
 import { Dialog } from "./dialog";
-import { SheetFooter, SheetHeader } from "./sheet-parts";
+import { SheetHeader } from "./sheet-parts";
 import { useCloseOnBlur } from "./use-close-on-blur";
 
 interface SheetProps {
@@ -17,6 +18,8 @@ interface SheetProps {
   header?: ReactNode;
   /** Buttons below the scrolling content, with the main action last. */
   footer?: ReactNode;
+  /** Why the footer's action failed. */
+  errorMessage?: string;
   /** Asks for confirmation before a dismissal discards the user's input. */
   hasUnsavedChanges?: boolean;
   /** Set to false for rows that span the full width. */
@@ -36,6 +39,7 @@ export function Sheet({
   subtitle,
   header,
   footer,
+  errorMessage,
   hasUnsavedChanges = false,
   padded = true,
   tall,
@@ -54,7 +58,11 @@ export function Sheet({
     label: title,
     onDismiss: requestClose,
     header: header ?? <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />,
-    footer: <SheetFooter>{footer}</SheetFooter>,
+    footer: (
+      <FormActions pinned errorMessage={errorMessage}>
+        {footer}
+      </FormActions>
+    ),
     children: <View style={padded ? styles.padded : styles.unpadded}>{children}</View>,
   };
   return isPhone ? (

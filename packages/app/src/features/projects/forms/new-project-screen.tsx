@@ -5,6 +5,7 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { Button } from "@/components/ui/button";
 import { FormScreen } from "@/components/ui/layout/form-screen";
 import { Banner } from "@/components/ui/status/banner";
@@ -49,7 +50,11 @@ export function NewProjectScreen({ workspaceId }: { workspaceId: string }): Reac
   }
 
   const { submit, isSubmitting, isDirty, errorMessage } = useFormSubmit(form, async (details) => {
-    if (getFilesError(files)) return;
+    if (getFilesError(files)) {
+      // The keyboard would cover the error.
+      Keyboard.dismiss();
+      return;
+    }
     await saveProject(details);
     startUploads(files);
     router.replace(getProjectPath({ projectId }));
@@ -61,6 +66,7 @@ export function NewProjectScreen({ workspaceId }: { workspaceId: string }): Reac
       backHref={getBoardPath(workspaceId)}
       hasUnsavedChanges={isDirty || files.length > 0}
       maxWidth={640}
+      errorMessage={errorMessage}
       footer={
         <Button
           variant="primary"
@@ -79,7 +85,6 @@ export function NewProjectScreen({ workspaceId }: { workspaceId: string }): Reac
           error={isSubmitted ? getFilesError(files) : undefined}
         />
       </ProjectFields>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
     </FormScreen>
   );
 }
