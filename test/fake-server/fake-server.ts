@@ -3,6 +3,7 @@ import {
   ApiError,
   createForbiddenError,
   createLinkInactiveError,
+  createNotFoundError,
 } from "@cropmark/contract/http/errors";
 import { API_BASE_PATH, getSuccessStatus, IDEMPOTENCY_HEADER } from "@cropmark/contract/http/route";
 import { routes } from "@cropmark/contract/route-table";
@@ -24,6 +25,7 @@ const handlers = {
 const ERRORS_BY_STATUS = {
   401: new ApiError({ code: "unauthenticated", message: "Sign in to continue" }),
   403: createForbiddenError(),
+  404: createNotFoundError(),
   409: new ApiError({ code: "conflict", message: "Someone else changed this first" }),
   410: createLinkInactiveError(),
 };
@@ -70,7 +72,7 @@ function authorize(records, { access }, authorization = "") {
 export function createFakeServer() {
   const records = createRecords();
   const responsesByKey = new Map();
-  /** Maps a route's name to "slow", "unreachable", "lostResponse", 401, 403, 409 or 410. */
+  /** Maps a route's name to "slow", "unreachable", "lostResponse", 401, 403, 404, 409 or 410. */
   const faults = new Map();
   /** The fake's own failures, such as a missing handler, which the app reports as being offline. */
   const internalErrors = [];

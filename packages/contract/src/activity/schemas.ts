@@ -9,6 +9,7 @@ const eventEnvelopeSchema = z.object({
   actor: z.string().describe("The actor's name at the time"),
   actorKind: z.enum(["user", "guest", "integration", "system"]),
   actorId: idSchema.nullable(),
+  isActorUnconfirmed: z.boolean().optional().describe("True for a guest whose address is unproven"),
   createdAt: instantSchema,
 });
 

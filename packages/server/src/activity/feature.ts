@@ -10,7 +10,12 @@ function listActivity(
   { database }: Services,
   { grant, query }: ApiRequest<"listActivity">,
 ): Promise<List<ActivityEvent>> {
-  const events = database("activityEvents").where({ projectId: grant.projectId });
+  const events = database("activityEvents")
+    .leftJoin("guests", "guests.id", "activityEvents.actorId")
+    .where("activityEvents.projectId", grant.projectId)
+    .select("activityEvents.*", {
+      isActorUnconfirmed: database.raw("guests.id is not null and guests.confirmed_at is null"),
+    });
   return paginateQuery(events, { ...query, orderBy: ["sequence"], direction: "desc" });
 }
 

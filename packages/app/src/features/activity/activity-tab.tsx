@@ -22,7 +22,12 @@ function startsDay(event: ActivityEvent, previousEvent: ActivityEvent | undefine
   return !previousEvent || getEventDay(previousEvent) !== getEventDay(event);
 }
 
-export function ActivityTab({ projectId }: { projectId: string }): ReactNode {
+interface ActivityTabProps {
+  projectId: string;
+  onOpenShareLinks: () => void;
+}
+
+export function ActivityTab({ projectId, onOpenShareLinks }: ActivityTabProps): ReactNode {
   const insets = useSafeAreaInsets();
   const query = useInfiniteList("listActivity", { params: { id: projectId } });
 
@@ -39,7 +44,11 @@ export function ActivityTab({ projectId }: { projectId: string }): ReactNode {
         renderItem={({ item: event, index }) => (
           <View style={styles.item}>
             {startsDay(event, events[index - 1]) && <DayHeading day={getEventDay(event)} />}
-            <ActivityRow {...describeEvent(event, projectId)} createdAt={event.createdAt} />
+            <ActivityRow
+              event={event}
+              description={describeEvent(event, projectId)}
+              onOpenShareLinks={onOpenShareLinks}
+            />
           </View>
         )}
         // Anchoring would keep a new event at the top out of view.

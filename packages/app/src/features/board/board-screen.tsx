@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Header } from "@/components/ui/layout/header";
 import { Screen } from "@/components/ui/layout/screen";
+import { hasErrorCode } from "@/data/error-messages";
 import { QueryState } from "@/data/query-state";
 import { useSubscription } from "@/data/use-subscription";
 import { getNewProjectPath } from "@/features/projects/paths";
@@ -17,6 +18,7 @@ import { useLayoutSize } from "@/styles/use-layout-size";
 import { BoardColumns } from "./board-columns";
 import { BoardToolbar } from "./board-toolbar";
 import { EmptyBoard } from "./empty-board";
+import { UnknownWorkspaceScreen } from "./unknown-workspace-screen";
 import { useBoard } from "./use-board";
 
 export function BoardScreen({ workspaceId }: { workspaceId: string }): ReactNode {
@@ -33,6 +35,8 @@ export function BoardScreen({ workspaceId }: { workspaceId: string }): ReactNode
   useShortcuts(t("board.title"), [
     { keys: "n", description: t("board.newProject"), run: openNewProject },
   ]);
+
+  if (hasErrorCode(board.error, "not_found")) return <UnknownWorkspaceScreen />;
 
   const NewProjectButton = layoutSize === "phone" ? IconButton : Button;
   return (

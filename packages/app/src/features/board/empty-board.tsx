@@ -24,17 +24,19 @@ interface EmptyBoardProps {
 
 const scrollContentStyle = { flexGrow: 1 };
 
-/** The stages' headers above an explanation of why there are no cards. */
+/** Explains why there are no cards. Without filters, it also shows the stages' headers. */
 export function EmptyBoard({ columns, isStale, ...messageProps }: EmptyBoardProps): ReactNode {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={scrollContentStyle}>
-      <View style={styles.stages}>
-        {columns.map(({ stage }) => (
-          <View key={stage.id} role="region" aria-label={stage.name} style={styles.stage}>
-            <ColumnHeader stage={stage} />
-          </View>
-        ))}
-      </View>
+      {!hasFilters(messageProps.filters) && (
+        <View style={styles.stages}>
+          {columns.map(({ stage }) => (
+            <View key={stage.id} role="region" aria-label={stage.name} style={styles.stage}>
+              <ColumnHeader stage={stage} />
+            </View>
+          ))}
+        </View>
+      )}
       {isStale ? <Spinner fill /> : <EmptyMessage {...messageProps} />}
     </ScrollView>
   );
@@ -71,7 +73,7 @@ function EmptyMessage({
     <EmptyState
       icon={SearchX}
       title={t("board.noMatches.title")}
-      message={t("board.noMatches.message")}
+      message={t(filters.q ? "board.noMatches.searchHint" : "board.noMatches.filterHint")}
       action={actions}
     />
   );

@@ -77,7 +77,7 @@ export function StageColumn({
         onEndReachedThreshold={1}
         ListEmptyComponent={
           <Text variant="small" color="muted" align="center" style={styles.empty}>
-            {t("board.column.empty")}
+            {t(hasFilters(filters) ? "board.column.noMatches" : "board.column.empty")}
           </Text>
         }
         ListFooterComponent={

@@ -17,7 +17,7 @@ function closeCommandPalette(): void {
 export function CommandPalette({ workspaceId }: { workspaceId: string }): ReactNode {
   const { t } = useTranslation();
   const isOpen = usePaletteStore((state) => state.isOpen);
-  useShortcuts(t("common.search"), [
+  useShortcuts(t("shell.shortcuts.general"), [
     {
       keys: "mod+k",
       description: t("commandPalette.title"),

@@ -15,6 +15,7 @@ import SquareKanban from "lucide-react-native/icons/square-kanban";
 import { useApiQuery, useWholeList } from "@/data/queries";
 import { getNewProjectPath } from "@/features/projects/paths";
 import { useSearchTerm } from "@/features/projects/use-search-term";
+import { canOpenSection, SECTIONS } from "@/features/settings/sections";
 import { openDestination } from "@/shell/destinations";
 
 const MAX_PROJECT_COUNT = 6;
@@ -88,7 +89,18 @@ function createNavigationCommands(workspaceId: string, workspaces: Workspace[]):
   ];
 }
 
-/** The projects and commands that match `text`. With no text, the newest projects and all commands. */
+function createSettingsCommands(workspace: Workspace): Command[] {
+  return SECTIONS.filter((section) => canOpenSection(section, workspace)).map(({ name, icon }) => ({
+    key: name,
+    group: "commands",
+    icon,
+    label: t(`settings.sections.${name}`),
+    detail: t("settings.title"),
+    run: () => router.navigate(getSettingsPath(workspace.id, name)),
+  }));
+}
+
+/** The projects and commands that match `text`. With no text, the newest projects and main commands. */
 export function useCommands(workspaceId: string, text: string): CommandResults {
   const searchTerm = useSearchTerm(text);
   const { data: workspaces = [] } = useWholeList("listWorkspaces", {});
@@ -97,13 +109,15 @@ export function useCommands(workspaceId: string, text: string): CommandResults {
     { params: { id: workspaceId }, query: { q: searchTerm, limit: MAX_PROJECT_COUNT } },
     { placeholderData: keepPreviousData, networkMode: "always" },
   );
+  const workspace = workspaces.find(({ id }) => id === workspaceId);
+  const foldedText = foldText(text.trim());
   const commands = [
     ...(projects.data?.items.map(createProjectCommand) ?? []),
     ...createNavigationCommands(workspaceId, workspaces),
+    ...(workspace && foldedText ? createSettingsCommands(workspace) : []),
   ];
 
   // Projects are filtered here too, so Enter never opens a result of an earlier search.
-  const foldedText = foldText(text.trim());
   return {
     commands: commands.filter(({ label, detail }) =>
       [label, detail ?? ""].some((value) => foldText(value).includes(foldedText)),

@@ -4,8 +4,10 @@ import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
 import { Banner } from "@/components/ui/status/banner";
 import { EmptyState } from "@/components/ui/status/empty-state";
+import { Text } from "@/components/ui/text";
 import { NextPageStatus } from "@/data/next-page-status";
 import { QueryState } from "@/data/query-state";
 import { Composer } from "@/features/feedback/composer/composer";
@@ -78,7 +80,11 @@ export function ThreadListPane(props: ThreadListPaneProps): ReactNode {
                 error={query.error}
                 onRetry={query.data ? loadEarlierThreads : () => query.refetch()}
               />
-            ) : null
+            ) : (
+              <Text variant="caption" color="muted" align="center" style={styles.audience}>
+                {t("discussion.audience")}
+              </Text>
+            )
           }
         />
       )}
@@ -99,3 +105,5 @@ export function ThreadListPane(props: ThreadListPaneProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({ audience: { padding: theme.spacing[4] } }));

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { SearchableList } from "@/components/ui/layout/searchable-list";
 import { Section } from "@/components/ui/layout/section";
 import { EmptyState } from "@/components/ui/status/empty-state";
 import { useLayoutSize } from "@/styles/use-layout-size";
@@ -14,14 +15,17 @@ import { UploadButton } from "./uploads/upload-button";
 import { useIsUploading } from "./uploads/upload-queue";
 import { useStartUploads } from "./uploads/use-start-uploads";
 
-function chooseTileLayout(fileCount: number, isPhone: boolean): TileLayout {
+/** More files than this are quicker to scan as rows. */
+const MAX_CARD_COUNT = 6;
+
+function chooseTileLayout(fileCount: number, isDesktop: boolean): TileLayout {
   if (fileCount === 1) return "large";
-  return isPhone ? "row" : "card";
+  return isDesktop && fileCount <= MAX_CARD_COUNT ? "card" : "row";
 }
 
 export function FileGrid({ project, assets }: { project: Project; assets: Asset[] }): ReactNode {
   const { t } = useTranslation();
-  const isPhone = useLayoutSize() === "phone";
+  const isDesktop = useLayoutSize() === "desktop";
   const startUploads = useStartUploads(project.id);
   const isUploading = useIsUploading(project.id);
   const isReadOnly = project.status === "archived";
@@ -40,20 +44,33 @@ export function FileGrid({ project, assets }: { project: Project; assets: Asset[
       />
     );
   }
-  const layout = chooseTileLayout(assets.length, isPhone);
-  return (
-    <Section title={t("files.count", { count: assets.length })} action={addButton}>
+  const layout = chooseTileLayout(assets.length, isDesktop);
+
+  function renderTiles(visibleAssets: Asset[]): ReactNode {
+    return (
       <View role="list" style={styles.grid}>
-        {assets.map((asset) => (
+        {visibleAssets.map((asset) => (
           <View
             key={asset.id}
             role="listitem"
-            style={[styles.cell, layout === "card" && styles.cardCell]}
+            style={[styles.cell, layout !== "large" && styles.gridCell]}
           >
             <FileTile asset={asset} layout={layout} isReadOnly={isReadOnly} />
           </View>
         ))}
       </View>
+    );
+  }
+
+  return (
+    <Section title={t("files.count", { count: assets.length })} action={addButton}>
+      <SearchableList
+        items={assets}
+        searchLabel={t("files.search")}
+        getSearchText={(asset) => asset.title}
+      >
+        {renderTiles}
+      </SearchableList>
     </Section>
   );
 }
@@ -61,5 +78,5 @@ export function FileGrid({ project, assets }: { project: Project; assets: Asset[
 const styles = StyleSheet.create((theme) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -theme.spacing[2] },
   cell: { width: "100%", padding: theme.spacing[2] },
-  cardCell: { width: { xs: "100%", xl: "50%" }, maxWidth: { xl: 440 } },
+  gridCell: { width: { xs: "100%", xl: "50%" }, maxWidth: { xl: 440 } },
 }));

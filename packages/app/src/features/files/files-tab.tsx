@@ -23,6 +23,8 @@ interface FilesTabProps {
   project: Project;
   /** Scrolls with the files on a phone. A wider window shows it beside the tabs. */
   summary: ReactNode;
+  /** A full-width banner above the files. */
+  banner: ReactNode;
   /** Sections in a panel beside the files, or below them on a phone. */
   children: ReactNode;
 }
@@ -31,7 +33,7 @@ function isRendering(asset: Asset): boolean {
   return asset.currentVersion.renderState === "pending";
 }
 
-export function FilesTab({ project, summary, children }: FilesTabProps): ReactNode {
+export function FilesTab({ project, summary, banner, children }: FilesTabProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isPhone = useLayoutSize() === "phone";
@@ -66,8 +68,9 @@ export function FilesTab({ project, summary, children }: FilesTabProps): ReactNo
 
   return (
     <View ref={dropZoneRef} style={styles.tab}>
-      <ScrollView ref={scrollViewRef}>
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         {isPhone && summary}
+        {banner}
         {assetsQuery.data && project.status !== "archived" && (
           <SendProofBanner
             projectId={project.id}

@@ -61,10 +61,10 @@ export function NotificationRow({
   const { actorName, isActorUnconfirmed, body, read } = notification;
   const action = getAction(notification);
   const name = isActorUnconfirmed ? t("notifications.unconfirmed", { name: actorName }) : actorName;
-  const context = [
-    showsWorkspace && notification.workspaceName,
+  const origin = [
+    formatRelativeTime(notification.createdAt, now),
     notification.projectName,
-    formatLocation(notification),
+    showsWorkspace && notification.workspaceName,
   ];
   return (
     <Touchable role="link" onPress={onPress} style={styles.row}>
@@ -83,11 +83,14 @@ export function NotificationRow({
             {body}
           </Text>
         ) : null}
-        <Text variant="caption" color="muted" numberOfLines={2} style={styles.context}>
-          {[formatRelativeTime(notification.createdAt, now), ...context]
-            .filter(Boolean)
-            .join(" · ")}
-        </Text>
+        <View style={styles.context}>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {origin.filter(Boolean).join(" · ")}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {formatLocation(notification)}
+          </Text>
+        </View>
       </View>
       <View style={styles.dotSlot}>
         {!read && <View role="img" aria-label={t("notifications.unread")} style={styles.dot} />}

@@ -1,3 +1,5 @@
+import type { Report } from "@cropmark/contract/reports/schemas";
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import FileText from "lucide-react-native/icons/file-text";
 import type { ReactNode } from "react";
@@ -11,10 +13,14 @@ import { useInfiniteList } from "@/data/queries";
 import { formatDateTime } from "@/i18n/format";
 import type { ReportSelection } from "./use-report-generation";
 
+export function useKeptReports(projectId: string): UseInfiniteQueryResult<Report[]> {
+  return useInfiniteList("listReports", { params: { id: projectId }, query: { limit: 5 } });
+}
+
 /** Lists a project's reports, and renders nothing while there are none. */
 export function KeptReports({ projectId, reportId, onSelectReport }: ReportSelection): ReactNode {
   const { t } = useTranslation();
-  const query = useInfiniteList("listReports", { params: { id: projectId }, query: { limit: 5 } });
+  const query = useKeptReports(projectId);
   if (!query.data?.length) return null;
   return (
     <Section title={t("reports.kept")} description={t("reports.keptHint")}>

@@ -9,7 +9,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Header } from "@/components/ui/layout/header";
 import { Screen } from "@/components/ui/layout/screen";
 import { ErrorState } from "@/components/ui/status/error-state";
-import { useApiQuery } from "@/data/queries";
+import { useApiQuery, useWholeList } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
 import { useSubscription } from "@/data/use-subscription";
 import { useLayoutSize } from "@/styles/use-layout-size";
@@ -24,7 +24,13 @@ export function SettingsScreen(): ReactNode {
     section?: string;
   }>();
   const isPhone = useLayoutSize() === "phone";
-  const workspaceQuery = useApiQuery("getWorkspace", { params: { id: workspaceId } });
+  const { data: workspaces } = useWholeList("listWorkspaces", {});
+  const workspaceQuery = useApiQuery(
+    "getWorkspace",
+    { params: { id: workspaceId } },
+    // The list is always cached, so Settings opens without a request, and offline.
+    { placeholderData: workspaces?.find(({ id }) => id === workspaceId) },
+  );
   const section = SECTIONS.find(({ name }) => name === sectionName);
   useSubscription("workspace", workspaceId);
 

@@ -72,7 +72,16 @@ function WorkspaceChoices({ workspaces }: { workspaces: Workspace[] }): ReactNod
   const createSheet = useSheet();
   const isEmpty = workspaces.length + invitations.length === 0;
 
-  return (
+  const createButton = (
+    <Button
+      label={t("workspaces.create")}
+      icon={Plus}
+      variant={isEmpty ? "primary" : "secondary"}
+      size="large"
+      onPress={createSheet.show}
+    />
+  );
+  const choices = (
     <ScreenContent maxWidth={520}>
       {invitations.length > 0 && (
         <Section title={t("workspaces.picker.invitations")}>
@@ -98,20 +107,22 @@ function WorkspaceChoices({ workspaces }: { workspaces: Workspace[] }): ReactNod
           </Card>
         </Section>
       )}
-      {isEmpty && (
+      {createButton}
+    </ScreenContent>
+  );
+
+  return (
+    <>
+      {isEmpty ? (
         <EmptyState
           icon={SquareKanban}
           title={t("workspaces.picker.emptyTitle")}
           message={t("workspaces.picker.emptyMessage")}
+          action={createButton}
         />
+      ) : (
+        choices
       )}
-      <Button
-        label={t("workspaces.create")}
-        icon={Plus}
-        variant={isEmpty ? "primary" : "secondary"}
-        size="large"
-        onPress={createSheet.show}
-      />
       <NameSheet
         key={createSheet.key}
         {...createSheet.state}
@@ -122,7 +133,7 @@ function WorkspaceChoices({ workspaces }: { workspaces: Workspace[] }): ReactNod
         schema={workspaceInputSchema.shape.name}
         onSubmit={(name) => createWorkspace.mutateAsync({ body: { name } }).then(openBoard)}
       />
-    </ScreenContent>
+    </>
   );
 }
 

@@ -1,5 +1,7 @@
 export const activity = {
   today: "Today",
+  expand: "Show full text",
+  collapse: "Show less",
   project: {
     created: "{{actor}} created the project",
     updated: "{{actor}} edited the details",
@@ -44,7 +46,6 @@ export const activity = {
     approved: "{{reviewerName}} approved {{assetTitle}} v{{versionNumber}}",
     changes_requested: "{{reviewerName}} requested changes to {{assetTitle}} v{{versionNumber}}",
   },
-  guestActor: "{{name}} (guest)",
   unconfirmed: "{{name}} (unconfirmed)",
   reviewer: {
     invited: "{{actor}} invited {{email}} to review",

@@ -20,13 +20,19 @@ export const board = {
   },
   noMatches: {
     title: "No projects match",
-    message: "Try another part of the name or order number, or fewer filters.",
+    searchHint: "Try another part of the name or order number.",
+    filterHint: "Try another filter, or fewer of them.",
     searchArchive: "Search archived projects",
+  },
+  notFound: {
+    title: "You’re not in this workspace",
+    message: "Ask one of its admins to invite you, or open one of your own.",
   },
   overview: { title: "Stages", unread: "Has unread comments" },
   column: {
     final: "Final",
     empty: "No projects",
+    noMatches: "No matches",
     count: "{{count, number}}",
     countOrMore: "{{count, number}}+",
   },

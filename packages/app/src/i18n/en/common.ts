@@ -15,6 +15,7 @@ export const common = {
   edit: "Edit",
   loading: "Loading",
   moreActions: "More actions",
+  noMatches: "Nothing matches. Try another part of the name.",
   optional: "Optional",
   rename: "Rename",
   retry: "Try again",
@@ -22,6 +23,7 @@ export const common = {
   search: "Search",
   send: "Send",
   share: "Share",
+  showMore: "Show more ({{count, number}} left)",
   choose: "Choose…",
   chooseDate: "Choose a date",
   discard: {

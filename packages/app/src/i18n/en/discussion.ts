@@ -4,6 +4,7 @@ export const discussion = {
     message:
       "Talk this project through with your team, and type @ to bring someone in. Guests never see the discussion.",
   },
+  audience: "This discussion is for your team. Guests can’t open it.",
   composer: { label: "Message", placeholder: "Message your team…" },
   archived: "Restore this project to add to its discussion.",
   reply: "Reply",

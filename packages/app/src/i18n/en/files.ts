@@ -3,6 +3,7 @@ export const files = {
   count_one: "{{count}} file",
   count_other: "{{count}} files",
   add: "Add files",
+  search: "Search files",
   choose: "Choose files",
   dropHint: "or drop or paste them here",
   formats: "Images, PDFs and design files, up to 200 MB each",

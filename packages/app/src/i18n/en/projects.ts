@@ -25,6 +25,12 @@ export const projects = {
     report: "Generate report",
     edit: "Edit details",
   },
+  nextStep: {
+    awaited: "It’s your turn to decide.",
+    openProof: "Open proof",
+    complete: "Everyone has signed off.",
+    openReport: "Open report",
+  },
   details: { title: "Details", created: "Created" },
   due: { later: "Due {{date}}", today: "Due today", overdue: "Overdue · {{date}}" },
   approvals: {

@@ -75,6 +75,7 @@ export const workspaces = {
     count_one: "{{count}} member",
     count_other: "{{count}} members",
     description: "Members see every project.",
+    search: "Search by name or e-mail",
     you: "{{name}} (you)",
     role: "Role",
     makeRole: { admin: "Make admin", member: "Make member" },

@@ -8,6 +8,7 @@ import { Row } from "@/components/ui/layout/row";
 import { ScreenContent } from "@/components/ui/layout/screen";
 import { Section } from "@/components/ui/layout/section";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { Spinner } from "@/components/ui/status/spinner";
 import { useApiQuery } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
 import { useApiMutation } from "@/data/use-api-mutation";
@@ -21,41 +22,19 @@ import { useStoreProfile } from "./use-store-profile";
 
 const THEME_PREFERENCES = ["system", "light", "dark"] as const;
 
+/** The theme and signing out need no profile, so they also work offline. */
 export function ProfileSection(): ReactNode {
-  const profileQuery = useApiQuery("getProfile", {});
-  return (
-    <QueryState query={profileQuery}>
-      {(profile) => <ProfileSettings profile={profile} />}
-    </QueryState>
-  );
-}
-
-function ProfileSettings({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
-  const { data: signInOptions } = useApiQuery("getSignInOptions", {});
-  const updateProfile = useApiMutation("updateProfile", { onSuccess: useStoreProfile() });
+  const profileQuery = useApiQuery("getProfile", {});
   const themePreference = useThemePreference();
-  const nameSheet = useSheet();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
-
+  if (profileQuery.isLoading) return <Spinner fill />;
   return (
     <ScreenContent>
-      <Card>
-        <AvatarRow profile={profile} />
-        <Row
-          title={t("accounts.name")}
-          description={profile.displayName}
-          onPress={nameSheet.show}
-        />
-      </Card>
-      <Section title={t("accounts.profile.signingIn")}>
-        <Card>
-          <Row title={t("accounts.email")} description={profile.email} />
-          <PasswordRow profile={profile} />
-          {signInOptions?.smsEnabled && <PhoneRow phoneNumber={profile.phoneNumber} />}
-        </Card>
-      </Section>
+      <QueryState query={profileQuery}>
+        {(profile) => <ProfileSettings profile={profile} />}
+      </QueryState>
       <Section title={t("accounts.theme.title")} description={t("accounts.theme.description")}>
         <SegmentedControl
           label={t("accounts.theme.title")}
@@ -71,6 +50,33 @@ function ProfileSettings({ profile }: { profile: Profile }): ReactNode {
         <Row title={t("accounts.signOut")} chevron={false} onPress={signOut} />
         <Row title={t("accounts.delete.action")} destructive onPress={deleteAccount} />
       </Card>
+    </ScreenContent>
+  );
+}
+
+function ProfileSettings({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
+  const { data: signInOptions } = useApiQuery("getSignInOptions", {});
+  const updateProfile = useApiMutation("updateProfile", { onSuccess: useStoreProfile() });
+  const nameSheet = useSheet();
+
+  return (
+    <>
+      <Card>
+        <AvatarRow profile={profile} />
+        <Row
+          title={t("accounts.name")}
+          description={profile.displayName}
+          onPress={nameSheet.show}
+        />
+      </Card>
+      <Section title={t("accounts.profile.signingIn")}>
+        <Card>
+          <Row title={t("accounts.email")} description={profile.email} />
+          <PasswordRow profile={profile} />
+          {signInOptions?.smsEnabled && <PhoneRow phoneNumber={profile.phoneNumber} />}
+        </Card>
+      </Section>
       <NameSheet
         key={nameSheet.key}
         {...nameSheet.state}
@@ -80,6 +86,6 @@ function ProfileSettings({ profile }: { profile: Profile }): ReactNode {
         initialName={profile.displayName}
         onSubmit={(displayName) => updateProfile.mutateAsync({ body: { displayName } })}
       />
-    </ScreenContent>
+    </>
   );
 }

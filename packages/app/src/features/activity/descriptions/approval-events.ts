@@ -1,4 +1,4 @@
-import { getProjectPath, getReportPath, getViewerPath } from "@cropmark/contract/app-paths";
+import { getReportPath, getViewerPath } from "@cropmark/contract/app-paths";
 import type { approvalEvents } from "@cropmark/contract/approvals/events";
 import { t } from "i18next";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
@@ -9,32 +9,29 @@ import PenLine from "lucide-react-native/icons/pen-line";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import type { EventDescribers } from "./description";
-
-function getReviewersPath(projectId: string): string {
-  return getProjectPath({ projectId, tab: "files" });
-}
+import { type EventDescribers, getFilesTabPath } from "./description";
 
 export const approvalDescribers: EventDescribers<keyof typeof approvalEvents> = {
   "reviewer.invited": ({ actor, payload: { email, isHeld } }, projectId) => ({
     icon: UserPlus,
     sentence: t(isHeld ? "activity.reviewer.held" : "activity.reviewer.invited", { actor, email }),
-    path: getReviewersPath(projectId),
+    path: getFilesTabPath(projectId),
   }),
   "reviewer.notified": ({ payload }, projectId) => ({
     icon: Mail,
     sentence: t(`activity.reviewer.notified.${payload.purpose}`, payload),
-    path: getReviewersPath(projectId),
+    path: getFilesTabPath(projectId),
   }),
   "reviewer.step_changed": ({ actor, payload }, projectId) => ({
     icon: ListOrdered,
     sentence: t("activity.reviewer.stepChanged", { actor, ...payload }),
-    path: getReviewersPath(projectId),
+    path: getFilesTabPath(projectId),
   }),
-  "reviewer.removed": ({ actor, payload }) => ({
+  "reviewer.removed": ({ actor, payload }, projectId) => ({
     icon: UserMinus,
     sentence: t("activity.reviewer.removed", { actor, ...payload }),
     quotes: [payload.reason],
+    path: getFilesTabPath(projectId),
   }),
   "decision.created": ({ payload }, projectId) => {
     const { kind, confirmation, reviewerName: name } = payload;
@@ -53,16 +50,19 @@ export const approvalDescribers: EventDescribers<keyof typeof approvalEvents> = 
     sentence: t("activity.project.approved"),
     path: getReportPath(projectId),
   }),
-  "project.approval_lost": () => ({
+  "project.approval_lost": (_event, projectId) => ({
     icon: RotateCcw,
     sentence: t("activity.project.approvalLost"),
+    path: getFilesTabPath(projectId),
   }),
-  "project.changes_requested": () => ({
+  "project.changes_requested": (_event, projectId) => ({
     icon: PenLine,
     sentence: t("activity.project.changesRequested"),
+    path: getFilesTabPath(projectId),
   }),
-  "project.reopened": ({ actor }) => ({
+  "project.reopened": ({ actor }, projectId) => ({
     icon: RotateCcw,
     sentence: t("activity.project.reopened", { actor }),
+    path: getFilesTabPath(projectId),
   }),
 };

@@ -27,8 +27,7 @@ export function describeEvent<Type extends ProjectEventType>(
   event: ActivityEvent<Type> & { type: Type },
   projectId: string,
 ): EventDescription {
-  // A guest chooses their own name, which could be a member's.
-  const actor =
-    event.actorKind === "guest" ? t("activity.guestActor", { name: event.actor }) : event.actor;
+  const { actor: name, isActorUnconfirmed } = event;
+  const actor = isActorUnconfirmed ? t("activity.unconfirmed", { name }) : name;
   return describers[event.type]({ ...event, actor }, projectId);
 }

@@ -1,4 +1,5 @@
 import type { ActivityEvent } from "@cropmark/contract/activity/schemas";
+import { getProjectPath } from "@cropmark/contract/app-paths";
 import type { EventType } from "@cropmark/contract/event-table";
 import type { workspaceEvents } from "@cropmark/contract/workspaces/events";
 import type { LucideIcon } from "lucide-react-native";
@@ -18,8 +19,15 @@ export interface EventDescription {
   quotes?: (string | null)[];
   /** The app path of the event's subject. */
   path?: string;
+  /** Set instead of `path` when the subject is a share link, which has no screen of its own. */
+  opensShareLinks?: boolean;
 }
 
 export type EventDescribers<Types extends EventType> = {
   [Type in Types]: (event: ActivityEvent<Type>, projectId: string) => EventDescription;
 };
+
+/** The Files tab, which also holds the project's reviewers, their decisions and its details. */
+export function getFilesTabPath(projectId: string): string {
+  return getProjectPath({ projectId, tab: "files" });
+}

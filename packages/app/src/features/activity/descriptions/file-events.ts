@@ -1,4 +1,4 @@
-import { getProjectPath, getViewerPath } from "@cropmark/contract/app-paths";
+import { getViewerPath } from "@cropmark/contract/app-paths";
 import type { fileEvents } from "@cropmark/contract/files/events";
 import { t } from "i18next";
 import EyeOff from "lucide-react-native/icons/eye-off";
@@ -6,7 +6,7 @@ import Image from "lucide-react-native/icons/image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Pencil from "lucide-react-native/icons/pencil";
 import Upload from "lucide-react-native/icons/upload";
-import type { EventDescribers } from "./description";
+import { type EventDescribers, getFilesTabPath } from "./description";
 
 export const fileDescribers: EventDescribers<keyof typeof fileEvents | "file.import_failed"> = {
   "version.created": ({ actor, payload }, projectId) => ({
@@ -30,17 +30,18 @@ export const fileDescribers: EventDescribers<keyof typeof fileEvents | "file.imp
   "asset.renamed": ({ actor, payload }, projectId) => ({
     icon: Pencil,
     sentence: t("activity.file.renamed", { actor, ...payload }),
-    path: getProjectPath({ projectId, tab: "files" }),
+    path: getFilesTabPath(projectId),
   }),
   "asset.withdrawn": ({ actor, payload }, projectId) => ({
     icon: EyeOff,
     sentence: t("activity.file.withdrawn", { actor, ...payload }),
-    path: getProjectPath({ projectId, tab: "files" }),
+    path: getFilesTabPath(projectId),
   }),
-  "file.import_failed": ({ payload }) => ({
+  "file.import_failed": ({ payload }, projectId) => ({
     icon: ImageOff,
     tone: "danger",
     sentence: t("activity.file.importFailed", payload),
     quotes: [payload.reason],
+    path: getFilesTabPath(projectId),
   }),
 };

@@ -1,4 +1,4 @@
-import { getBoardPath, getProjectPath } from "@cropmark/contract/app-paths";
+import { getBoardPath } from "@cropmark/contract/app-paths";
 import type { DetailChange, projectEvents } from "@cropmark/contract/projects/events";
 import { t } from "i18next";
 import Archive from "lucide-react-native/icons/archive";
@@ -7,7 +7,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import SquareKanban from "lucide-react-native/icons/square-kanban";
 import { formatDate } from "@/i18n/format";
-import type { EventDescribers } from "./description";
+import { type EventDescribers, getFilesTabPath } from "./description";
 
 function formatDetail(field: DetailChange["field"], value: string | null): string {
   if (value === null) return t("activity.project.noValue");
@@ -23,15 +23,16 @@ function describeChange({ field, value, previousValue }: DetailChange): string {
 }
 
 export const projectDescribers: EventDescribers<keyof typeof projectEvents> = {
-  "project.created": ({ actor }) => ({
+  "project.created": ({ actor }, projectId) => ({
     icon: Plus,
     sentence: t("activity.project.created", { actor }),
+    path: getFilesTabPath(projectId),
   }),
   "project.updated": ({ actor, payload }, projectId) => ({
     icon: Pencil,
     sentence: t("activity.project.updated", { actor }),
     quotes: payload.changes.map(describeChange),
-    path: getProjectPath({ projectId, tab: "files" }),
+    path: getFilesTabPath(projectId),
   }),
   "project.moved": ({ actor, payload, workspaceId }) => ({
     icon: SquareKanban,
@@ -49,8 +50,9 @@ export const projectDescribers: EventDescribers<keyof typeof projectEvents> = {
     icon: Archive,
     sentence: t("activity.project.archived", { actor }),
   }),
-  "project.restored": ({ actor }) => ({
+  "project.restored": ({ actor }, projectId) => ({
     icon: ArchiveRestore,
     sentence: t("activity.project.restored", { actor }),
+    path: getFilesTabPath(projectId),
   }),
 };

@@ -17,6 +17,7 @@ import { FilesTab } from "@/features/files/files-tab";
 import { KeptReports } from "@/features/reports/kept-reports";
 import { ShareSheet } from "@/features/sharing/share-sheet";
 import { EditProjectSheet } from "../forms/edit-project-sheet";
+import { NextStepBanner } from "./next-step-banner";
 import { ProjectDetails } from "./project-details";
 import { ProjectHeader } from "./project-header";
 import { ProjectTabs } from "./project-tabs";
@@ -67,7 +68,11 @@ function ProjectView({
       />
       <ProjectTabs project={project} tab={tab} />
       {tab === "files" && (
-        <FilesTab project={project} summary={<StatusSummary project={project} />}>
+        <FilesTab
+          project={project}
+          summary={<StatusSummary project={project} />}
+          banner={<NextStepBanner project={project} />}
+        >
           <ReviewersPanel project={project} onInvite={inviteSheet.show} />
           <KeptReports
             projectId={project.id}
@@ -84,7 +89,9 @@ function ProjectView({
           onCommentChange={(comment) => router.setParams({ comment })}
         />
       )}
-      {tab === "activity" && <ActivityTab projectId={project.id} />}
+      {tab === "activity" && (
+        <ActivityTab projectId={project.id} onOpenShareLinks={shareSheet.show} />
+      )}
       <ShareSheet key={shareSheet.key} {...shareSheet.state} project={project} initialTab="link" />
       <ShareSheet key={inviteSheet.key} {...inviteSheet.state} project={project} />
       <EditProjectSheet key={editSheet.key} {...editSheet.state} project={project} />

@@ -1,4 +1,4 @@
-import type { Workspace } from "@cropmark/contract/workspaces/schemas";
+import type { Membership, Workspace } from "@cropmark/contract/workspaces/schemas";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { useSheet } from "@/components/ui/forms/form-sheet";
 import { Card } from "@/components/ui/layout/card";
 import { ScreenContent } from "@/components/ui/layout/screen";
+import { SearchableList } from "@/components/ui/layout/searchable-list";
 import { Section } from "@/components/ui/layout/section";
 import { useWholeList } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
@@ -28,6 +29,16 @@ export function MembersSection({ workspace }: { workspace: Workspace }): ReactNo
     />
   );
 
+  function renderRows(members: Membership[]): ReactNode {
+    return (
+      <Card>
+        {members.map((member) => (
+          <MemberRow key={member.userId} member={member} workspace={workspace} />
+        ))}
+      </Card>
+    );
+  }
+
   return (
     <QueryState query={membersQuery}>
       {(members) => (
@@ -37,11 +48,13 @@ export function MembersSection({ workspace }: { workspace: Workspace }): ReactNo
             description={t("workspaces.members.description")}
             action={canManage && inviteButton}
           >
-            <Card>
-              {members.map((member) => (
-                <MemberRow key={member.userId} member={member} workspace={workspace} />
-              ))}
-            </Card>
+            <SearchableList
+              items={members}
+              searchLabel={t("workspaces.members.search")}
+              getSearchText={({ displayName, email }) => `${displayName} ${email}`}
+            >
+              {renderRows}
+            </SearchableList>
           </Section>
           {canManage && <InvitationList workspaceId={workspace.id} />}
           <InviteMemberSheet
