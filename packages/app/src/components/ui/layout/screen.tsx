@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useDocumentTitle } from "@/device/document-title";
+import { useFocusRestoration } from "@/keyboard/use-focus-restoration";
 
 interface ScreenProps {
   /** The browser tab's title, for a screen without a Header. */
@@ -15,9 +16,11 @@ interface ScreenProps {
 /** The root of a route. It applies the side insets; Header and ScreenContent apply the others. */
 export function Screen({ documentTitle, style, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const screenRef = useRef<View>(null);
+  useFocusRestoration(screenRef);
   useDocumentTitle(documentTitle);
   return (
-    <View role="main" style={[styles.screen(insets.left, insets.right), style]}>
+    <View ref={screenRef} role="main" style={[styles.screen(insets.left, insets.right), style]}>
       {children}
     </View>
   );

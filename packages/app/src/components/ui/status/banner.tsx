@@ -88,7 +88,7 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: "row",
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 190,
+    flexBasis: 170,
     gap: theme.spacing[2],
     paddingVertical: theme.spacing[1],
   },
