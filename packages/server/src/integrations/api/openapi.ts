@@ -18,6 +18,9 @@ import {
   type ZodOpenApiPathsObject,
 } from "zod-openapi";
 
+/** The reference lists these first, in the order that an integration meets them. */
+const LEADING_COLLECTIONS = ["health", "key", "projects", "assets", "versions", "reviewers"];
+
 const DESCRIPTION = `Send a workspace API key or a session token as \`Authorization: Bearer\`. \`GET /key\` gives a key's \`workspaceId\`.
 
 A list is \`{items, nextCursor}\`. An error is \`{error: {code, message}}\`. A write that repeats its \`Idempotency-Key\` answers as it did the first time and changes nothing.`;
@@ -131,6 +134,7 @@ export const getOpenApiDocument = once(() =>
     openapi: "3.1.0",
     info: { title: "Cropmark API", version: "1", description: DESCRIPTION },
     servers: [{ url: API_BASE_PATH }],
+    tags: LEADING_COLLECTIONS.map((name) => ({ name })),
     paths: describePaths(),
     components: {
       securitySchemes: {

@@ -32,6 +32,7 @@ export const REFERENCE_STYLES = `
     .download-contents { background: #52525b; }
     .json-schema-2020-12-expand-deep-button { color: var(--muted-text); }
     .opblock-tag { border: 0; color: var(--text); font-size: 18px; text-transform: capitalize; }
+    :is(.expand-operation, .opblock-control-arrow) svg { fill: var(--muted-text); }
     .opblock { margin-bottom: 6px; border-radius: 8px; background: var(--surface); box-shadow: none; }
     :is(.opblock, .opblock :is(div, th, td)) { border-color: var(--border); }
     .opblock-summary-method { border-radius: 6px; background: #92500a; color: #fff; font-size: 12px; }
