@@ -6,7 +6,7 @@ import { createSocketRealtime } from "@cropmark/client/socket-realtime";
 import { sendWithFetch } from "@cropmark/client/transport";
 import { registerRootComponent } from "expo";
 import { createAppRoot } from "@/app-root";
-import { uploadFile } from "@/device/upload";
+import { uploadFile } from "@/device/files/upload";
 
 registerRootComponent(
   createAppRoot({

@@ -5,7 +5,7 @@ import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
 import { UnistylesRuntime } from "react-native-unistyles";
 import { getServerUrl, setServerUrl } from "@/data/server-url";
 import { setSession } from "@/data/session-store";
-import { saveFile } from "@/device/save-file";
+import { saveFile } from "@/device/files/save-file";
 import { setThemePreference } from "@/styles/theme-preference";
 import { FAKE_SERVER_URL } from "../fake-server/records.ts";
 import { device } from "./device/device-state";

@@ -15,6 +15,10 @@ export function getBoardPath(workspaceId: string): string {
   return `/workspaces/${workspaceId}`;
 }
 
+export function getNewProjectPath(workspaceId: string): string {
+  return `${getBoardPath(workspaceId)}/new-project`;
+}
+
 export type ProjectTab = "files" | "discussion" | "activity";
 
 interface ProjectTarget {

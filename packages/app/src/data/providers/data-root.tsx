@@ -2,7 +2,7 @@ import { createApiClient } from "@cropmark/client/api-client";
 import { createSessionCredentials, type Credentials } from "@cropmark/client/credentials";
 import type { Transport } from "@cropmark/client/transport";
 import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
-import { deleteAllPickedCopies } from "@/device/file-picker";
+import { deleteAllPickedCopies } from "@/device/files/file-picker";
 import { cancelAllUploads } from "@/features/files/uploads/upload-queue";
 import { createId } from "../create-id";
 import { type Identity, type NetworkClients, NetworkClientsContext } from "../data-context";

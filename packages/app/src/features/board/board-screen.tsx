@@ -1,3 +1,4 @@
+import { getNewProjectPath } from "@cropmark/contract/app-paths";
 import type { ProjectFilters } from "@cropmark/contract/projects/schemas";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
@@ -10,7 +11,6 @@ import { Screen } from "@/components/ui/layout/screen";
 import { hasErrorCode } from "@/data/error-messages";
 import { QueryState } from "@/data/query-state";
 import { useSubscription } from "@/data/use-subscription";
-import { getNewProjectPath } from "@/features/projects/paths";
 import { useSearchTerm } from "@/features/projects/use-search-term";
 import { useShortcuts } from "@/keyboard/use-shortcuts";
 import { WorkspaceSwitcher } from "@/shell/workspace-switcher";

@@ -1,4 +1,9 @@
-import { getBoardPath, getProjectPath, getSettingsPath } from "@cropmark/contract/app-paths";
+import {
+  getBoardPath,
+  getNewProjectPath,
+  getProjectPath,
+  getSettingsPath,
+} from "@cropmark/contract/app-paths";
 import { foldText } from "@cropmark/contract/projects/fold-text";
 import type { Project, ProjectStatus } from "@cropmark/contract/projects/schemas";
 import type { Workspace } from "@cropmark/contract/workspaces/schemas";
@@ -13,7 +18,6 @@ import Plus from "lucide-react-native/icons/plus";
 import Settings from "lucide-react-native/icons/settings";
 import SquareKanban from "lucide-react-native/icons/square-kanban";
 import { useApiQuery, useWholeList } from "@/data/queries";
-import { getNewProjectPath } from "@/features/projects/paths";
 import { useSearchTerm } from "@/features/projects/use-search-term";
 import { canOpenSection, SECTIONS } from "@/features/settings/sections";
 import { openDestination } from "@/shell/destinations";

@@ -13,7 +13,7 @@ import { Text } from "@/components/ui/text";
 import { showErrorToast } from "@/data/error-messages";
 import { useServerUrl } from "@/data/server-url";
 import { copyText } from "@/device/clipboard";
-import { saveFile } from "@/device/save-file";
+import { saveFile } from "@/device/files/save-file";
 
 /** The build of packages/extension writes these archives to public/extensions. */
 const TOOLS = [

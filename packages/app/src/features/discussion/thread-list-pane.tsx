@@ -2,7 +2,7 @@ import type { Comment, MessageInput } from "@cropmark/contract/feedback/schemas"
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { Banner } from "@/components/ui/status/banner";
@@ -14,7 +14,7 @@ import { Composer } from "@/features/feedback/composer/composer";
 import type { LocalComment } from "@/features/feedback/data/pending-messages";
 import { useCanComment } from "@/features/feedback/data/use-can-comment";
 import { useCreateComment } from "@/features/feedback/data/use-comments";
-import { useMarkRead } from "@/features/feedback/data/use-mark-read";
+import { useReadReceipts } from "@/features/feedback/data/use-read-receipts";
 import { ComposerBar } from "./composer-bar";
 import { ThreadRow } from "./thread-row";
 
@@ -34,10 +34,9 @@ export function ThreadListPane(props: ThreadListPaneProps): ReactNode {
   const { projectId, query, threads, selectedId, isCovered, onOpenThread } = props;
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<LocalComment>>(null);
-  const [visibleIds, setVisibleIds] = useState<string[]>([]);
   const canComment = useCanComment(projectId);
   const createComment = useCreateComment(projectId);
-  useMarkRead(projectId, isCovered ? [] : threads.filter(({ id }) => visibleIds.includes(id)));
+  const handleViewableItems = useReadReceipts(projectId, isCovered ? [] : threads);
 
   function loadEarlierThreads(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -71,9 +70,7 @@ export function ThreadListPane(props: ThreadListPaneProps): ReactNode {
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           onStartReached={loadEarlierThreads}
-          onViewableItemsChanged={({ viewableItems }) =>
-            setVisibleIds(viewableItems.map(({ key }) => key))
-          }
+          onViewableItemsChanged={handleViewableItems}
           ListHeaderComponent={
             query.hasNextPage || !query.data ? (
               <NextPageStatus

@@ -1,7 +1,7 @@
 import type { Version } from "@cropmark/contract/files/schemas";
 import { t } from "i18next";
 import { showToast } from "@/components/ui/overlays/toast";
-import { saveFile } from "@/device/save-file";
+import { saveFile } from "@/device/files/save-file";
 
 export function downloadVersion({ downloadUrl: url, fileName: name, mimeType }: Version): void {
   if (url === undefined) return;

@@ -14,7 +14,7 @@ import { NameSheet } from "@/components/ui/forms/name-sheet";
 import { Menu, type MenuItem } from "@/components/ui/overlays/menu";
 import { getRouteKey } from "@/data/query-keys";
 import { useApiMutation } from "@/data/use-api-mutation";
-import type { PickedFile } from "@/device/file-picker";
+import type { PickedFile } from "@/device/files/file-picker";
 import { UnreadBadge } from "@/features/projects/indicators/unread-badge";
 import { useUnreadCounts } from "@/features/projects/use-unread-counts";
 import { downloadVersion } from "./download-version";

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useWholeList } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
-import { useDroppedFiles, usePastedFiles } from "@/device/file-transfer";
+import { useDroppedFiles, usePastedFiles } from "@/device/files/file-transfer";
 import { SendProofBanner } from "@/features/approvals/reviewers/send-proof-banner";
 import { useLayoutSize } from "@/styles/use-layout-size";
 import { FileGrid } from "./file-grid";

@@ -15,7 +15,7 @@ import { Text } from "@/components/ui/text";
 import { getErrorMessage } from "@/data/error-messages";
 import { useApiQuery } from "@/data/queries";
 import { QueryState } from "@/data/query-state";
-import { saveFile } from "@/device/save-file";
+import { saveFile } from "@/device/files/save-file";
 import { formatDateTime } from "@/i18n/format";
 import { ReportPreview } from "./report-preview";
 

@@ -4,7 +4,7 @@ import { SystemBars } from "react-native-edge-to-edge";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { OverlayProvider } from "@/components/ui/overlays/overlay-provider";
-import { setColorScheme } from "@/device/color-scheme";
+import { setColorScheme } from "@/device/display/color-scheme";
 import { useConnectivity } from "@/features/offline/use-connectivity";
 import { KeyboardHost } from "@/keyboard/keyboard-host";
 import { useThemePreference } from "@/styles/theme-preference";

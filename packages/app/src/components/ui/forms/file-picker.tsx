@@ -3,7 +3,12 @@ import Folder from "lucide-react-native/icons/folder";
 import Images from "lucide-react-native/icons/images";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FILE_SOURCES, type FileSource, type PickedFile, pickFiles } from "@/device/file-picker";
+import {
+  FILE_SOURCES,
+  type FileSource,
+  type PickedFile,
+  pickFiles,
+} from "@/device/files/file-picker";
 import { Menu } from "../overlays/menu";
 
 const SOURCE_ICONS = { library: Images, camera: Camera, files: Folder };

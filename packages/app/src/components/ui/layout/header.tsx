@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
-import { useDocumentTitle } from "@/device/document-title";
+import { useDocumentTitle } from "@/device/display/document-title";
 import { IconButton } from "../icon-button";
 import { Text } from "../text";
 

@@ -3,7 +3,7 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
-import { useDocumentTitle } from "@/device/document-title";
+import { useDocumentTitle } from "@/device/display/document-title";
 import { useFocusRestoration } from "@/keyboard/use-focus-restoration";
 
 interface ScreenProps {

@@ -11,7 +11,7 @@ import { Row } from "@/components/ui/layout/row";
 import { useApi } from "@/data/data-context";
 import { showErrorToast } from "@/data/error-messages";
 import { useApiMutation } from "@/data/use-api-mutation";
-import { deletePickedCopy, type PickedFile } from "@/device/file-picker";
+import { deletePickedCopy, type PickedFile } from "@/device/files/file-picker";
 import { useStoreProfile } from "./use-store-profile";
 
 export function AvatarRow({ profile }: { profile: Profile }): ReactNode {

@@ -2,7 +2,8 @@ import type { Comparison } from "@cropmark/contract/comparisons/schemas";
 import type { Annotation } from "@cropmark/contract/feedback/schemas";
 import type { Version } from "@cropmark/contract/files/schemas";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { createContext, use } from "react";
+import { createContext } from "react";
+import { useRequiredContext } from "@/components/use-required-context";
 import type { LocalAnnotation } from "@/features/feedback/data/pending-messages";
 import type { PageLink, PagePair } from "../pages/page-pairs";
 
@@ -37,7 +38,5 @@ export interface CompareState {
 export const CompareContext = createContext<CompareState | null>(null);
 
 export function useCompare(): CompareState {
-  const state = use(CompareContext);
-  if (!state) throw new Error("useCompare was called outside <CompareProvider>");
-  return state;
+  return useRequiredContext(CompareContext, "CompareProvider");
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { FilePicker } from "@/components/ui/forms/file-picker";
 import { showToast } from "@/components/ui/overlays/toast";
-import type { PickedFile } from "@/device/file-picker";
+import type { PickedFile } from "@/device/files/file-picker";
 import { useIsOnline } from "@/features/offline/use-is-online";
 
 interface UploadButtonProps extends ComponentProps<typeof Button> {

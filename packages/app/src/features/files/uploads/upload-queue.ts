@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { setExitWarning } from "@/device/exit-warning";
+import { setExitWarning } from "@/device/display/exit-warning";
 
 export interface UploadAttempt {
   signal: AbortSignal;

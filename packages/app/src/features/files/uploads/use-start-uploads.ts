@@ -2,7 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { createId } from "@/data/create-id";
 import { useApi } from "@/data/data-context";
 import { getErrorMessage, hasErrorCode } from "@/data/error-messages";
-import { deletePickedCopy, type PickedFile } from "@/device/file-picker";
+import { deletePickedCopy, type PickedFile } from "@/device/files/file-picker";
 import { invalidateProject } from "@/features/projects/invalidate-project";
 import { announceFailure } from "./failure-toast";
 import { findFileProblem } from "./file-problems";

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { deleteDownloadedFiles } from "@/device/save-file";
+import { deleteDownloadedFiles } from "@/device/files/save-file";
 
 export async function clearCachedMedia(): Promise<void> {
   deleteDownloadedFiles();

@@ -6,11 +6,11 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/status/empty-state";
 import { QueryState } from "@/data/query-state";
 import type { LocalAnnotation } from "@/features/feedback/data/pending-messages";
+import { useReadReceipts } from "@/features/feedback/data/use-read-receipts";
 import { useReview } from "../review/review-context";
 import { useScrollToIndex } from "../use-scroll-to-index";
 import { MarkRow } from "./mark-row";
 import { InlineThread } from "./mark-thread";
-import { useReadReceipts } from "./use-read-receipts";
 
 export function MarkList(): ReactNode {
   const { listed, annotationsQuery } = useReview();
