@@ -1,8 +1,8 @@
 import { availableParallelism } from "node:os";
 import type { RenderedPreview } from "./images/render-preview.ts";
 import { PROCESS_MEMORY_LIMIT_BYTES, TASK_TIMEOUT_MS } from "./limits.ts";
-import { createProcessPool, type PoolTask } from "./pool/process-pool.ts";
-import type { TaskName, TaskOutput } from "./pool/tasks.ts";
+import { createProcessPool } from "./pool/process-pool.ts";
+import type { TaskInput, TaskOutput } from "./pool/tasks.ts";
 import { isGhostscriptAvailable } from "./readers/pdf/press/ghostscript.ts";
 import type { PageAddress } from "./readers/reader.ts";
 
@@ -12,8 +12,12 @@ export type RenderPriority = "interactive" | "background";
 /** Each method that takes a file runs in child processes, and throws RenderError for a bad one. */
 export interface Renderer {
   renderPreview(address: PageAddress, priority?: RenderPriority): Promise<RenderedPreview>;
-  /** Runs an interactive task from `pool/tasks.ts`. */
-  runTask<Name extends TaskName>(task: PoolTask<Name>): Promise<TaskOutput<Name>>;
+  /** Skips the tile if `signal` aborts before a process is free. */
+  renderTile(
+    input: TaskInput<"renderTile">,
+    signal?: AbortSignal,
+  ): Promise<TaskOutput<"renderTile">>;
+  comparePages(input: TaskInput<"comparePages">): Promise<TaskOutput<"comparePages">>;
   /** False when Ghostscript is not installed. */
   isPressViewAvailable(): Promise<boolean>;
   close(): Promise<void>;
@@ -62,7 +66,8 @@ export function createRenderer(options: RendererOptions = {}): Renderer {
 
   return {
     renderPreview,
-    runTask: pools.interactive.runTask,
+    renderTile: (input, signal) => pools.interactive.runTask({ name: "renderTile", input, signal }),
+    comparePages: (input) => pools.interactive.runTask({ name: "comparePages", input }),
     isPressViewAvailable: () => isGhostscriptAvailable(ghostscriptPath),
     close: async () => {
       await Promise.all([pools.interactive.close(), pools.background.close()]);

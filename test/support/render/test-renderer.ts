@@ -20,7 +20,7 @@ export function setUpRenderer(options?: Parameters<typeof createRenderer>[0]) {
     async function renderTile(area: Partial<Region> & { left: number; top: number }) {
       const pageSize = { pageWidth: fullSize.width, pageHeight: fullSize.height };
       const region = { ...pageSize, width: 512, height: 512, ...area };
-      const { image } = await renderer.runTask({ name: "renderTile", input: { ...input, region } });
+      const { image } = await renderer.renderTile({ ...input, region });
       return decodePicture(image);
     }
 
@@ -30,7 +30,7 @@ export function setUpRenderer(options?: Parameters<typeof createRenderer>[0]) {
   function comparePages(olderContent: Uint8Array, newerContent: Uint8Array) {
     const older = { filePath: saveFile(olderContent), pageNumber: 1 };
     const input = { filePath: saveFile(newerContent), pageNumber: 1, older };
-    return renderer.runTask({ name: "comparePages", input });
+    return renderer.comparePages(input);
   }
 
   return { renderPreview, comparePages };

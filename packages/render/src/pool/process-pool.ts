@@ -6,8 +6,7 @@ import {
 import { selectSlot, type PageCopy, type SlotState } from "./select-slot.ts";
 import type { TaskName, TaskOutput, TaskRequest } from "./tasks.ts";
 
-export interface PoolTask<Name extends TaskName>
-  extends TaskRequest<Name>, Pick<PageCopy, "copyIndex"> {
+interface PoolTask<Name extends TaskName> extends TaskRequest<Name>, Pick<PageCopy, "copyIndex"> {
   /** Skips the task if it aborts before a process is free. */
   signal?: AbortSignal;
 }

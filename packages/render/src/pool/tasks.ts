@@ -1,6 +1,5 @@
 import { comparePages } from "../differences/compare-pages.ts";
 import { joinBands, renderBand, renderOrSplitPreview } from "../images/preview-bands.ts";
-import { renderPreview } from "../images/render-preview.ts";
 import { renderTile } from "../images/render-tile.ts";
 import type { RenderErrorCode } from "../render-error.ts";
 
@@ -8,17 +7,10 @@ import type { RenderErrorCode } from "../render-error.ts";
  * What a child process can run. A task's input extends PageAddress, which routes it to the process
  * that has that page open. Input and output cross the process boundary by structured clone.
  */
-const tasks = {
-  renderPreview,
-  renderOrSplitPreview,
-  renderBand,
-  joinBands,
-  renderTile,
-  comparePages,
-};
+const tasks = { renderOrSplitPreview, renderBand, joinBands, renderTile, comparePages };
 
 export type TaskName = keyof typeof tasks;
-type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];
+export type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];
 export type TaskOutput<Name extends TaskName> = Awaited<ReturnType<(typeof tasks)[Name]>>;
 
 export interface TaskRequest<Name extends TaskName = TaskName> {

@@ -43,9 +43,7 @@ export async function getComparison(
     ...(await getPageAddress(services, newer)),
     older: await getPageAddress(services, older),
   };
-  const comparison = await renderer
-    .runTask({ name: "comparePages", input })
-    .catch(rethrowAsApiError);
+  const comparison = await renderer.comparePages(input).catch(rethrowAsApiError);
   await storage.write(key, Buffer.from(JSON.stringify(comparison))).catch((error: unknown) => {
     logger.warn({ err: error, key }, "could not cache a comparison");
   });

@@ -68,7 +68,7 @@ export async function sendTile(
     region: getTileRegion(page.info, params),
   };
   const { image, pressView } = await renderer
-    .runTask({ name: "renderTile", input, signal: disconnection.signal })
+    .renderTile(input, disconnection.signal)
     .catch(rethrowAsApiError);
   if (pressView !== page.info.pressView) {
     const message = "Press view was switched on or off after this page was drawn";

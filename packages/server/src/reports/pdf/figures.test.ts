@@ -23,8 +23,10 @@ async function createPinnedReport(file, positions) {
   const { spans, filePath } = await generateReport(team, project.id);
 
   const renderPage = memoize(async (pageNumber) => {
-    const task = { name: "renderPreview", input: { filePath, pageNumber } };
-    const { preview, info } = await server.services.renderer.runTask(task);
+    const { preview, info } = await server.services.renderer.renderPreview({
+      filePath,
+      pageNumber,
+    });
     return { info, picture: await decodePicture(preview) };
   });
   return { spans, renderPage };

@@ -45,10 +45,16 @@ test.each([
   expectColor(tile.getColor(5 / 16), WHITE);
 });
 
-test("a JPEG 2000 without lower resolutions is shown where it is drawn small", async () => {
-  const photo = wrapInGroup(createStripes({ width: 4096, height: 64, levelCount: 0 }));
+test.each([
+  { levelCount: 0, share: 1 / 2 },
+  { levelCount: 5, share: 1 / 64 },
+])(
+  "a JPEG 2000 with $levelCount levels is shown where it is drawn small",
+  async ({ levelCount, share }) => {
+    const photo = wrapInGroup(createStripes({ width: 4096, height: 64, levelCount }));
 
-  const { picture } = await renderPhoto(photo, { share: 0.5, blendMode: "Multiply" });
+    const { picture } = await renderPhoto(photo, { share, blendMode: "Multiply" });
 
-  expect(picture.getColor(0.25, 0.25)[0]).toBeLessThan(160);
-});
+    expect(picture.getColor(share / 2, 0)[0]).toBeLessThan(160);
+  },
+);

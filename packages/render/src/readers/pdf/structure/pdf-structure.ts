@@ -58,7 +58,7 @@ function usesOverprint(state: PdfDict, resolve: Resolver): boolean {
   return ["OP", "op"].some((key) => state.getBool(key, resolve)?.value);
 }
 
-function usesTransparency(state: PdfDict, resolve: Resolver): boolean {
+export function usesTransparency(state: PdfDict, resolve: Resolver): boolean {
   const blendMode = state.getName("BM", resolve)?.value ?? "Normal";
   return (
     !OPAQUE_BLEND_MODES.has(blendMode) ||

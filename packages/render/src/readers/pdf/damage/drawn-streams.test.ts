@@ -40,6 +40,11 @@ function createFlatePage(data) {
   return { Contents: new PdfStreamSource(data, { Filter: "FlateDecode" }) };
 }
 
+function createTextPage(FontFile2) {
+  const Font = { Brand: { Subtype: "TrueType", FontDescriptor: { FontFile2 } } };
+  return { content: "BT /Brand 1 Tf (a) Tj ET", Resources: { Font } };
+}
+
 async function renderPage(page) {
   return renderPreview(await buildStripPdf({ content: "", ...page }));
 }
@@ -94,6 +99,11 @@ test.each([
   [
     "operators that end inside an inline image",
     { content: truncateData(createInlineImage(NOISE_SAMPLES)) },
+  ],
+  ["a missing embedded font", createTextPage(MISSING_OBJECT)],
+  [
+    "a corrupt embedded font",
+    createTextPage(new PdfStreamSource(overwriteMiddle(flate), { Filter: "FlateDecode" })),
   ],
   ["a missing content stream", { Contents: MISSING_OBJECT }],
   ["a truncated content stream", createFlatePage(truncateData(deflateSync(longOperators)))],

@@ -1,4 +1,4 @@
-// Both engines leave an image that they cannot decode blank, and report success.
+// Both engines leave out or replace what they cannot decode, and report success.
 import { constants, createInflate } from "node:zlib";
 import { PdfStream, type PdfObject, type PdfRef } from "@libpdf/core";
 import type { PageContent } from "../structure/pdf-objects.ts";
@@ -6,7 +6,7 @@ import type { StreamLoader } from "../structure/pdf-structure.ts";
 import { applyFilters, listFilters } from "../structure/stream-data.ts";
 import { checkFax } from "./check-fax.ts";
 import { checkJpeg } from "./check-jpeg.ts";
-import { listDrawnImages } from "./drawn-images.ts";
+import { listDrawnStreams } from "./drawn-streams.ts";
 import { readImageFormat, type ImageFormat } from "./image-format.ts";
 import { checkJbig2Structure } from "./jbig2-structure.ts";
 import { checkJpxStructure, readJpxLevelCount } from "./jpx-structure.ts";
@@ -38,15 +38,16 @@ async function countInflatedBytes(data: Buffer, chunkBytes: number): Promise<num
 }
 
 /**
- * Rejects if an image that the page draws is missing, truncated or corrupt. The common decoders
- * run on the thread pool, so the page can be drawn in the meantime.
+ * Rejects if the page's operators, fonts or images are missing, truncated or corrupt. The common
+ * image decoders run on the thread pool, so the page can be drawn in the meantime.
  */
-export async function checkPageImages(
+export async function checkPage(
   content: PageContent,
   { loadStream, isPressView }: { loadStream: StreamLoader; isPressView: boolean },
 ): Promise<void> {
   const { resolve } = content;
-  const images = listDrawnImages(content, loadStream);
+  const { images, fontPrograms } = listDrawnStreams(content, loadStream);
+  for (const program of fontPrograms) applyFilters(program.data, listFilters(program, resolve));
   const maxChunkBytes = Math.floor(INFLATE_BUFFER_BYTES / Math.min(images.length, BATCH_SIZE));
 
   function loadObject(reference: PdfRef): PdfObject | null {

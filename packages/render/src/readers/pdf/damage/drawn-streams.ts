@@ -17,6 +17,14 @@ import {
 import type { StreamLoader } from "../structure/pdf-structure.ts";
 import { INLINE_IMAGE_PATTERN, parseInlineImage } from "./inline-images.ts";
 
+interface DrawnStreams {
+  /** Includes their masks. */
+  images: PdfStream[];
+  fontPrograms: PdfStream[];
+}
+
+const FONT_PROGRAM_KEYS = ["FontFile", "FontFile2", "FontFile3"];
+
 const DRAW_OPERATION_PATTERN = createOperationPattern([
   String.raw`${NAME_PATTERN}\s+(?:[-+.\d]+\s+)?(Do|scn|SCN|gs|Tf)\b`,
   INLINE_IMAGE_PATTERN,
@@ -55,15 +63,30 @@ function listResourceStreams(resource: PdfDict, resolve: Resolver): (PdfObject |
   return [maskGroup, ...listValues(resource.get("CharProcs", resolve), resolve)];
 }
 
+/** Gives none for a font that is not embedded, and for any other kind of resource. */
+function listFontPrograms(resource: PdfDict, resolve: Resolver): PdfStream[] {
+  const [font = resource] = listDictionaries(
+    resource.getArray("DescendantFonts", resolve),
+    resolve,
+  );
+  const descriptor = font.getDict("FontDescriptor", resolve);
+  return FONT_PROGRAM_KEYS.flatMap((key) => {
+    const program = descriptor?.get(key, resolve);
+    if (!program && descriptor?.has(key)) throw new Error(`${key} is not in the file`);
+    return program instanceof PdfStream ? program : [];
+  });
+}
+
 /**
- * The images that the page draws, with their masks and data. Resources are often shared between
- * pages, so only the operators tell which are used. Throws if operators or an object are lost.
+ * What the page draws, with its data. Resources are often shared between pages, so only the
+ * operators tell which are used. Throws if operators or an object that they use are lost.
  */
-export function listDrawnImages(content: PageContent, loadStream: StreamLoader): PdfStream[] {
+export function listDrawnStreams(content: PageContent, loadStream: StreamLoader): DrawnStreams {
   const { page, resolve } = content;
   const pageResources = page.getResources();
   const visitedObjects = new Set<PdfDict>();
   const images: PdfStream[] = [];
+  const fontPrograms: PdfStream[] = [];
 
   function findEntries(resources: PdfDict, kind: string): PdfDict | undefined {
     return resources.getDict(kind, resolve) ?? pageResources.getDict(kind, resolve);
@@ -82,6 +105,7 @@ export function listDrawnImages(content: PageContent, loadStream: StreamLoader):
     visitedObjects.add(object);
     const resources = object.getDict("Resources", resolve) ?? parentResources;
     if (!(object instanceof PdfStream)) {
+      fontPrograms.push(...listFontPrograms(object, resolve).map(loadStream));
       for (const stream of listResourceStreams(object, resolve)) visitObject(stream, resources);
     } else if (readName(object.get("Subtype", resolve)) === "Image") {
       visitImage(loadStream(object), resources);
@@ -113,5 +137,5 @@ export function listDrawnImages(content: PageContent, loadStream: StreamLoader):
   }
   visitOperators(pageStreams, pageResources);
   for (const appearance of listAppearances(content)) visitObject(appearance, pageResources);
-  return images;
+  return { images, fontPrograms };
 }
