@@ -19,6 +19,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     locale: "en-GB",
     timezoneId: "UTC",
+    // Animation frames are costly without a GPU. The gesture and sheet journeys turn them on.
+    reducedMotion: "reduce",
     // Installing the worker compiles the whole bundle. The offline journeys allow it.
     serviceWorkers: "block",
     screenshot: "only-on-failure",

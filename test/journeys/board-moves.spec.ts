@@ -5,6 +5,8 @@ import { test } from "../support/browser/fixtures.ts";
 import { createTouchScreen, dragAlong } from "../support/browser/pointer.ts";
 import { createDecidedProof, createProjects, listCardNames } from "../support/projects.ts";
 
+test.use({ reducedMotion: "no-preference" });
+
 test(
   "twenty swipes scroll the board and move no card",
   { tag: "@phone" },

@@ -4,6 +4,8 @@ import { expectAccessible } from "../support/browser/accessibility.ts";
 import { test } from "../support/browser/fixtures.ts";
 import { signIn } from "../support/browser/sign-in.ts";
 
+test.use({ reducedMotion: "no-preference" });
+
 test.beforeEach(({ page, team }) => signIn(page, team.owner));
 
 test(

@@ -21,6 +21,8 @@ import {
 } from "../support/browser/viewer.ts";
 import { addComment, addMark } from "../support/feedback.ts";
 
+test.use({ reducedMotion: "no-preference" });
+
 async function createBrochure(team) {
   const content = await createPdf({ pageCount: 3, width: 595, height: 842 });
   return createProof(team, { file: { name: "Brochure.pdf", content } });

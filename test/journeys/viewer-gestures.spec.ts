@@ -15,6 +15,8 @@ import {
   postComment,
 } from "../support/browser/viewer.ts";
 
+test.use({ reducedMotion: "no-preference" });
+
 async function openPoster(page, team) {
   const content = await createPdf({ pageCount: 2, width: 595, height: 842 });
   const { version } = await createProof(team, { file: { name: "Poster.pdf", content } });
