@@ -2,13 +2,14 @@ import { expect, test } from "vitest";
 import { type Account, addMember } from "../../../../dev/scenario/team.ts";
 import { addComment, addMark, createReview, markRead } from "../../../../test/support/feedback.ts";
 import { setUpTestServer } from "../../../../test/support/test-server.ts";
-import { countUnreadMessages } from "./unread-counts.ts";
 
 const server = await setUpTestServer();
 
-async function countUnread({ user }: Account, projectId: string) {
-  const lookup = { readerId: user.id, projectIds: [projectId] };
-  return (await countUnreadMessages(server.services, lookup)).get(projectId);
+/** The count on the project's card, which is the only one on its board. */
+async function countUnread({ api }: Account, projectId: string) {
+  const { stageId, status } = await api.call("getProject", { params: { id: projectId } });
+  const [card] = await api.listAll("listCards", { params: { id: stageId }, query: { status } });
+  return card.unreadCount;
 }
 
 test("annotations, replies and Discussion messages by others count as unread", async () => {

@@ -1,65 +1,56 @@
 import type { Card } from "@cropmark/contract/projects/board";
 import { type ProjectSummary, projectSummarySchema } from "@cropmark/contract/projects/schemas";
-import type { Knex } from "knex";
+import { keyBy } from "es-toolkit";
 import type { Caller } from "../access/callers.ts";
 import { runPrepared } from "../database/rows.ts";
-import { countUnreadMessages } from "../feedback/unread-counts.ts";
+import { UNREAD_COUNT_SQL } from "../feedback/unread-counts.ts";
 import { createThumbnailUrl } from "../files/media-urls.ts";
 import type { Services } from "../services.ts";
-import { buildHeldInvitationsQuery } from "./filters.ts";
+import { HELD_INVITATIONS_SQL } from "./filters.ts";
 import type { ProjectRow } from "./tables.ts";
 
 export const CARD_COLUMNS = [...projectSummarySchema.keyof().options, "stageId", "rank"];
 
 export type CardRow = ProjectSummary & Pick<ProjectRow, "stageId" | "rank">;
 
-const COVER_VERSIONS_SQL = `
-  select project.id as project_id, cover.id as version_id
-  from unnest(cast(? as uuid[])) as project (id), lateral (
-    select versions.id from assets join versions on versions.id = assets.current_version_id
-    where assets.project_id = project.id and withdrawn_at is null and render_state = 'ready'
-    order by assets.created_at limit 1
-  ) as cover`;
-
-/** Maps each project to the current version of its first file that has a preview. */
-async function findCoverVersionIds(
-  database: Knex,
-  projectIds: string[],
-): Promise<Map<string, string>> {
-  const covers = await runPrepared<{ projectId: string; versionId: string }>(
-    "coverVersions",
-    database.raw(COVER_VERSIONS_SQL, [projectIds]),
-  );
-  return new Map(covers.map(({ projectId, versionId }) => [projectId, versionId]));
+interface CardDetails extends Pick<Card, "hasHeldInvitations" | "unreadCount"> {
+  id: string;
+  /** The current version of the project's first file that has a preview. */
+  coverVersionId: string | null;
 }
 
-async function findHeldProjectIds(database: Knex, projectIds: string[]): Promise<Set<string>> {
-  const invitations: { projectId: string }[] = await buildHeldInvitationsQuery(database).whereIn(
-    "projectId",
-    projectIds,
-  );
-  return new Set(invitations.map(({ projectId }) => projectId));
-}
+const CARD_DETAILS_SQL = `
+  select
+    project.id,
+    (
+      select versions.id from assets join versions on versions.id = assets.current_version_id
+      where assets.project_id = project.id and withdrawn_at is null and render_state = 'ready'
+      order by assets.created_at limit 1
+    ) as cover_version_id,
+    exists (${HELD_INVITATIONS_SQL} and project_id = project.id) as has_held_invitations,
+    (${UNREAD_COUNT_SQL}) as unread_count
+  from unnest(cast(:projectIds as uuid[])) as project (id)`;
 
 /** Loads the card details of all `rows` at once, for the function that it returns. */
 export async function loadCardBuilder(
   services: Services,
   { caller, rows }: { caller: Caller; rows: CardRow[] },
 ): Promise<(row: CardRow) => Card> {
-  const projectIds = rows.map((row) => row.id);
-  const [coverVersionIds, heldProjectIds, unreadCounts] = await Promise.all([
-    findCoverVersionIds(services.database, projectIds),
-    findHeldProjectIds(services.database, projectIds),
-    countUnreadMessages(services, { readerId: caller.id, projectIds }),
-  ]);
+  const bindings = { projectIds: rows.map((row) => row.id), readerId: caller.id };
+  const detailRows = await runPrepared<CardDetails>(
+    "cardDetails",
+    services.database.raw(CARD_DETAILS_SQL, bindings),
+  );
+  const detailsById = keyBy(detailRows, ({ id }) => id);
 
   return function buildCard(row): Card {
-    const versionId = coverVersionIds.get(row.id);
+    const details = detailsById[row.id];
+    const versionId = details?.coverVersionId;
     return {
-      ...row,
       thumbnailUrl: versionId ? createThumbnailUrl(services, { caller, versionId }) : null,
-      hasHeldInvitations: heldProjectIds.has(row.id),
-      unreadCount: unreadCounts.get(row.id) ?? 0,
+      hasHeldInvitations: details?.hasHeldInvitations ?? false,
+      unreadCount: details?.unreadCount ?? 0,
+      ...row,
     };
   };
 }

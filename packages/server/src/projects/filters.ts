@@ -4,9 +4,8 @@ import type { Knex } from "knex";
 import { applySearch } from "./search-text.ts";
 
 /** Selects the `projectId` of each invitation that waits until the team sends the proof. */
-export function buildHeldInvitationsQuery(database: Knex): Knex.QueryBuilder {
-  return database("reviewers").whereRaw("is_held").whereNull("removedAt").select("projectId");
-}
+export const HELD_INVITATIONS_SQL =
+  "select project_id from reviewers where is_held and removed_at is null";
 
 export function buildFilteredProjectsQuery(
   database: Knex,
@@ -21,6 +20,6 @@ export function buildFilteredProjectsQuery(
     const awaitedReviews = database("reviewers").where({ userId: awaitedUserId, isAwaited: true });
     query.whereIn("id", awaitedReviews.select("projectId"));
   }
-  if (invitations === "held") query.whereIn("id", buildHeldInvitationsQuery(database));
+  if (invitations === "held") query.whereRaw(`id in (${HELD_INVITATIONS_SQL})`);
   return query;
 }
