@@ -8,6 +8,21 @@ import { loadProject } from "../projects/project-rows.ts";
 import type { ProjectRow } from "../projects/tables.ts";
 import { loadWorkspace } from "../workspaces/workspace-rows.ts";
 
+/** A project can have tens of thousands of comments, so only what is printed is read. */
+const COMMENT_COLUMNS = [
+  "threadId",
+  "annotationId",
+  "parentId",
+  "guestId",
+  "authorName",
+  "body",
+  "createdAt",
+  "editedAt",
+  "deletedAt",
+] as const;
+
+export type ReportComment = Pick<CommentRow, (typeof COMMENT_COLUMNS)[number]>;
+
 /** Everything in a report that can still change. The log cannot, so it is read later. */
 export interface ReportSnapshot extends ReportInput {
   createdAt: string;
@@ -16,7 +31,7 @@ export interface ReportSnapshot extends ReportInput {
   assets: AssetRow[];
   versions: VersionRow[];
   annotations: AnnotationRow[];
-  comments: CommentRow[];
+  comments: ReportComment[];
   decisions: Decision[];
   unconfirmedGuestIds: string[];
 }
@@ -62,7 +77,10 @@ export async function takeSnapshot(
     annotations: await database("annotations")
       .whereIn("versionId", database("versions").where({ projectId }).select("id"))
       .orderBy(["page", "teamOnly", "number"]),
-    comments: await database("comments").where({ projectId }).orderBy(["createdAt", "id"]),
+    comments: await database("comments")
+      .select(...COMMENT_COLUMNS)
+      .where({ projectId })
+      .orderBy(["createdAt", "id"]),
     decisions: await loadDecisions(database, projectId),
     unconfirmedGuestIds: unconfirmedGuests.map((guest) => guest.id),
   };

@@ -1,3 +1,4 @@
+import { buffer } from "node:stream/consumers";
 import type { Point } from "@cropmark/contract/geometry/schemas";
 import PdfDocument from "pdfkit";
 import { COLORS, TEXT_STYLES, type TextStyle } from "./styles.ts";
@@ -23,6 +24,7 @@ export class Layout {
   y = PAGE.margin;
   pageCount = 1;
   private readonly title: string;
+  private readonly finishedPages: Buffer[] = [];
 
   constructor(info: PDFKit.DocumentInfo & { Title: string }) {
     this.title = info.Title;
@@ -39,14 +41,17 @@ export class Layout {
     if (this.y + height <= PAGE.bottom) return;
     this.drawFooter(`Page ${this.pageCount}`);
     this.document.addPage();
+    // Unread, each page would hold on to a zlib buffer of ten times its size.
+    this.finishedPages.push(this.document.read());
     this.pageCount++;
     this.y = PAGE.margin;
   }
 
   /** Only the last footer has the total, because keeping finished pages in memory is costly. */
-  endDocument(): void {
+  async endDocument(): Promise<Buffer> {
     this.drawFooter(`Page ${this.pageCount} of ${this.pageCount}`);
     this.document.end();
+    return Buffer.concat([...this.finishedPages, await buffer(this.document)]);
   }
 
   addSpace(height: number): void {

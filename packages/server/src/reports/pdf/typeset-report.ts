@@ -1,4 +1,3 @@
-import { buffer } from "node:stream/consumers";
 import { flattenToJpeg } from "@cropmark/render/images/flatten-to-jpeg";
 import type { PageImage } from "../page-images.ts";
 import type { ReportContent } from "./content.ts";
@@ -65,6 +64,5 @@ export async function typesetReport(content: ReportContent): Promise<ReportPdf> 
     formatInstant: (instant) => instantFormat.format(new Date(instant)),
   };
   for (const addSection of SECTIONS) addSection(context);
-  layout.endDocument();
-  return { bytes: await buffer(layout.document), pageCount: layout.pageCount };
+  return { bytes: await layout.endDocument(), pageCount: layout.pageCount };
 }

@@ -1,6 +1,7 @@
 import { formatAnnotationLabel } from "@cropmark/contract/feedback/labels";
 import { groupBy, partition } from "es-toolkit";
-import type { AnnotationRow, CommentRow, MessageRow } from "../../../feedback/tables.ts";
+import type { AnnotationRow } from "../../../feedback/tables.ts";
+import type { ReportComment } from "../../snapshot.ts";
 import { type Column } from "../layout.ts";
 import { COLORS, TEXT_STYLES } from "../styles.ts";
 import {
@@ -15,14 +16,16 @@ const REPLY_INDENT = 14;
 /** Keeps a byline of up to two lines on the same page as the first line of its message. */
 const MESSAGE_OPENING_HEIGHT = 40;
 
-interface Thread<Root extends MessageRow> {
+type Message = AnnotationRow | ReportComment;
+
+interface Thread<Root extends Message> {
   root: Root;
-  replies: CommentRow[] | undefined;
+  replies: ReportComment[] | undefined;
 }
 
 function addMessage(
   { layout, content, formatInstant }: ReportContext,
-  message: MessageRow,
+  message: Message,
   column: Column,
 ): void {
   const { authorName, guestId, body, createdAt, editedAt, deletedAt } = message;
@@ -39,7 +42,7 @@ function addMessage(
 
 function addThread(
   context: ReportContext,
-  { root, replies = [] }: Thread<MessageRow>,
+  { root, replies = [] }: Thread<Message>,
   column: Column,
 ): void {
   addMessage(context, root, column);
@@ -81,7 +84,7 @@ export function addDiscussion(context: ReportContext): void {
   addSectionTitle(context.layout, "Discussion");
   for (const root of roots) {
     addRuledRow(context.layout, () =>
-      addThread(context, { root, replies: repliesByThreadId[root.id] }, { indent: 0 }),
+      addThread(context, { root, replies: repliesByThreadId[root.threadId] }, { indent: 0 }),
     );
   }
 }
