@@ -3,6 +3,7 @@ import type pg from "pg";
 import type { Logger } from "pino";
 import { waitForDatabase } from "../database/wait-for-database.ts";
 import type { JobAttempt, JobDefinition, JobPool } from "./job.ts";
+import { addQueueNudges } from "./queue-nudges.ts";
 import { startSupervisedRunner, type SupervisedRunner } from "./supervised-runner.ts";
 
 export interface JobTask {
@@ -81,7 +82,12 @@ export async function startJobRunner({
         poolTasks.map((task) => [task.definition.name, createWorkerTask(task, pool)]),
       ),
     };
-    return startSupervisedRunner({ pool, logger: poolLogger, runnerOptions });
+    return startSupervisedRunner({
+      pool,
+      logger: poolLogger,
+      runnerOptions,
+      addListeners: (events) => addQueueNudges(events, jobPool),
+    });
   }
 
   const jobPools = new Set(tasks.map((task) => task.definition.pool));

@@ -1,23 +1,18 @@
 import { EventEmitter } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import { noop } from "es-toolkit";
-import {
-  run,
-  type Runner,
-  type RunnerOptions,
-  type WorkerEvents,
-  type WorkerPool,
-} from "graphile-worker";
+import { run, type Runner, type RunnerOptions, type WorkerEvents } from "graphile-worker";
 import type pg from "pg";
 import type { Logger } from "pino";
 
 const CHECK_INTERVAL_MS = 5000;
-const NUDGE_DELAYS_MS = [10, 100];
 
 interface SupervisedRunnerOptions {
   pool: pg.Pool;
   logger: Logger;
   runnerOptions: RunnerOptions;
+  /** Called for the first runner and for each replacement. */
+  addListeners(events: WorkerEvents): void;
 }
 
 interface TrackedRunner {
@@ -31,29 +26,18 @@ export interface SupervisedRunner {
   stop(): Promise<void>;
 }
 
-/**
- * A named queue is unlocked shortly after its job ends, and graphile-worker announces that to nobody.
- * Without a nudge, the queue's next job would wait for a poll.
- */
-async function nudgeAfterQueueUnlock(workerPool: WorkerPool): Promise<void> {
-  for (const delayMs of NUDGE_DELAYS_MS) {
-    await sleep(delayMs);
-    workerPool.nudge(1);
-  }
-}
-
-async function startTrackedRunner(runnerOptions: RunnerOptions): Promise<TrackedRunner> {
+async function startTrackedRunner({
+  runnerOptions,
+  addListeners,
+}: SupervisedRunnerOptions): Promise<TrackedRunner> {
   const state: TrackedRunner["state"] = { workerId: "", hasEnded: false, unstartedJobIds: [] };
   const runningJobIds = new Set<string>();
   const events: WorkerEvents = new EventEmitter();
   events.on("pool:create", ({ workerPool }) => (state.workerId = workerPool.id));
   events.on("stop", () => (state.hasEnded = true));
   events.on("job:start", ({ job }) => runningJobIds.add(job.id));
-  events.on("job:complete", ({ job, worker }) => {
-    runningJobIds.delete(job.id);
-    // Nudging a pool that is stopping throws.
-    if (job.job_queue_id !== null) nudgeAfterQueueUnlock(worker.workerPool).catch(noop);
-  });
+  events.on("job:complete", ({ job }) => runningJobIds.delete(job.id));
+  addListeners(events);
   return { runner: await run({ ...runnerOptions, events }), state, runningJobIds };
 }
 
@@ -71,7 +55,7 @@ export async function startSupervisedRunner(
 ): Promise<SupervisedRunner> {
   const { pool, logger, runnerOptions } = options;
   const stopping = new AbortController();
-  let current = await startTrackedRunner(runnerOptions);
+  let current = await startTrackedRunner(options);
 
   /** True when a job was locked but not running at two checks in a row, with a worker free. */
   async function hasStrandedJob({ state, runningJobIds }: TrackedRunner): Promise<boolean> {
@@ -88,7 +72,7 @@ export async function startSupervisedRunner(
   async function replaceFailedRunner(): Promise<void> {
     if (!current.state.hasEnded && !(await hasStrandedJob(current))) return;
     await stopTrackedRunner(current);
-    current = await startTrackedRunner(runnerOptions);
+    current = await startTrackedRunner(options);
     logger.warn("job runner replaced after a lost database connection");
   }
 
