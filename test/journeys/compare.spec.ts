@@ -69,10 +69,10 @@ test("a new version becomes current, and Compare checks the older marks against 
   await expect(page.getByRole("button", { name: "Removed: 4.00, Added: 9.00" })).toBeAttached();
   await expectAccessible(page);
 
-  await page.getByRole("button", { name: "Next change" }).click();
-  await expect(page.getByText("Change 1 of 2")).toBeVisible();
   await page.getByRole("button", { name: "Resolve", exact: true }).first().click();
   await expect(getMarkLabel(page, "1")).not.toHaveCSS("opacity", "1");
+  await page.getByRole("button", { name: "Next change" }).click();
+  await expect(page.getByText("Change 1 of 2")).toBeVisible();
 });
 
 test(
