@@ -1,35 +1,20 @@
-import { randomUUID } from "node:crypto";
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { containsPoint, getBoxCenter } from "@cropmark/contract/geometry/boxes";
 import sharp from "sharp";
-import { afterAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { drawBusinessCard } from "../../../../dev/artwork/business-card.ts";
 import { drawCircle } from "../../../../dev/artwork/drawing.ts";
 import { encodePdf } from "../../../../dev/artwork/encode-pdf.ts";
 import { encodePng } from "../../../../dev/artwork/encode-png.ts";
 import { createPng } from "../../../../test/support/artwork.ts";
 import { createEditedPair, EDITS, EXPORT_PAIRS } from "../../../../test/support/edited-artwork.ts";
-import { createRenderer } from "../renderer.ts";
+import { setUpRenderer } from "../../../../test/support/render/test-renderer.ts";
 
 const card = drawBusinessCard()[1];
-const renderer = createRenderer();
-const directory = await mkdtemp(path.join(tmpdir(), "cropmark-test-"));
-afterAll(() => Promise.all([renderer.close(), rm(directory, { recursive: true })]));
-
-async function writePage(content) {
-  const filePath = path.join(directory, randomUUID());
-  await writeFile(filePath, await content);
-  return { filePath, pageNumber: 1 };
-}
+const { comparePages } = setUpRenderer();
 
 async function compareFiles(older, newer) {
-  return renderer.runTask({
-    name: "comparePages",
-    input: { ...(await writePage(newer)), older: await writePage(older) },
-  });
+  return comparePages(await older, await newer);
 }
 
 async function modifyCardPdf(modifyPage) {
