@@ -25,7 +25,7 @@ import {
 } from "./deliveries/maintenance.ts";
 import { listDeliveries, retryDelivery } from "./deliveries/manage-deliveries.ts";
 import { drainDeliveriesJob } from "./deliveries/queue-delivery.ts";
-import { publishEvents } from "./events/publish-event.ts";
+import { publishEvents } from "./events/publish-events.ts";
 import { importFile } from "./imports/import-file.ts";
 import { importFileJob } from "./imports/queue-file-imports.ts";
 import { sendDeferredProofJob, sendProofIfReady } from "./imports/send-when-ready.ts";

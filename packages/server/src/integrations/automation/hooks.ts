@@ -10,7 +10,11 @@ import type { Services } from "../../services.ts";
 import type { Write } from "../../writes/write.ts";
 import { createIntegration } from "../connections/create-integration.ts";
 import { revokeIntegration } from "../connections/revoke-integration.ts";
-import { buildWebhookEvent, type ProjectEvent } from "../events/webhook-event.ts";
+import {
+  buildWebhookEvent,
+  loadWebhookProject,
+  type ProjectEvent,
+} from "../events/webhook-event.ts";
 import { checkTemplate } from "./preview-template.ts";
 
 const SAMPLE_COUNT = 3;
@@ -50,7 +54,10 @@ export async function listHookSamples(
     .limit(SAMPLE_COUNT)
     .select<ProjectEvent[]>();
   const items = await Promise.all(
-    events.map((event) => buildWebhookEvent(services, { event, caller })),
+    events.map(async (event) => {
+      const project = await loadWebhookProject(services, event.projectId);
+      return buildWebhookEvent(services, { event, project, caller });
+    }),
   );
   return { items, nextCursor: null };
 }

@@ -21,22 +21,38 @@ function getSubjectPath({ projectId, payload }: ProjectEvent): string {
   return getProjectPath({ projectId, commentId, tab: commentId ? "discussion" : undefined });
 }
 
-/** The file URLs are signed for `caller`, so they stop working when it is revoked. */
-export async function buildWebhookEvent(
-  services: Services,
-  { event, caller }: { event: ProjectEvent; caller: CallerReference },
-): Promise<WebhookEvent> {
-  const { database, settings } = services;
-  const { id, type, workspaceId, projectId, actor, payload } = event;
+/** The project as it is now, which all of its events share. */
+interface WebhookProject extends ProjectRow {
+  stageName: string;
+  coverVersionId: string | undefined;
+}
+
+export async function loadWebhookProject(
+  { database }: Services,
+  projectId: string,
+): Promise<WebhookProject> {
   const project = requireRow<ProjectRow & { stageName: string }>(
     await database("projects")
       .join("stages", "stages.id", "projects.stageId")
       .where("projects.id", projectId)
       .select("projects.*", "stages.name as stageName"),
   );
-  const versionId =
-    eventSubjectSchema.parse(payload).versionId ??
-    (await loadCurrentVersions(database, projectId))[0]?.versionId;
+  const [cover] = await loadCurrentVersions(database, projectId);
+  return { ...project, coverVersionId: cover?.versionId };
+}
+
+/** The file URLs are signed for `caller`, so they stop working when it is revoked. */
+export function buildWebhookEvent(
+  services: Services,
+  {
+    event,
+    project,
+    caller,
+  }: { event: ProjectEvent; project: WebhookProject; caller: CallerReference },
+): WebhookEvent {
+  const { settings } = services;
+  const { id, type, workspaceId, projectId, actor, payload } = event;
+  const versionId = eventSubjectSchema.parse(payload).versionId ?? project.coverVersionId;
   const hasThumbnail = versionId !== undefined && type !== "version.render_failed";
   const approvedVersions = event.type === "project.approved" ? event.payload.versions : [];
   const { summary, text = null } = describeEvent(event);

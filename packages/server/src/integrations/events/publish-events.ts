@@ -3,7 +3,7 @@ import type { RecordedEvent, Write } from "../../writes/write.ts";
 import { findConnections, toCaller, type Connection } from "../connections/connection.ts";
 import { queueDelivery } from "../deliveries/queue-delivery.ts";
 import { queueWriteBack } from "../stores/write-back.ts";
-import { buildWebhookEvent } from "./webhook-event.ts";
+import { buildWebhookEvent, loadWebhookProject } from "./webhook-event.ts";
 
 function isSubscribed({ kind, config }: Connection, { type, payload }: RecordedEvent): boolean {
   if (kind === "chat") {
@@ -16,25 +16,8 @@ function isSubscribed({ kind, config }: Connection, { type, payload }: RecordedE
   );
 }
 
-async function publishEvent(
-  write: Write,
-  { recordedEvent, connections }: { recordedEvent: RecordedEvent; connections: Connection[] },
-): Promise<void> {
-  const { projectId, type, createdAt } = recordedEvent;
-  if (projectId === null) return;
-  const event = { ...recordedEvent, projectId };
-  for (const connection of connections) {
-    if (connection.kind === "store") await queueWriteBack(write, { connection, event });
-    if (!isSubscribed(connection, event) || createdAt < connection.createdAt) continue;
-    const webhookEvent = await buildWebhookEvent(write, { event, caller: toCaller(connection) });
-    await queueDelivery(write, {
-      integrationId: connection.id,
-      direction: "out",
-      topic: type,
-      summary: `${webhookEvent.data.project.name}: ${webhookEvent.data.summary}`,
-      payload: JSON.stringify(webhookEvent),
-    });
-  }
+function isProjectEvent(event: RecordedEvent): event is RecordedEvent & { projectId: string } {
+  return event.projectId !== null;
 }
 
 /** Queues a delivery of each project event for each integration that asked for it. */
@@ -42,8 +25,25 @@ export async function publishEvents(write: Write, events: RecordedEvent[]): Prom
   const findActiveConnections = memoize((workspaceId: string) =>
     findConnections(write, { workspaceId, active: true }),
   );
-  for (const recordedEvent of events) {
-    const connections = await findActiveConnections(recordedEvent.workspaceId);
-    await publishEvent(write, { recordedEvent, connections });
+  const loadProject = memoize((projectId: string) => loadWebhookProject(write, projectId));
+
+  for (const event of events.filter(isProjectEvent)) {
+    for (const connection of await findActiveConnections(event.workspaceId)) {
+      if (connection.kind === "store") await queueWriteBack(write, { connection, event });
+      if (!isSubscribed(connection, event) || event.createdAt < connection.createdAt) continue;
+      const project = await loadProject(event.projectId);
+      const webhookEvent = buildWebhookEvent(write, {
+        event,
+        project,
+        caller: toCaller(connection),
+      });
+      await queueDelivery(write, {
+        integrationId: connection.id,
+        direction: "out",
+        topic: event.type,
+        summary: `${project.name}: ${webhookEvent.data.summary}`,
+        payload: JSON.stringify(webhookEvent),
+      });
+    }
   }
 }
