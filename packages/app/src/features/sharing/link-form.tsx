@@ -1,5 +1,4 @@
 import type { LinkPermission } from "@cropmark/contract/sharing/schemas";
-import { setStringAsync } from "expo-clipboard";
 import LinkIcon from "lucide-react-native/icons/link";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,6 +14,7 @@ import { Text } from "@/components/ui/text";
 import { getErrorMessage } from "@/data/error-messages";
 import { getRouteKey } from "@/data/query-keys";
 import { useApiMutation } from "@/data/use-api-mutation";
+import { copyTextAutomatically } from "@/device/automatic-copy";
 import { useToday } from "@/device/clock";
 
 const PERMISSIONS = ["comment", "view"] as const;
@@ -39,8 +39,7 @@ export function LinkForm({ projectId, onCreated }: LinkFormProps): ReactNode {
     invalidates: [getRouteKey("listShareLinks", projectId)],
     onSuccess: async ({ url }) => {
       onCreated();
-      // A browser may refuse this long after the press. The list has a Copy button too.
-      const isCopied = await setStringAsync(url);
+      const isCopied = await copyTextAutomatically(url);
       showToast(t(`sharing.links.${isCopied ? "createdAndCopied" : "created"}`), {
         tone: "success",
       });
