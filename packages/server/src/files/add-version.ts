@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { UploadInput } from "@cropmark/contract/files/schemas";
 import { createConflictError } from "@cropmark/contract/http/errors";
+import { toSingleLine } from "@cropmark/contract/http/fields";
 import { refreshProjectStatus } from "../approvals/refresh-status.ts";
 import { requireRow } from "../database/rows.ts";
 import type { Write } from "../writes/write.ts";
@@ -22,7 +23,7 @@ async function saveAsset(
   { projectId, assetId, fileName, currentVersionId }: NewVersion & { currentVersionId: string },
 ): Promise<AssetRow> {
   if (assetId === undefined) {
-    const values = { id: randomUUID(), projectId, title: fileName, currentVersionId };
+    const values = { id: randomUUID(), projectId, title: toSingleLine(fileName), currentVersionId };
     return requireRow(await database("assets").insert(values, "*"));
   }
   const asset = requireRow(

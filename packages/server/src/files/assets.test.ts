@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { createProof, uploadVersion } from "../../../../dev/scenario/proofs.ts";
 import { enterAsGuest } from "../../../../dev/scenario/reviewers.ts";
 import { createTeam } from "../../../../dev/scenario/team.ts";
+import { createPng } from "../../../../test/support/artwork.ts";
 import { listEvents } from "../../../../test/support/projects.ts";
 import { setUpTestServer } from "../../../../test/support/test-server.ts";
 
@@ -23,6 +24,16 @@ test("the history lists every version, newest first", async () => {
     { id: latest.id, number: 2 },
     { id: version.id, number: 1 },
   ]);
+});
+
+test("a line break in a file's name stays out of its title, which the log quotes", async () => {
+  const file = { name: "back\nlabel.png", content: await createPng() };
+
+  const { id } = await uploadVersion(team.owner, { projectId, file });
+
+  expect(await api.listAll("listAssets", { params: { id: projectId } })).toContainEqual(
+    expect.objectContaining({ currentVersionId: id, title: "back label.png" }),
+  );
 });
 
 test("renaming changes the title, not the uploaded file's name, and logs both titles", async () => {
