@@ -1,21 +1,25 @@
 import type { Report } from "@cropmark/contract/reports/schemas";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Pdf from "react-native-pdf";
+import { Banner } from "@/components/ui/status/banner";
 
 export interface ReportPreviewProps {
   report: Report;
-  onError: () => void;
 }
 
-export function ReportPreview({ report, onError }: ReportPreviewProps): ReactNode {
+export function ReportPreview({ report }: ReportPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const [hasFailed, setHasFailed] = useState(false);
+  if (hasFailed) return <Banner fullBleed message={t("reports.previewFailed")} />;
   // The library accepts any TLS certificate unless trustAllCerts is false.
   return (
     <Pdf
       source={{ uri: report.url }}
       trustAllCerts={false}
       spacing={12}
-      onError={onError}
+      onError={() => setHasFailed(true)}
       style={styles.pdf}
     />
   );

@@ -2,10 +2,12 @@ import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
+import { PreviewStatus } from "@/features/canvas/page/preview-status";
+import { usePreviewLoad } from "@/features/canvas/page/use-preview-load";
 import type { ReportPreviewProps } from "./report-preview";
 
 /** Phone browsers cannot show a PDF inside a page, so the server renders its pages as pictures. */
-export function ReportPreview({ report, onError }: ReportPreviewProps): ReactNode {
+export function ReportPreview({ report }: ReportPreviewProps): ReactNode {
   const { t } = useTranslation();
   const { pageCount, pageUrlTemplate } = report;
   return (
@@ -17,16 +19,29 @@ export function ReportPreview({ report, onError }: ReportPreviewProps): ReactNod
       windowSize={5}
       contentContainerStyle={styles.pages}
       renderItem={({ item: page }) => (
-        <View style={styles.page}>
-          <Image
-            source={pageUrlTemplate.replace("{page}", String(page))}
-            accessibilityLabel={t("reports.page", { page, pageCount })}
-            onError={onError}
-            style={styles.picture}
-          />
-        </View>
+        <ReportPage
+          url={pageUrlTemplate.replace("{page}", String(page))}
+          label={t("reports.page", { page, pageCount })}
+        />
       )}
     />
+  );
+}
+
+function ReportPage({ url, label }: { url: string; label: string }): ReactNode {
+  const previewLoad = usePreviewLoad(url);
+  return (
+    <View style={styles.page}>
+      <Image
+        key={previewLoad.attempt}
+        source={url}
+        accessibilityLabel={label}
+        onLoad={previewLoad.handleLoad}
+        onError={previewLoad.handleError}
+        style={styles.picture}
+      />
+      <PreviewStatus previewLoad={previewLoad} />
+    </View>
   );
 }
 
@@ -38,7 +53,6 @@ const styles = StyleSheet.create({
     aspectRatio: Math.SQRT1_2,
     alignSelf: "center",
     marginBottom: 12,
-    backgroundColor: "#ffffff",
   },
   picture: { flex: 1 },
 });

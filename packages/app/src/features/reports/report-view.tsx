@@ -2,7 +2,7 @@ import type { Report } from "@cropmark/contract/reports/schemas";
 import { useMutation } from "@tanstack/react-query";
 import Download from "lucide-react-native/icons/download";
 import FileX from "lucide-react-native/icons/file-x";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -34,7 +34,6 @@ export function ReportProgress(): ReactNode {
 function ReadyReport({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [hasPreviewFailed, setPreviewFailed] = useState(false);
   const save = useMutation({
     mutationFn: () =>
       saveFile({ url: report.url, name: report.fileName, mimeType: "application/pdf" }),
@@ -44,9 +43,8 @@ function ReadyReport({ report }: { report: Report }): ReactNode {
       {report.includeInternal && (
         <Banner fullBleed tone="warning" message={t("reports.internalWarning")} />
       )}
-      {hasPreviewFailed && <Banner fullBleed message={t("reports.previewFailed")} />}
       <View style={styles.preview}>
-        <ReportPreview report={report} onError={() => setPreviewFailed(true)} />
+        <ReportPreview report={report} />
       </View>
       {save.error && <Banner fullBleed tone="danger" message={getErrorMessage(save.error)} />}
       <View style={styles.footer(insets.bottom)}>

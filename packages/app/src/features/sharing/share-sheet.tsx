@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import type { SheetState } from "@/components/ui/forms/form-sheet";
 import { Sheet } from "@/components/ui/overlays/sheet";
-import { Banner } from "@/components/ui/status/banner";
 import { Tabs } from "@/components/ui/tabs";
 import { InvitationFields } from "./invitation-fields";
 import { LinksTab } from "./links-tab";
@@ -44,6 +43,7 @@ export function ShareSheet({
       subtitle={project.name}
       hasUnsavedChanges={submission.isDirty}
       footer={tab === "invite" && sendButton}
+      errorMessage={tab === "invite" ? submission.errorMessage : undefined}
       tall
     >
       <Tabs
@@ -53,12 +53,7 @@ export function ShareSheet({
         onChange={setTab}
       />
       {tab === "invite" ? (
-        <>
-          {submission.errorMessage ? (
-            <Banner tone="danger" message={submission.errorMessage} />
-          ) : null}
-          <InvitationFields projectId={project.id} control={form.control} />
-        </>
+        <InvitationFields projectId={project.id} control={form.control} />
       ) : (
         <LinksTab project={project} />
       )}

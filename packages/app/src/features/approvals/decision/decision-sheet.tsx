@@ -2,13 +2,10 @@ import { type DecisionKind, decisionNoteSchema } from "@cropmark/contract/approv
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
 import type { SheetState } from "@/components/ui/forms/form-sheet";
 import { TextField } from "@/components/ui/forms/text-field";
 import { Sheet } from "@/components/ui/overlays/sheet";
-import { Banner } from "@/components/ui/status/banner";
 import { useIdentity } from "@/data/data-context";
 import { useIsOnline } from "@/features/offline/use-is-online";
 
@@ -41,8 +38,6 @@ export function DecisionSheet({
   const isOnline = useIsOnline();
   const noteError = decisionNoteSchema.safeParse({ note }).error?.issues[0]?.message;
   const canDecide = isOnline && selectedFileCount > 0 && !noteError;
-  // It goes in the footer, where a long list of files cannot scroll it out of view.
-  const bannerMessage = isOnline ? errorMessage : t("offline.decisionNeedsConnection");
 
   const footer = (
     <>
@@ -62,11 +57,6 @@ export function DecisionSheet({
         loading={pendingKind === "approved"}
         onPress={() => onDecide("approved")}
       />
-      {bannerMessage ? (
-        <View style={styles.banner}>
-          <Banner tone={isOnline ? "danger" : "warning"} message={bannerMessage} />
-        </View>
-      ) : null}
     </>
   );
 
@@ -76,6 +66,7 @@ export function DecisionSheet({
       title={t("approvals.sheet.title")}
       subtitle={t("approvals.sheet.subtitle", { name: identity.name ?? "" })}
       footer={footer}
+      errorMessage={isOnline ? errorMessage : t("offline.decisionNeedsConnection")}
     >
       {children}
       <TextField
@@ -90,5 +81,3 @@ export function DecisionSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ banner: { width: "100%" } });
