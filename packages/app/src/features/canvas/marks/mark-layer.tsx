@@ -20,7 +20,7 @@ const STROKES = {
 
 /** A white edge on each side keeps a stroke visible on artwork of its own colour. */
 const HALO_WIDTH = 1;
-/** Keeps a stroke within 0.7 px of its width. */
+/** Keeps a stroke within a pixel of its width. */
 const MAX_STROKE_SCALE_DRIFT = 1.25;
 
 interface MarkLayerProps {
