@@ -10,6 +10,9 @@ import { getRouteKey } from "@/data/query-keys";
 import { useApiMutation } from "@/data/use-api-mutation";
 import { useFormSubmit } from "@/data/use-form-submit";
 
+/** Moving tens of thousands of projects can outlast the usual timeout. */
+const DELETE_TIMEOUT_MS = 120_000;
+
 interface DeleteStageSheetProps extends SheetState {
   stage: Stage;
   stages: Stage[];
@@ -21,6 +24,7 @@ export function DeleteStageSheet({ stage, stages, ...sheet }: DeleteStageSheetPr
   const [needsTarget, setNeedsTarget] = useState(false);
   const deleteStage = useApiMutation("deleteStage", {
     invalidates: [getRouteKey("listStages"), getRouteKey("listProjects")],
+    timeoutMs: DELETE_TIMEOUT_MS,
   });
   const form = useForm<{ targetStageId?: string }>();
   const { field, fieldState } = useController({
