@@ -84,6 +84,7 @@ function createRequestHandler(services: Services, handler: RouteHandler): Reques
       idempotency && { ...idempotency, authorizeReplay },
       () => handler.handle(services, exchange),
     );
+    await handler.waitForJob?.(services, result);
 
     if (route.rawResponseType) return;
     httpResponse.status(getSuccessStatus(route));

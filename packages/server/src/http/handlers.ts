@@ -36,6 +36,12 @@ export interface RouteHandler {
   name: RouteName;
   /** `exchange` is the `Exchange` of the route `name`, whose own schemas produced its input. */
   handle(services: Services, exchange: object): Promise<unknown>;
+  /** Delays the response, and a repeat's too, until the job that the write queued has finished. */
+  waitForJob?(services: Services, result: unknown): Promise<unknown>;
+}
+
+interface ExchangeOptions<Name extends RouteName> {
+  waitForJob?(services: Services, result: Awaited<Reply<Name>>): Promise<unknown>;
 }
 
 /**
@@ -45,8 +51,9 @@ export interface RouteHandler {
 export function handleExchange<Name extends RouteName>(
   name: Name,
   handle: (services: Services, exchange: Exchange<NoInfer<Name>>) => Reply<NoInfer<Name>>,
+  options: ExchangeOptions<NoInfer<Name>> = {},
 ): RouteHandler {
-  return { name, handle };
+  return { name, handle, ...options };
 }
 
 export function handleRead<Name extends RouteName>(

@@ -85,7 +85,7 @@ export async function createReport(
 ): Promise<Pick<Report, "id" | "url">> {
   const { caller } = await exchange.authorize();
   await services.rateLimiter.consume(REPORTS_PER_CALLER, caller.id);
-  const report = await exchange.runWrite(async (write, { body, grant }) => {
+  return exchange.runWrite(async (write, { body, grant }) => {
     await requestReport(write, {
       ...body,
       id: write.key,
@@ -94,8 +94,6 @@ export async function createReport(
     });
     return { id: write.key, url: createReportUrls(services, caller, write.key).url };
   });
-  await waitForReport(services.database, report.id);
-  return report;
 }
 
 export async function getReport(
