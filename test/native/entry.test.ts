@@ -149,6 +149,15 @@ describe("push notifications", () => {
     expect(scenario.server.records.notifications.find().read).toBe(true);
   });
 
+  test("signing out removes them from the tray", async () => {
+    device.trayNotificationCount = 2;
+    await launchApp();
+    expect(device.trayNotificationCount).toBe(2);
+
+    await act(async () => setSession(null));
+    expect(device.trayNotificationCount).toBe(0);
+  });
+
   test("a tap that launches the app opens its target", async () => {
     const data = createPushData();
     tapNotification(data);

@@ -11,6 +11,7 @@ function createDeviceState() {
     cachedFileUris: new Set(),
     downloadedUrls: [],
     sharedFileUris: [],
+    trayNotificationCount: 0,
     lastNotificationResponse: null,
     isConnected: true,
   };

@@ -10,6 +10,7 @@ export const requestPermissionsAsync = () => requestPermission("notifications");
 export const getDevicePushTokenAsync = async () => ({ data: "device-token" });
 export const getLastNotificationResponse = () => device.lastNotificationResponse;
 export const clearLastNotificationResponse = () => void (device.lastNotificationResponse = null);
+export const dismissAllNotificationsAsync = async () => void (device.trayNotificationCount = 0);
 
 export function addNotificationResponseReceivedListener(listener) {
   listeners.add(listener);

@@ -45,6 +45,11 @@ export async function getPushToken(): Promise<string> {
   return String((await Notifications.getDevicePushTokenAsync()).data);
 }
 
+/** Removes this app's delivered notifications from the system's tray. */
+export function dismissNotifications(): Promise<void> {
+  return Notifications.dismissAllNotificationsAsync();
+}
+
 /** Reports the payload of each tapped notification, starting with the one that launched the app. */
 export function watchNotificationTaps(onTap: (data: unknown) => void): () => void {
   function handleResponse(response: Notifications.NotificationResponse | null): void {

@@ -3,8 +3,14 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { useApi } from "@/data/data-context";
+import { getSession, useUser } from "@/data/session-store";
 import { useApiMutation } from "@/data/use-api-mutation";
-import { getPushToken, pushPlatform, watchNotificationTaps } from "@/device/push-notifications";
+import {
+  dismissNotifications,
+  getPushToken,
+  pushPlatform,
+  watchNotificationTaps,
+} from "@/device/push-notifications";
 import { usePushPermission } from "./use-push-permission";
 
 /** Registers this device for the signed-in session, and opens the target of a tapped notification. */
@@ -32,4 +38,12 @@ export function usePushNotifications(): void {
       router.push(data.path);
     });
   }, [markRead]);
+
+  // Delivered notifications quote comments, so they must not outlast their user's session.
+  const userId = useUser()?.id;
+  useEffect(() => {
+    return () => {
+      if (getSession()?.user.id !== userId) void dismissNotifications();
+    };
+  }, [userId]);
 }
