@@ -107,3 +107,13 @@ test(
     await expect(page.getByRole("heading", { name: "Poster A3" })).toBeVisible();
   },
 );
+
+test("going back from a project focuses its card", { tag: "@desktop" }, async ({ page, team }) => {
+  await createProjects(team, ["Label", "Poster"]);
+  await openBoard(page, team);
+
+  await getCard(page, "Poster").press("Enter");
+  await page.getByRole("button", { name: "Back", exact: true }).press("Enter");
+
+  await expect(getCard(page, "Poster")).toBeFocused();
+});
