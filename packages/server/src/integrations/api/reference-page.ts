@@ -20,6 +20,8 @@ const SWAGGER_OPTIONS = {
   dom_id: "#reference",
   // The default validator is a hosted service.
   validatorUrl: null,
+  // Its colours have a contrast below 4.5:1.
+  syntaxHighlight: false,
 };
 
 // Swagger UI switches to its dark theme by a class, not by a media query.

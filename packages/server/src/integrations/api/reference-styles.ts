@@ -5,7 +5,7 @@ export const REFERENCE_STYLES = `
     --surface: light-dark(#fafafa, #202022);
     --border: light-dark(#e4e4e7, #303034);
     --text: light-dark(#1a1a1e, #fafafa);
-    --muted-text: light-dark(#62626b, #a5a5ad);
+    --muted-text: light-dark(#62626b, #a9a9b1);
     --accent: light-dark(#a3218e, #b5309e);
     --accent-text: light-dark(#a3218e, #ee92dd);
     --danger: light-dark(#be2222, #ff8f87);
@@ -30,9 +30,15 @@ export const REFERENCE_STYLES = `
     .btn.authorize svg { color: #fff; fill: #fff; }
     .btn.cancel { border-color: currentcolor; color: var(--danger); }
     .download-contents { background: #52525b; }
-    .json-schema-2020-12-expand-deep-button { color: var(--muted-text); }
+    .tab-item span::after { display: none; }
+    .microlight { max-height: none; white-space: pre-wrap; overflow-wrap: anywhere; }
+    :is(.parameter__in, .json-schema-2020-12-expand-deep-button) { color: var(--muted-text); }
     .opblock-tag { border: 0; color: var(--text); font-size: 18px; text-transform: capitalize; }
-    :is(.expand-operation, .opblock-control-arrow) svg { fill: var(--muted-text); }
+    :is(.expand-operation, .opblock-control-arrow) svg { color: var(--muted-text); }
+    .opblock-section-header { flex-wrap: wrap; gap: 8px; }
+    .modal-ux { width: calc(100% - 32px); min-width: 0; border-radius: 12px; }
+    .modal-ux h3 { font-size: 16px; }
+    textarea { border: 1px solid var(--border); }
     .opblock { margin-bottom: 6px; border-radius: 8px; background: var(--surface); box-shadow: none; }
     :is(.opblock, .opblock :is(div, th, td)) { border-color: var(--border); }
     .opblock-summary-method { border-radius: 6px; background: #92500a; color: #fff; font-size: 12px; }
