@@ -14,7 +14,12 @@ export function addIntegration(
 export async function seedOutgoingIntegrations(studio: Studio, receiverUrl: string): Promise<void> {
   await addIntegration(studio, {
     kind: "chat",
-    config: { name: "#proofs", service: "mattermost", url: `${receiverUrl}/team-chat` },
+    config: {
+      name: "#proofs",
+      service: "mattermost",
+      url: `${receiverUrl}/team-chat`,
+      events: ["decision.created", "project.approved"],
+    },
   });
   await addIntegration(studio, {
     kind: "automation",
