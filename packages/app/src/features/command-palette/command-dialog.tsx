@@ -1,7 +1,7 @@
 import { MAX_PROJECT_NAME_LENGTH } from "@cropmark/contract/projects/schemas";
 import { Fragment, type ReactNode, useId, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type TextInputKeyPressEvent, View } from "react-native";
+import { type TextInputKeyPressEvent, type TextInputSubmitEditingEvent, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SearchField } from "@/components/ui/forms/search-field";
 import { Sheet } from "@/components/ui/overlays/sheet";
@@ -34,6 +34,11 @@ export function CommandDialog({ workspaceId, onClose }: CommandDialogProps): Rea
     if (!command) return;
     onClose();
     command.run();
+  }
+
+  function runSelectedCommand({ nativeEvent }: TextInputSubmitEditingEvent): void {
+    // A portal renders late, so this handler can still hold the results for an earlier text.
+    if (nativeEvent.text === text) runCommand(commands[selectedIndex]);
   }
 
   function moveSelection(event: TextInputKeyPressEvent): void {
@@ -74,7 +79,7 @@ export function CommandDialog({ workspaceId, onClose }: CommandDialogProps): Rea
         onChangeText={setText}
         onKeyPress={moveSelection}
         blurOnSubmit={false}
-        onSubmitEditing={() => runCommand(commands[selectedIndex])}
+        onSubmitEditing={runSelectedCommand}
       />
     </View>
   );
