@@ -11,7 +11,7 @@ const STYLES = `
   body { margin: 0; background: light-dark(#f7f7f8, #141415); color: light-dark(#1a1a1e, #fafafa); }
   main { max-width: 720px; margin: 0 auto; padding: 32px 16px; overflow-wrap: anywhere; }
   h1 { margin: 0; font-size: 22px; font-weight: 600; }
-  p, small { color: light-dark(#62626b, #a5a5ad); font-size: inherit; }
+  p, small { color: light-dark(#62626b, #a9a9b1); font-size: inherit; }
   a { color: light-dark(#a3218e, #ee92dd); }
   ul, iframe, pre { border: 1px solid light-dark(#e4e4e7, #303034); border-radius: 8px; }
   ul { padding: 0; overflow: hidden; list-style: none; background: light-dark(#fff, #202022); }

@@ -42,6 +42,13 @@ describe.each(Object.entries(themes))("the %s theme", (_name, { colors, tones })
     }
   });
 
+  test("a chip reaches 4.5:1 in the highlighted row of a menu", () => {
+    for (const { text, fill } of Object.values(tones)) {
+      const contrast = getContrast(text, colors.surfaceOverlay, colors.hover, fill);
+      expect(contrast, text).toBeGreaterThanOrEqual(4.5);
+    }
+  });
+
   test.each(["accent", "dangerFill"])("a button label reaches 4.5:1 on %s", (fill) => {
     expect(getContrast(colors.onAccent, colors[fill])).toBeGreaterThanOrEqual(4.5);
   });

@@ -52,7 +52,7 @@ const darkColors: Colors = {
   pressed: "#fafafa1f",
   backdrop: "#000000a3",
   text: "#fafafa",
-  textMuted: "#a5a5ad",
+  textMuted: "#a9a9b1",
   accent: "#b5309e",
   accentText: "#ee92dd",
   onAccent: "#ffffff",

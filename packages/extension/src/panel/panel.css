@@ -25,7 +25,7 @@
     --border-input: #707079;
     --canvas: #2b2b2b;
     --text: #fafafa;
-    --muted: #a5a5ad;
+    --muted: #a9a9b1;
     --accent: #b5309e;
     --accent-text: #ee92dd;
     --active: #86b4ff;

@@ -17,7 +17,7 @@ const DARK_STYLES = `@media (prefers-color-scheme: dark) {
   .inset { background: #29292c !important; }
   .surround { background: #2b2b2b !important; }
   .text { color: #fafafa !important; }
-  .muted { color: #a5a5ad !important; }
+  .muted { color: #a9a9b1 !important; }
   .accent { color: #ee92dd !important; }
 }`;
 

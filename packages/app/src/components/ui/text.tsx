@@ -34,6 +34,7 @@ export function Text({
         styles.color(color),
         weight && styles.weight(weight),
         align && styles[align],
+        props.numberOfLines !== undefined && styles.truncated,
         style,
       ]}
     />
@@ -60,6 +61,8 @@ const styles = StyleSheet.create((theme) => ({
   caption: { fontSize: theme.fontSize.xs, lineHeight: 16 },
   color: (color: ForegroundColor) => ({ color: theme.foreground[color] }),
   weight: (weight: FontWeight) => ({ fontWeight: theme.fontWeight[weight] }),
+  // In a browser, a row would otherwise keep the text as wide as its longest word.
+  truncated: { minWidth: 0 },
   center: { textAlign: "center" },
   right: { textAlign: "right" },
 }));

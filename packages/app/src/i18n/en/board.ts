@@ -26,7 +26,7 @@ export const board = {
   },
   notFound: {
     title: "You’re not in this workspace",
-    message: "Ask one of its admins to invite you, or open one of your own.",
+    message: "Ask one of its admins to invite you.",
   },
   overview: { title: "Stages", unread: "Has unread comments" },
   column: {

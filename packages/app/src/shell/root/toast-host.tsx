@@ -71,5 +71,5 @@ const styles = StyleSheet.create((theme, runtime) => ({
     backgroundColor: theme.colors.surfaceOverlay,
     boxShadow: theme.shadows.overlay,
   },
-  message: { flexShrink: 1, paddingVertical: theme.spacing[3] },
+  message: { flexShrink: 1, minWidth: 0, paddingVertical: theme.spacing[3] },
 }));

@@ -84,5 +84,5 @@ export function IntegrationFacts({ integration }: { integration: Integration }):
 const styles = StyleSheet.create((theme) => ({
   card: { gap: theme.spacing[2] },
   fact: { flexDirection: "row", justifyContent: "space-between", gap: theme.spacing[4] },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 }));
