@@ -10,13 +10,12 @@ import { type CanvasMark, LABEL_SIZE } from "./canvas-mark";
 import type { LabelCluster } from "./label-clusters";
 import { MarkBadge } from "./mark-badge";
 
-/** Up to this many labels are laid out on every frame of a zoom. */
-const MAX_LIVE_LABEL_COUNT = 40;
 const MAX_LABEL_WIDTH = 4 * LABEL_SIZE;
 
 interface LabelLayerProps {
   live: SharedValue<Camera>;
-  renderedScale: number;
+  /** The camera scale for which to lay the labels out. Null lays them out on every frame. */
+  fixedScale: number | null;
   bounds: Box;
   clusters: readonly LabelCluster[];
 }
@@ -26,8 +25,7 @@ interface LabelLayerProps {
  * one style however many there are. On a crowded page that view is resized only with the rendered
  * camera and is scaled in between, which keeps layout out of the per-frame cost too.
  */
-export function LabelLayer({ live, renderedScale, bounds, clusters }: LabelLayerProps): ReactNode {
-  const fixedScale = clusters.length > MAX_LIVE_LABEL_COUNT ? renderedScale : null;
+export function LabelLayer({ live, fixedScale, bounds, clusters }: LabelLayerProps): ReactNode {
   const pageStyle = useAnimatedStyle(() => {
     const camera = live.get();
     const frame = toViewportBox(camera, bounds);

@@ -37,7 +37,8 @@ export function MarkLayer(props: MarkLayerProps): ReactNode {
 /** Samples the camera more often than the tiles do, so that strokes keep their width in a pinch. */
 function SampledMarks({ camera, bounds, marks }: MarkLayerProps): ReactNode {
   const { live, isTouched, viewport } = camera;
-  const maxScaleDrift = isCrowded(marks) ? undefined : MAX_STROKE_SCALE_DRIFT;
+  const isPageCrowded = isCrowded(marks);
+  const maxScaleDrift = isPageCrowded ? undefined : MAX_STROKE_SCALE_DRIFT;
   const rendered = useRenderedCamera({ live, isTouched, maxScaleDrift }) ?? camera.rendered;
   const width = bounds.width * (rendered?.scale ?? 0);
   const height = bounds.height * (rendered?.scale ?? 0);
@@ -58,7 +59,12 @@ function SampledMarks({ camera, bounds, marks }: MarkLayerProps): ReactNode {
       <CameraLayer live={live} rendered={rendered}>
         <Outlines marks={outlinedMarks} frame={frame} region={region} />
       </CameraLayer>
-      <LabelLayer live={live} renderedScale={rendered.scale} bounds={bounds} clusters={clusters} />
+      <LabelLayer
+        live={live}
+        fixedScale={isPageCrowded ? rendered.scale : null}
+        bounds={bounds}
+        clusters={clusters}
+      />
     </>
   );
 }
