@@ -94,6 +94,13 @@ describe("a project with many files", () => {
     expect(listFileNames()).toHaveLength(22);
   });
 
+  test("shows one that is added while the list is open", async () => {
+    const file = { name: "late.png" };
+    await act(() => scenario.api.upload("uploadVersion", { params: scenario.project, file }));
+
+    expect(await screen.findByText("late.png")).toBeOnTheScreen();
+  });
+
   test("finds one that is not on the first page", async () => {
     await fillField("Search files", "STICKER21");
 

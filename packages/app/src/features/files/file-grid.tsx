@@ -67,6 +67,7 @@ export function FileGrid({ project, assets }: { project: Project; assets: Asset[
       <SearchableList
         items={assets}
         searchLabel={t("files.search")}
+        getKey={(asset) => asset.id}
         getSearchText={(asset) => asset.title}
       >
         {renderTiles}

@@ -10,6 +10,7 @@ const PAGE_SIZE = 20;
 interface SearchableListProps<Item> {
   items: Item[];
   searchLabel: string;
+  getKey: (item: Item) => string;
   getSearchText: (item: Item) => string;
   children: (visibleItems: Item[]) => ReactNode;
 }
@@ -18,22 +19,28 @@ interface SearchableListProps<Item> {
 export function SearchableList<Item>({
   items,
   searchLabel,
+  getKey,
   getSearchText,
   children,
 }: SearchableListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState("");
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [initialKeys] = useState(() => new Set(items.map(getKey)));
   const searchTerm = foldText(text.trim());
   const matches = items.filter((item) => foldText(getSearchText(item)).includes(searchTerm));
-  const hiddenCount = matches.length - visibleCount;
+  // An item that is added while the list is open shows at once, whatever its index.
+  const visibleItems = matches.filter(
+    (item, index) => index < visibleCount || !initialKeys.has(getKey(item)),
+  );
+  const hiddenCount = matches.length - visibleItems.length;
   return (
     <>
       {(items.length > PAGE_SIZE || text !== "") && (
         <SearchField label={searchLabel} value={text} onChangeText={setText} />
       )}
       {matches.length > 0 ? (
-        children(matches.slice(0, visibleCount))
+        children(visibleItems)
       ) : (
         <Text role="status" variant="small" color="muted">
           {t("common.noMatches")}

@@ -51,6 +51,7 @@ export function MembersSection({ workspace }: { workspace: Workspace }): ReactNo
             <SearchableList
               items={members}
               searchLabel={t("workspaces.members.search")}
+              getKey={(member) => member.userId}
               getSearchText={({ displayName, email }) => `${displayName} ${email}`}
             >
               {renderRows}
