@@ -165,6 +165,19 @@ describe("mentions", () => {
     });
   });
 
+  test("an invited reviewer is not offered their own name", async () => {
+    const { team, project } = await createReview(server);
+    const dana = await inviteReviewer(team, project.id, { name: "Dana Fox" });
+    await inviteReviewer(team, project.id, { name: "Eli Stone" });
+    const candidates = await dana.api.listAll("listMentionCandidates", {
+      params: { id: project.id },
+    });
+
+    expect(candidates.filter(({ kind }) => kind === "reviewer")).toMatchObject([
+      { name: "Eli Stone" },
+    ]);
+  });
+
   test("a member who is also a reviewer is one candidate", async () => {
     const { team, owner, sam, project } = await createReview(server);
     const params = { id: project.id };

@@ -40,6 +40,8 @@ export function listMentionCandidates(
     [JSON.stringify(grant)],
   );
   const candidates = database.fromRaw(source).select("id", "name", "kind", email);
+  // A guest's app does not know their reviewer id, so it cannot leave them out itself.
+  if (caller.kind === "guest" && caller.reviewerId) candidates.whereNot({ id: caller.reviewerId });
   return paginateQuery(candidates, { ...query, orderBy: ["name", "id"] });
 }
 
