@@ -37,3 +37,17 @@ test.describe("before any script runs", { tag: "@phone" }, () => {
     await expect(page.locator(ARTWORK_SELECTOR)).toHaveCount(0);
   });
 });
+
+test(
+  "the artwork does not cover a link's load error",
+  { tag: "@phone" },
+  async ({ page, team }) => {
+    const { project } = await createProof(team);
+    const { token } = await createShareLink(team, project.id);
+    await page.route("**/review-links/*", (route) => route.abort());
+    await page.goto(getReviewPath(token));
+
+    await expect(page.getByRole("alert")).toContainText("No connection — try again");
+    expect(await page.locator(ARTWORK_SELECTOR).isVisible()).toBe(false);
+  },
+);

@@ -79,6 +79,9 @@
         container-type: size;
         background: light-dark(#d9d9d9, #2b2b2b);
       }
+      #root:has([role="alert"]) ~ #first-paint {
+        display: none;
+      }
       #first-paint img {
         width: min(100cqw, 100cqh * var(--aspect-ratio));
         aspect-ratio: var(--aspect-ratio);

@@ -1,7 +1,7 @@
 import { usePathname } from "expo-router";
 import { useEffect } from "react";
 
-/** Limits how long the artwork can cover an error, or a Viewer that opened on another page. */
+/** Limits how long the artwork can cover a Viewer that opened on another page. */
 const MAX_OVERLAP_MS = 5000;
 
 /**
