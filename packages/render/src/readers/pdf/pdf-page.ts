@@ -12,6 +12,7 @@ import type { PdfiumPage } from "./pdfium/pdfium-page.ts";
 import { isGhostscriptAvailable } from "./press/ghostscript.ts";
 import { openPressView } from "./press/press-view.ts";
 import { applyDefaultRgb, hasCustomDefaultRgb } from "./screen/default-rgb.ts";
+import { mayHaveGroupedJpx, prependJpxImages } from "./screen/jpx-groups.ts";
 import { createJpxPreloader } from "./screen/jpx-preload.ts";
 import { openScreenView } from "./screen/screen-view.ts";
 import { convertCalibratedSpaces, listCalibratedSpaces } from "./structure/calibrated-spaces.ts";
@@ -69,6 +70,7 @@ export async function createPageReader(
   const isPressView = info.pressView === "shown";
   const edits = listCalibratedSpaces(content).length > 0 ? [convertCalibratedSpaces] : [];
   if (!isPressView && hasCustomDefaultRgb(content)) edits.push(applyDefaultRgb);
+  if (!isPressView && mayHaveGroupedJpx(content)) edits.push(prependJpxImages);
   const source = { filePath, pageNumber, edits };
   const view = await (isPressView
     ? openPressView({ ...source, content, size, profile: structure.readPressProfile() })

@@ -47,7 +47,10 @@ test.each([
 
 test.each([
   { levelCount: 0, share: 1 / 2 },
+  { levelCount: 0, share: 1 / 32 },
+  { levelCount: 2, share: 1 / 64 },
   { levelCount: 5, share: 1 / 64 },
+  { levelCount: 5, share: 1 / 512 },
 ])(
   "a JPEG 2000 with $levelCount levels is shown where it is drawn small",
   async ({ levelCount, share }) => {
@@ -56,5 +59,6 @@ test.each([
     const { picture } = await renderPhoto(photo, { share, blendMode: "Multiply" });
 
     expect(picture.getColor(share / 2, 0)[0]).toBeLessThan(160);
+    expectColor(picture.getColor(0.75), WHITE);
   },
 );
