@@ -46,6 +46,7 @@ export const activity = {
     approved: "{{reviewerName}} approved {{assetTitle}} v{{versionNumber}}",
     changes_requested: "{{reviewerName}} requested changes to {{assetTitle}} v{{versionNumber}}",
   },
+  guestActor: "{{name}} (guest)",
   unconfirmed: "{{name}} (unconfirmed)",
   reviewer: {
     invited: "{{actor}} invited {{email}} to review",

@@ -1,6 +1,6 @@
 import type { ActivityEvent } from "@cropmark/contract/activity/schemas";
-import { t } from "i18next";
 import { approvalDescribers } from "./approval-events";
+import { describeActor } from "./describe-actor";
 import type { EventDescribers, EventDescription, ProjectEventType } from "./description";
 import { feedbackDescribers } from "./feedback-events";
 import { fileDescribers } from "./file-events";
@@ -27,7 +27,5 @@ export function describeEvent<Type extends ProjectEventType>(
   event: ActivityEvent<Type> & { type: Type },
   projectId: string,
 ): EventDescription {
-  const { actor: name, isActorUnconfirmed } = event;
-  const actor = isActorUnconfirmed ? t("activity.unconfirmed", { name }) : name;
-  return describers[event.type]({ ...event, actor }, projectId);
+  return describers[event.type]({ ...event, actor: describeActor(event) }, projectId);
 }
