@@ -1,6 +1,7 @@
 import type { IntegrationInput, IntegrationKind } from "@cropmark/contract/integrations/configs";
 import type { Knex } from "knex";
 import type { IntegrationCaller } from "../../access/callers.ts";
+import { runBatched } from "../../database/batched-query.ts";
 import { requireRow } from "../../database/rows.ts";
 import type { Services } from "../../services.ts";
 import type { IntegrationRow } from "../tables.ts";
@@ -54,6 +55,17 @@ export async function loadConnection(
   filter: Partial<ConnectionRow>,
 ): Promise<Connection> {
   return requireRow(await findConnections(services, filter));
+}
+
+/** Batched, because a store sends its webhooks in bursts. */
+export async function loadActiveConnection(services: Services, id: string): Promise<Connection> {
+  const rows = await runBatched<ConnectionRow>(services.database, {
+    name: "loadActiveConnection",
+    keyColumns: "id uuid",
+    sql: "select * from integrations where id = key.id and active and encrypted_setup is not null",
+    key: { id },
+  });
+  return decryptConnection(services, requireRow(rows));
 }
 
 export function toCaller({ id, name, workspaceId, canWrite }: IntegrationRow): IntegrationCaller {

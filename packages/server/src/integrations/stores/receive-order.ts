@@ -5,7 +5,7 @@ import express from "express";
 import { isEqualInConstantTime } from "../../crypto/cipher.ts";
 import type { Exchange } from "../../http/handlers.ts";
 import type { Services } from "../../services.ts";
-import { loadConnection } from "../connections/connection.ts";
+import { loadActiveConnection } from "../connections/connection.ts";
 import { queueDelivery } from "../deliveries/queue-delivery.ts";
 import { fitText } from "../fit-text.ts";
 import { STORE_PLATFORMS } from "./platforms/platform-table.ts";
@@ -28,7 +28,7 @@ export async function receiveStoreOrder(
   // WooCommerce pings, unsigned, when a webhook is saved, which can precede connecting it here.
   if (WOOCOMMERCE_PING_PATTERN.test(payload)) return { received: true };
 
-  const connection = await loadConnection(services, { id: params.id, active: true });
+  const connection = await loadActiveConnection(services, params.id);
   if (connection.kind !== "store") throw createNotFoundError();
   const { signatureHeader, topicHeader } = STORE_PLATFORMS[connection.config.platform];
   const signature = createHmac("sha256", connection.config.secret).update(body).digest("base64");
