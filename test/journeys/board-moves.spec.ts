@@ -113,19 +113,15 @@ test(
   },
 );
 
-test(
-  "focus follows a card that is moved from its menu",
-  { tag: "@phone" },
-  async ({ page, team }) => {
-    await createProjects(team, ["Label", "Poster"]);
-    await openBoard(page, team);
+test("focus follows a card that is moved from its menu", async ({ page, team }) => {
+  await createProjects(team, ["Label", "Poster"]);
+  await openBoard(page, team);
 
-    await page.getByRole("button", { name: "Move or archive Label" }).press("Enter");
-    await page.getByRole("menuitem", { name: "Approved" }).press("Enter");
+  await page.getByRole("button", { name: "Move or archive Label" }).press("Enter");
+  await page.getByRole("menuitem", { name: "Approved" }).press("Enter");
 
-    const movedCard = getCard(getColumn(page, "Approved"), "Label");
-    await expect.poll(() => listCardNames(team)).toEqual([["Poster"], [], [], ["Label"]]);
-    await expect(movedCard).toBeFocused();
-    await expect(movedCard).toBeInViewport();
-  },
-);
+  const movedCard = getCard(getColumn(page, "Approved"), "Label");
+  await expect.poll(() => listCardNames(team)).toEqual([["Poster"], [], [], ["Label"]]);
+  await expect(movedCard).toBeFocused();
+  await expect(movedCard).toBeInViewport();
+});

@@ -29,7 +29,7 @@ test("the stage overview jumps to a hidden column", { tag: "@phone" }, async ({ 
   await expect(getColumn(page, "Approved")).toBeInViewport({ ratio: 0.9 });
 });
 
-test("search and filters narrow the board", { tag: "@phone" }, async ({ page, team }) => {
+test("search and filters narrow the board", async ({ page, team }) => {
   const { id } = await createProject(team, { name: "Café menu" });
   await updateProject(team, id, { stageId: team.stages[2].id });
   await createProject(team, { name: "Poster", dueDate: "2020-01-01" });

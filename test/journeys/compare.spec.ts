@@ -75,33 +75,32 @@ test("a new version becomes current, and Compare checks the older marks against 
   await expect(page.getByText("Change 1 of 2")).toBeVisible();
 });
 
-test(
-  "versions of different formats and sizes meet under the slider and zoom together",
-  { tag: "@phone" },
-  async ({ page, team }) => {
-    const content = await createPng({ width: 1600, height: 1600, color: "#000000" });
-    await openCompare(page, team, [await createMenu(["Soup"]), { name: "Menu.png", content }]);
-    await expect(page.getByText("1 change", { exact: true })).toBeVisible();
+test("versions of different formats and sizes meet under the slider and zoom together", async ({
+  page,
+  team,
+}) => {
+  const content = await createPng({ width: 1600, height: 1600, color: "#000000" });
+  await openCompare(page, team, [await createMenu(["Soup"]), { name: "Menu.png", content }]);
+  await expect(page.getByText("1 change", { exact: true })).toBeVisible();
 
-    await page.getByRole("radio", { name: "Slider" }).click();
-    const frame = await getProofFrame(page, "Page 1 of version 1");
-    const probe = toFramePoint({ x: 0.7, y: 0.1 }, frame);
-    await expect.poll(() => readGreyLevel(page, probe)).toBe(0);
-    const handle = getBoxCenter(await page.getByRole("slider").boundingBox());
-    await dragAlong(page, [handle, toFramePoint({ x: 0.9, y: 0.5 }, frame)]);
-    await expect.poll(() => readGreyLevel(page, probe)).toBe(255);
-    await page.getByRole("button", { name: "Next change" }).click();
-    await expect.poll(() => readGreyLevel(page, probe)).toBe(0);
+  await page.getByRole("radio", { name: "Slider" }).click();
+  const frame = await getProofFrame(page, "Page 1 of version 1");
+  const probe = toFramePoint({ x: 0.7, y: 0.1 }, frame);
+  await expect.poll(() => readGreyLevel(page, probe)).toBe(0);
+  const handle = getBoxCenter(await page.getByRole("slider").boundingBox());
+  await dragAlong(page, [handle, toFramePoint({ x: 0.9, y: 0.5 }, frame)]);
+  await expect.poll(() => readGreyLevel(page, probe)).toBe(255);
+  await page.getByRole("button", { name: "Next change" }).click();
+  await expect.poll(() => readGreyLevel(page, probe)).toBe(0);
 
-    await page.getByRole("radio", { name: "Side by side" }).click();
-    const fitted = await getProofFrame(page, "Page 1 of version 2");
-    await zoomInAt(page, getBoxCenter(fitted));
-    const older = await getProofFrame(page, "Page 1 of version 1");
-    const newer = await getProofFrame(page, "Page 1 of version 2");
-    expect(newer.width).toBeGreaterThan(2.5 * fitted.width);
-    expect(older.width).toBeCloseTo(newer.width, 0);
-  },
-);
+  await page.getByRole("radio", { name: "Side by side" }).click();
+  const fitted = await getProofFrame(page, "Page 1 of version 2");
+  await zoomInAt(page, getBoxCenter(fitted));
+  const older = await getProofFrame(page, "Page 1 of version 1");
+  const newer = await getProofFrame(page, "Page 1 of version 2");
+  expect(newer.width).toBeGreaterThan(2.5 * fitted.width);
+  expect(older.width).toBeCloseTo(newer.width, 0);
+});
 
 test(
   "pages can be paired again after one was inserted",

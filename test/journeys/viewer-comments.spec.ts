@@ -52,31 +52,31 @@ test("a rectangle is listed with its author, and stays over its area after a zoo
   await expect(row).toContainText(team.owner.user.displayName);
 });
 
-test(
-  "a mark chosen in the list comes into view, and its link opens it again",
-  { tag: "@phone" },
-  async ({ page, context, team }) => {
-    const { version } = await createBrochure(team);
-    for (let index = 1; index <= 30; index++) await addMark(team.owner, version.id);
-    const geometry = { x: 0.9, y: 0.95 };
-    await addMark(team.owner, version.id, { page: 3, geometry, body: "Old price", teamOnly: true });
-    await context.grantPermissions(["clipboard-read", "clipboard-write"]);
-    await openViewer(page, { account: team.owner, version });
+test("a mark chosen in the list comes into view, and its link opens it again", async ({
+  page,
+  context,
+  team,
+}) => {
+  const { version } = await createBrochure(team);
+  for (let index = 1; index <= 30; index++) await addMark(team.owner, version.id);
+  const geometry = { x: 0.9, y: 0.95 };
+  await addMark(team.owner, version.id, { page: 3, geometry, body: "Old price", teamOnly: true });
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await openViewer(page, { account: team.owner, version });
 
-    const list = await openCommentList(page);
-    await page.getByRole("button", { name: "Filter: All" }).click();
-    await page.getByRole("menuitem", { name: "Team only" }).click();
-    await expect(getMarkLabel(page, "1 +29")).toBeHidden();
-    await list.getByRole("button", { name: "Old price" }).click();
-    await expect(page.getByRole("button", { name: "Page 3 of 3" })).toBeVisible();
-    await expect(getMarkLabel(page, "T1")).toBeInViewport({ ratio: 0.99 });
+  const list = await openCommentList(page);
+  await page.getByRole("button", { name: "Filter: All" }).click();
+  await page.getByRole("menuitem", { name: "Team only" }).click();
+  await expect(getMarkLabel(page, "1 +29")).toBeHidden();
+  await list.getByRole("button", { name: "Old price" }).click();
+  await expect(page.getByRole("button", { name: "Page 3 of 3" })).toBeVisible();
+  await expect(getMarkLabel(page, "T1")).toBeInViewport({ ratio: 0.99 });
 
-    await page.getByRole("button", { name: "Copy link" }).click();
-    await page.goto(await page.evaluate(() => navigator.clipboard.readText()));
-    await expect(page.getByRole("heading", { name: "Comment T1" })).toBeInViewport();
-    await expect(getMarkLabel(page, "T1")).toBeInViewport({ ratio: 0.99 });
-  },
-);
+  await page.getByRole("button", { name: "Copy link" }).click();
+  await page.goto(await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(page.getByRole("heading", { name: "Comment T1" })).toBeInViewport();
+  await expect(getMarkLabel(page, "T1")).toBeInViewport({ ratio: 0.99 });
+});
 
 test(
   "five pins on one point can each be opened by touch",

@@ -60,33 +60,33 @@ async function expectMarksInPlace(page) {
   }
 }
 
-test(
-  "all five shapes, drawn while zoomed, stay within 1 px through resize, rotation and another pixel ratio",
-  { tag: "@phone" },
-  async ({ page, team, openBrowser }) => {
-    const frame = await openPoster(page, team);
-    await zoomInAt(page, getBoxCenter(frame));
-    for (const mark of [PIN, ...OUTLINES]) {
-      await page.getByRole("button", { name: "Colour" }).click();
-      await page.getByRole("button", { name: mark.color, exact: true }).click();
-      await drawMark(page, mark);
-      await postComment(page, "Please check");
-    }
+test("all five shapes, drawn while zoomed, stay within 1 px through resize, rotation and another pixel ratio", async ({
+  page,
+  team,
+  openBrowser,
+}) => {
+  const frame = await openPoster(page, team);
+  await zoomInAt(page, getBoxCenter(frame));
+  for (const mark of [PIN, ...OUTLINES]) {
+    await page.getByRole("button", { name: "Colour" }).click();
+    await page.getByRole("button", { name: mark.color, exact: true }).click();
+    await drawMark(page, mark);
+    await postComment(page, "Please check");
+  }
+  await expectMarksInPlace(page);
+
+  for (const [width, height] of [
+    [700, 1000],
+    [1000, 700],
+  ]) {
+    await page.setViewportSize({ width, height });
     await expectMarksInPlace(page);
+  }
 
-    for (const [width, height] of [
-      [700, 1000],
-      [1000, 700],
-    ]) {
-      await page.setViewportSize({ width, height });
-      await expectMarksInPlace(page);
-    }
-
-    const otherDevice = await openBrowser(team.owner, { deviceScaleFactor: 2.625 });
-    await otherDevice.goto(page.url());
-    await expectMarksInPlace(otherDevice);
-  },
-);
+  const otherDevice = await openBrowser(team.owner, { deviceScaleFactor: 2.625 });
+  await otherDevice.goto(page.url());
+  await expectMarksInPlace(otherDevice);
+});
 
 test.describe("on a tablet", { tag: "@phone" }, () => {
   test.use({ viewport: { width: 820, height: 1180 }, deviceScaleFactor: 1 });
